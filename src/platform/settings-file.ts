@@ -1,0 +1,1 @@
+export { default as settingsFile } from '@react-native-async-storage/async-storage';

@@ -1,0 +1,3 @@
+import { createClock } from '@/utils/clock';
+
+export const clock = createClock();
