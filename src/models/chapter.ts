@@ -4,9 +4,12 @@ import { idSchema, syncedFields, timestampSchema } from './record';
 
 const offsetSchema = z.int().nonnegative();
 
-/** Formatting that plain text loses. A scene break covers a paragraph of decoration, `* * *` where the page had a rule. */
+/**
+ * Formatting that plain text loses. A scene break covers a paragraph of decoration, `* * *` where the page had a rule.
+ * Unspoken text, such as a ruby gloss, is shown but not read.
+ */
 export const markSchema = z.object({
-    kind: z.enum(['italic', 'bold', 'heading', 'sceneBreak', 'system']),
+    kind: z.enum(['italic', 'bold', 'heading', 'sceneBreak', 'system', 'unspoken']),
     start: offsetSchema,
     end: offsetSchema,
 });
