@@ -1,7 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const PORTABLE_FOLDERS = 'src/{models,import,narration,voices,playback,sync,storage,services,utils}/**';
+const PORTABLE_FOLDERS = 'src/{models,import,narration,voices,playback,reading,sync,storage,services,utils}/**';
 const TESTS = ['**/*.test.*', '**/testing/**'];
 
 module.exports = defineConfig([
