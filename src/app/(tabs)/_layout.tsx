@@ -1,0 +1,63 @@
+import { BottomTabBar, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { router, Tabs } from 'expo-router';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HEADER_OPTIONS } from '@/components/shell/header-options';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { useTheme } from '@/hooks/use-theme';
+
+function tabOptions(title: string, activeIcon: IconName, icon: IconName) {
+    return {
+        title,
+        tabBarAccessibilityLabel: title,
+        tabBarIcon: ({ focused }: { focused: boolean }) => (
+            <Icon name={focused ? activeIcon : icon} size={23} color={focused ? 'tab-active' : 'muted'} />
+        ),
+    };
+}
+
+function TabBar(props: BottomTabBarProps) {
+    return (
+        <View>
+            <BottomTabBar {...props} />
+        </View>
+    );
+}
+
+function SearchAction() {
+    return (
+        <View className="pr-2">
+            <IconButton icon="search" label="Search the library" onPress={() => router.navigate('/search')} />
+        </View>
+    );
+}
+
+export default function TabLayout() {
+    const { colors } = useTheme();
+    const insets = useSafeAreaInsets();
+    return (
+        <Tabs
+            tabBar={(props) => <TabBar {...props} />}
+            screenOptions={{
+                ...HEADER_OPTIONS,
+                tabBarActiveTintColor: colors['tab-active'],
+                tabBarInactiveTintColor: colors.muted,
+                tabBarLabelPosition: 'below-icon',
+                tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+                tabBarStyle: { height: 58 + insets.bottom, paddingTop: 2 },
+            }}
+        >
+            <Tabs.Screen
+                name="index"
+                options={{
+                    ...tabOptions('Library', 'library', 'library-outline'),
+                    headerRight: () => <SearchAction />,
+                }}
+            />
+            <Tabs.Screen name="search" options={tabOptions('Search', 'search', 'search-outline')} />
+            <Tabs.Screen name="settings" options={tabOptions('Settings', 'settings', 'settings-outline')} />
+        </Tabs>
+    );
+}

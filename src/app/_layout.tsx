@@ -1,0 +1,57 @@
+import '../../global.css';
+
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useLayoutEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { FailureScreen } from '@/components/shell/FailureScreen';
+import { Navigator } from '@/components/shell/Navigator';
+import { Notices } from '@/components/shell/Notices';
+import { StartFailure } from '@/components/shell/StartFailure';
+import { useAppStart } from '@/hooks/use-app-start';
+import { useTheme } from '@/hooks/use-theme';
+import { applyThemeChoice } from '@/platform/color-scheme';
+import { useSettingsStore } from '@/stores/settings-store';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Puts the tabs behind a screen that was opened by a link, a share or a reload. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+    return <FailureScreen title="Something went wrong" message={error.message} onRetry={retry} />;
+}
+
+export default function RootLayout() {
+    const { isReady, failure } = useAppStart();
+    const { scheme, colors } = useTheme();
+    const themeChoice = useSettingsStore((settings) => settings.theme);
+
+    useLayoutEffect(() => applyThemeChoice(themeChoice), [themeChoice]);
+    useEffect(() => {
+        if (isReady) {
+            void SplashScreen.hideAsync();
+        }
+    }, [isReady]);
+
+    if (!isReady) {
+        return null;
+    }
+    return (
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+            <SafeAreaProvider>
+                <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+                <KeyboardProvider>
+                    <ActionSheetProvider>
+                        {failure === null ? <Navigator /> : <StartFailure reason={failure} />}
+                    </ActionSheetProvider>
+                </KeyboardProvider>
+                <Notices />
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}

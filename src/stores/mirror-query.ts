@@ -1,0 +1,36 @@
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { database } from '@/runtime/database';
+import type { Reader, Topic } from '@/storage/database';
+
+import { createQueryStore, type QueryState, type QueryStore } from './query-store';
+
+/** Turns a storage query into a hook that reads again after each write to `topics`. Equal arguments share one read. */
+export function mirrorQuery<Args extends (string | number | null)[], Data>(
+    topics: Topic[],
+    read: (db: Reader, ...args: Args) => Promise<Data>,
+): (...args: Args) => QueryState<Data> {
+    const stores = new Map<string, QueryStore<Data>>();
+
+    function storeFor(key: string): QueryStore<Data> {
+        const store =
+            stores.get(key) ??
+            createQueryStore(
+                database,
+                topics,
+                () => read(database, ...(JSON.parse(key) as Args)),
+                () => stores.delete(key),
+            );
+        stores.set(key, store);
+        return store;
+    }
+
+    return function useQuery(...args) {
+        'use no memo'; // React Compiler expects hooks at a module's top level.
+        const key = JSON.stringify(args);
+        const store = useMemo(() => storeFor(key), [key]);
+        useEffect(() => store.watch(), [store]);
+        return useStore(store);
+    };
+}
