@@ -1,0 +1,63 @@
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+import { secureHeaders } from 'hono/secure-headers';
+
+import { RELAY_PATH } from '@/platform/relay-protocol';
+
+import { createSampleSite, listSamples } from '../../sample-site/sample-site';
+import { serveOnLoopback } from './loopback-server';
+import { createRelay } from './relay';
+
+export type LauncherOptions = {
+    webFolder: string;
+    /** The sample site takes the next port, so that its stories' links last from one start to the next. */
+    port: number;
+    allowedHosts: readonly string[];
+};
+
+export type Launcher = { origin: string; sampleOrigin: string; close(): Promise<void> };
+
+const OWN_HOSTNAMES = ['127.0.0.1', 'localhost'];
+
+/** Serves the web app, the page relay and the sample site, all on loopback. */
+export async function startLauncher({ webFolder, port, allowedHosts }: LauncherOptions): Promise<Launcher> {
+    const sampleSite = await serveOnLoopback(createSampleSite().fetch, port === 0 ? 0 : port + 1);
+    const app = new Hono();
+
+    // Another site can point its own name at 127.0.0.1, and would then count as the same origin.
+    app.use(async (context, next) => {
+        if (!OWN_HOSTNAMES.includes(new URL(context.req.url).hostname)) {
+            return context.text('Open the address that the launcher printed.', 403);
+        }
+        return next();
+    });
+    // SQLite and the voice share memory between threads, which browsers allow only on an isolated page.
+    app.use(secureHeaders({ crossOriginEmbedderPolicy: 'credentialless', strictTransportSecurity: false }));
+
+    app.route(RELAY_PATH, createRelay([sampleSite.host, ...allowedHosts]));
+    app.get('/samples', (context) => context.json(listSamples(sampleSite.origin)));
+    app.get(
+        '/*',
+        serveStatic({ root: webFolder, onFound: (path, context) => context.header('cache-control', cacheRule(path)) }),
+    );
+    // A screen's address has no file of its own, but a missing file must not be answered with the app.
+    app.get('/*', async (context, next) => (/\.\w+$/.test(context.req.path) ? context.notFound() : next()));
+    app.get('/*', serveStatic({ root: webFolder, path: 'index.html' }));
+
+    const server = await serveOnLoopback(app.fetch, port).catch(async (error: unknown) => {
+        await sampleSite.close();
+        throw error;
+    });
+    return {
+        origin: server.origin,
+        sampleOrigin: sampleSite.origin,
+        async close() {
+            await Promise.all([server.close(), sampleSite.close()]);
+        },
+    };
+}
+
+function cacheRule(path: string): string {
+    const isNamedByHash = /[.-][0-9a-f]{32}\./.test(path);
+    return isNamedByHash ? 'max-age=31536000, immutable' : 'no-cache';
+}
