@@ -1,0 +1,55 @@
+import { selectAll } from 'css-select';
+import type { AnyNode, Document, Element, Text } from 'domhandler';
+
+import { tidyText } from '../text/tidy-text';
+
+// Comparing `type` in place is several times faster than the library's guards on an engine with no JIT.
+export function isText(node: AnyNode): node is Text {
+    return (node.type as string) === 'text';
+}
+
+export function isPlainElement(node: AnyNode): node is Element {
+    return (node.type as string) === 'tag';
+}
+
+export function parentOf({ parent }: AnyNode): Element | null {
+    return parent && isPlainElement(parent) ? parent : null;
+}
+
+/** The element's class and id, where a page's author says what it is for. */
+export function namesOf({ attribs }: Element): string {
+    return attribs.id ? `${attribs.class ?? ''} ${attribs.id}` : (attribs.class ?? '');
+}
+
+const STANDS_APART = /^(?:br|p|div|li|td|h\d|time|small)$/;
+
+function rawText(element: Element): string {
+    let text = '';
+    for (const child of element.children) {
+        if (isText(child)) {
+            text += child.data;
+        } else if (isPlainElement(child) && child.name !== 'svg' && child.name !== 'rt') {
+            text += STANDS_APART.test(child.name) ? ` ${rawText(child)} ` : rawText(child);
+        }
+    }
+    return text;
+}
+
+export function textOf(element: Element): string {
+    return tidyText(rawText(element)).trim();
+}
+
+/** All matches of the first selector that has any. */
+export function selectFirstOf(selectors: string[] | undefined, document: Document): Element[] {
+    for (const selector of selectors ?? []) {
+        const found = selectAll<AnyNode, Element>(selector, document);
+        if (found.length > 0) {
+            return found;
+        }
+    }
+    return [];
+}
+
+export function selectEvery(selectors: string[] | undefined, document: Document): Element[] {
+    return selectors?.length ? selectAll<AnyNode, Element>(selectors.join(','), document) : [];
+}

@@ -1,0 +1,91 @@
+import type { Element } from 'domhandler';
+
+import { namesOf } from '../dom';
+import type { Zone } from './layout';
+
+function anyWord(words: string): RegExp {
+    return new RegExp(` (?:${words}) `);
+}
+
+const BY_NAME: [Zone, RegExp][] = [
+    ['footnotes', anyWord('foot ?notes?|fn|footnote\\w+')],
+    [
+        'note',
+        anyWord(
+            '(?:authors?|auth|translators?|tl|editors?|end|chapter|head) ?(?:s )?(?:notes?|thoughts?|says?|comments?|words?)|notes|announcements?|preface|afterword|foreword|wi news(?! body)|disclaimer|novel [ap]|maegaki|atogaki',
+        ),
+    ],
+    [
+        'comments',
+        anyWord('comments?|comment(?:list|form|s?area)|disqus|wpdiscuz|respond|replies|reviews?|kudos|discussion'),
+    ],
+    [
+        'furniture',
+        anyWord(
+            [
+                'nav|navi|navbar|navigation|navlinks?|menu|breadcrumbs?|crumbs?|pager|pagination|toolbar|sidebar|footer|masthead|topbar',
+                'ads?|advert\\w*|adsbygoogle|adsense|adbox|ezoic|wordads|wpcnt|sponsor\\w*|promo\\w*|banner|code block',
+                'share|shares|sharing|sharedaddy|social|addtoany|likes|ratings?|reactions?|vote|related\\w*|recommend\\w*',
+                'subscribe|subscription|newsletter|cookies?|consent|modal|popup|tooltip|dropdown|btn|buttons?|actions',
+                'meta|metadata|byline|tags|posted on|author (?:box|bio|info)|signature|copyright|donate|donation|patreon|support author',
+                'watermark|landmark|sr only|screen reader\\w*|visually ?hidden|assistive|skip link|pagenum|wp caption|boilerplate|schedule',
+            ].join('|'),
+        ),
+    ],
+    ['system', anyWord('system|status|stats?|stat ?(?:block|box|sheet)|blue ?box|litrpg|notification')],
+];
+
+const BY_TAG: Record<string, Zone | undefined> = {
+    nav: 'furniture',
+    footer: 'furniture',
+    dialog: 'furniture',
+    figcaption: 'furniture',
+    label: 'furniture',
+    pirate: 'dropped',
+    subtxt: 'dropped',
+    table: 'system',
+};
+const BY_ROLE = new Map<string | undefined, Zone>([
+    ['navigation', 'furniture'],
+    ['banner', 'furniture'],
+    ['contentinfo', 'furniture'],
+    ['dialog', 'furniture'],
+    ['tooltip', 'furniture'],
+    ['doc-footnote', 'footnotes'],
+    ['doc-endnotes', 'footnotes'],
+]);
+
+/** Names that describe a state or a blog post's tags, such as "has-sidebar" and "tag-system". */
+const NOT_A_ROLE = /(?:^|\s)(?:has|no|not|with|is|js|tag|category|format|status|type)-\S+|\S*[:[]\S*/g;
+
+/** Class and id as lower-case words with a space each side: `chapterNav top_bar` gives " chapter nav top bar ". */
+export function nameWords(names: string): string {
+    const words = names.replace(NOT_A_ROLE, ' ').replace(/([a-z])(?=[A-Z][a-z])/g, '$1 ');
+    return ` ${words.toLowerCase().replace(/[^a-z0-9]+/g, ' ')} `;
+}
+
+/** Pages repeat a few names thousands of times, so each is judged once. */
+export function createZoneReader(): (element: Element) => Zone | null {
+    const known = new Map<string, Zone | null>();
+
+    function zoneOfNames(names: string): Zone | null {
+        let zone = known.get(names);
+        if (zone === undefined) {
+            // Long unbroken names are generated, and their letters mean nothing.
+            const words = nameWords(names.replace(/[A-Za-z0-9]{30,}/g, ''));
+            zone = BY_NAME.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+            known.set(names, zone);
+        }
+        return zone;
+    }
+
+    return (element) => {
+        const { name, attribs } = element;
+        if (name === 'body' || name === 'html' || name === 'main') {
+            return null;
+        }
+        const names = (attribs.class ?? attribs.id) ? namesOf(element).replace(/\d+/g, '0') : '';
+        const byTag = Object.hasOwn(BY_TAG, name) ? BY_TAG[name] : null;
+        return (names && zoneOfNames(names)) || byTag || BY_ROLE.get(attribs.role) || null;
+    };
+}

@@ -1,0 +1,52 @@
+import { placeOf, resolveUrl } from '../addresses';
+import { selectFirstOf, textOf } from '../dom';
+import type { Page } from '../page';
+import type { ListedChapter } from '../page-reading';
+import { findJsonList } from './json-list';
+import { findLinkList } from './link-list';
+import { type ChapterList, inReadingOrder } from './list-order';
+import { listedChapter } from './listed-link';
+import { findMenuList, menuOf, readMenu } from './menu-list';
+
+/** `isGuess` is true of links that only look like a list, and `current` is the entry for the page itself. */
+export type FoundList = ChapterList & { isGuess: boolean; isInMenu: boolean; current: ListedChapter | undefined };
+
+function hintedList(page: Page): { listed: ListedChapter[]; current?: ListedChapter } {
+    const elements = selectFirstOf(page.hints.chapterLinks, page.document);
+    if (elements[0]?.name === 'option') {
+        return readMenu(page, menuOf(elements[0]));
+    }
+    const byPlace = new Map<string, ListedChapter>();
+    for (const element of elements) {
+        const url = resolveUrl(element.attribs.href, page.base);
+        if (url && !byPlace.has(placeOf(url))) {
+            byPlace.set(placeOf(url), listedChapter(element, textOf(element), url));
+        }
+    }
+    return { listed: [...byPlace.values()] };
+}
+
+export function findChapterList(page: Page): FoundList {
+    const found = (listed: ListedChapter[], more: Partial<FoundList> = {}): FoundList => ({
+        ...inReadingOrder(listed),
+        isGuess: false,
+        isInMenu: false,
+        ...more,
+        current: more.current ?? listed.find(({ url }) => placeOf(url) === placeOf(page.url)),
+    });
+
+    const hinted = hintedList(page);
+    if (hinted.listed.length > 0) {
+        return found(hinted.listed, { current: hinted.current });
+    }
+    const menu = findMenuList(page);
+    if (menu?.current) {
+        return found(menu.listed, { current: menu.current });
+    }
+    const links = findLinkList(page);
+    const [longest = []] = [findJsonList(page), menu?.listed ?? []].sort((a, b) => b.length - a.length);
+    if (links && links.listed.length > longest.length) {
+        return found(links.listed, { isGuess: true, isInMenu: links.isInMenu });
+    }
+    return found(longest);
+}

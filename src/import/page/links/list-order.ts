@@ -1,0 +1,57 @@
+import { findChapterLabel } from '../../text/chapter-number';
+import { pathOf } from '../addresses';
+import { checkChapterCount } from '../limits';
+import type { ListedChapter } from '../page-reading';
+
+export type ChapterList = { chapters: ListedChapter[]; listedNewestFirst: boolean };
+
+const LONGEST_LATEST_BOX = 30;
+
+function titleNumber({ title }: ListedChapter): number {
+    return findChapterLabel(title)?.number ?? parseFloat(/^#?(\d+)/.exec(title)?.[1] ?? '');
+}
+
+/** A post's date, else the last number in its address, which on most sites is an id that only grows. */
+function addressNumber({ url }: ListedChapter): number {
+    const date = /\/(\d{4})\/(\d\d)\/(?:(\d\d)\/)?/.exec(url);
+    const digits = date ? `${date[1]}${date[2]}${date[3] ?? '00'}` : (/#\D*(\d+)$/.exec(url)?.[1] ?? '');
+    return parseFloat(
+        digits || (pathOf(url).match(/\d+/g) ?? []).reverse().sort((a, b) => b.length - a.length)[0] || '',
+    );
+}
+
+/** Above zero where more steps go up than down. Counting steps is safe where each volume starts again from 1. */
+function trend(numbers: number[]): number {
+    const known = numbers.filter((number) => !Number.isNaN(number));
+    return known.reduce((sum, number, index) => sum + Math.sign(number - (known[index - 1] ?? number)), 0);
+}
+
+function lastNumber({ url }: ListedChapter): number {
+    return parseFloat(pathOf(url).match(/\d+/g)?.at(-1) ?? '');
+}
+
+/** How many entries at the top are an unlabelled "latest chapters" box, above a list that starts from the beginning. */
+function latestCount(numbers: number[]): number {
+    let count = 1;
+    while (count < numbers.length && numbers[count - 1]! - numbers[count]! === 1) {
+        count += 1;
+    }
+    const rest = numbers.slice(count);
+    const isBox = count <= LONGEST_LATEST_BOX && trend(rest) > 1 && numbers[count - 1]! > rest[0]! + 2;
+    return isBox && rest.every((number) => !(number >= numbers[count - 1]!)) ? count : 0;
+}
+
+export function inReadingOrder(listed: ListedChapter[]): ChapterList {
+    checkChapterCount(listed.length);
+    const numbers = listed.map(titleNumber);
+    const latest = latestCount(numbers);
+    const chapters = listed.slice(latest);
+    const byTitle = trend(numbers.slice(latest));
+    const isClear = Math.abs(byTitle) * 4 >= chapters.length;
+    const direction = isClear
+        ? byTitle
+        : trend(chapters.map(addressNumber)) || byTitle || trend(chapters.map(lastNumber));
+    // Ids need not grow with the story, so only a clear fall turns a list round.
+    const listedNewestFirst = direction < 0 && (isClear || -direction * 2 >= chapters.length - 1);
+    return { chapters: listedNewestFirst ? chapters.reverse() : chapters, listedNewestFirst };
+}

@@ -1,0 +1,23 @@
+import { type CleanText, cleanParagraphs } from '../../text/clean-paragraphs';
+import { findSupportLinks, uniqueSupportLinks } from '../../text/support-links';
+import type { Layout } from '../layout/layout';
+import type { Stretch } from './find-story';
+import { type Titles, withinBookFences, withoutSiteLines } from './site-lines';
+import { pageSupportLinks, storyLines } from './story-lines';
+
+/** The cleaned text of the stretches, with every support link that the page's author gave. */
+export function readStory(layout: Layout, stretches: Stretch[], titles: Titles): CleanText {
+    const lines = withinBookFences(stretches.flatMap((stretch) => storyLines(layout, stretch)));
+    const { paragraphs, supportLinks } = cleanParagraphs(withoutSiteLines(lines, titles));
+    const typedInNotes = layout.boxes
+        .filter(({ zone, parent }) => (zone === 'note' || zone === 'dropped') && parent?.zone !== zone)
+        .flatMap(({ firstLine, endLine }) => layout.lines.slice(firstLine, endLine).flatMap(findSupportLinks));
+    return {
+        paragraphs,
+        supportLinks: uniqueSupportLinks([
+            ...supportLinks,
+            ...typedInNotes.map(({ link }) => link),
+            ...pageSupportLinks(layout, stretches[0]?.box),
+        ]),
+    };
+}

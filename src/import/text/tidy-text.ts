@@ -1,0 +1,22 @@
+const INVISIBLE = '\\0-\\x08\\x0e-\\x1f\\x7f\\u00ad\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2060-\\u2064\\ufeff';
+// Joiners are spelling in Arabic and Indic scripts, and hold emoji together.
+const STRAY_JOINER = '(?<![\\u0600-\\u0dff\\u2600-\\u27bf\\udc00-\\udfff\\ufe0f])[\\u200c\\u200d]';
+
+const UNTIDY = new RegExp(`[^\\S ]|  |[${INVISIBLE}\\u200c\\u200d\\u0300-\\u036f\\u3099\\u309a]`);
+const UNSEEN = new RegExp(`[${INVISIBLE}]|${STRAY_JOINER}`, 'g');
+
+/** Makes each run of white space one plain space, and removes the unseen characters that break words. */
+export function tidyText(text: string): string {
+    if (!UNTIDY.test(text)) {
+        return text;
+    }
+    return text
+        .replace(UNSEEN, '')
+        .replace(/\s{2,}|[^\S ]/g, ' ')
+        .normalize('NFC');
+}
+
+/** Letters and digits only, in lower case: equal for two spellings of one title. */
+export function comparable(text: string): string {
+    return text.toLowerCase().replace(/[^0-9a-z\u00c0-\u1fff\u3040-\ud7af]+/g, '');
+}
