@@ -22,6 +22,8 @@
     --text-title--line-height: 1.3;
     --text-heading: 20px;
     --text-heading--line-height: 1.3;
+    --text-display: 36px;
+    --text-display--line-height: 1.25;
 
     /* The names are those that src/styles/fonts.ts loads. A weight is a family of its own, so add no font-bold. */
     --font-title: Literata_600SemiBold, Georgia, serif;
