@@ -5,6 +5,7 @@ import { secureHeaders } from 'hono/secure-headers';
 import { RELAY_PATH } from '@/platform/relay-protocol';
 
 import { createSampleSite, listSamples } from '../../sample-site/sample-site';
+import type { SyncServer } from '../../server/sync-server';
 import { serveOnLoopback } from './loopback-server';
 import { createRelay } from './relay';
 
@@ -13,14 +14,18 @@ export type LauncherOptions = {
     /** The sample site takes the next port, so that its stories' links last from one start to the next. */
     port: number;
     allowedHosts: readonly string[];
+    /** Where the sync server keeps its accounts. Without it they last only until the launcher stops. */
+    accountsFolder?: string;
 };
 
 export type Launcher = { origin: string; sampleOrigin: string; close(): Promise<void> };
 
 const OWN_HOSTNAMES = ['127.0.0.1', 'localhost'];
 
-/** Serves the web app, the page relay and the sample site, all on loopback. */
-export async function startLauncher({ webFolder, port, allowedHosts }: LauncherOptions): Promise<Launcher> {
+/** Serves the web app, the page relay, the sync server and the sample site, all on loopback. */
+export async function startLauncher(options: LauncherOptions): Promise<Launcher> {
+    const { webFolder, port, allowedHosts, accountsFolder } = options;
+    let syncServer: Promise<SyncServer> | undefined;
     const sampleSite = await serveOnLoopback(createSampleSite().fetch, port === 0 ? 0 : port + 1);
     const app = new Hono();
 
@@ -35,6 +40,13 @@ export async function startLauncher({ webFolder, port, allowedHosts }: LauncherO
     app.use(secureHeaders({ crossOriginEmbedderPolicy: 'credentialless', strictTransportSecurity: false }));
 
     app.route(RELAY_PATH, createRelay([sampleSite.host, ...allowedHosts]));
+    app.mount('/api', async (request, bindings) => {
+        // Its database takes seconds to open, and most listeners never sign in.
+        syncServer ??= import('../../server/sync-server').then(({ createSyncServer }) =>
+            createSyncServer({ folder: accountsFolder }),
+        );
+        return (await syncServer).app.fetch(request, bindings);
+    });
     app.get('/samples', (context) => context.json(listSamples(sampleSite.origin)));
     app.get(
         '/*',
@@ -53,6 +65,7 @@ export async function startLauncher({ webFolder, port, allowedHosts }: LauncherO
         sampleOrigin: sampleSite.origin,
         async close() {
             await Promise.all([server.close(), sampleSite.close()]);
+            await (await syncServer)?.close();
         },
     };
 }
