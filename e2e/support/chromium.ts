@@ -8,7 +8,7 @@ export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-    const onPath = (process.env.PATH ?? '')
+    const onPath = String(process.env.PATH)
         .split(delimiter)
         .flatMap((folder) => BROWSER_NAMES.map((name) => join(folder, name)));
     const found = process.env.CHROMIUM ?? onPath.find((path) => existsSync(path));

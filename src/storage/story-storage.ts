@@ -33,3 +33,10 @@ export function setCurrentChapter(db: Database, storyId: string, chapterId: stri
 export async function clearNewChapterBadge(db: Database, id: string): Promise<void> {
     await db.write(['stories'], (tx) => tx.run('UPDATE stories SET newChapterCount = 0 WHERE id = ?', [id]));
 }
+
+export async function lastListenedStoryId(db: Reader): Promise<string | null> {
+    const row = await db.first<{ id: string }>(
+        'SELECT id FROM stories WHERE deleted = 0 AND listenedAt IS NOT NULL ORDER BY listenedAt DESC LIMIT 1',
+    );
+    return row?.id ?? null;
+}

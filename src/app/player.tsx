@@ -1,0 +1,57 @@
+import { router, Stack, useFocusEffect } from 'expo-router';
+import { View } from 'react-native';
+
+import { ChapterSkeleton } from '@/components/player/ChapterSkeleton';
+import { PlayerControls } from '@/components/player/PlayerControls';
+import { PlayerHeader } from '@/components/player/PlayerHeader';
+import { PlayerProblem } from '@/components/player/PlayerProblem';
+import { ReadingPage } from '@/components/player/ReadingPage';
+import { SupportChips } from '@/components/player/SupportChips';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useKeepScreenOn } from '@/hooks/use-keep-screen-on';
+import { useIsPlaying, usePlayer } from '@/hooks/use-player';
+import { bindPlayerKeys } from '@/platform/player-keys';
+import { player } from '@/runtime/player';
+
+const bindKeys = () => bindPlayerKeys(player);
+
+export default function PlayerScreen() {
+    const story = usePlayer((state) => state.story);
+    const chapter = usePlayer((state) => state.chapter);
+    const error = usePlayer((state) => state.error);
+    const isPlaying = useIsPlaying();
+    useKeepScreenOn(isPlaying);
+    useFocusEffect(bindKeys);
+
+    if (!story || !chapter) {
+        return (
+            <Screen>
+                <Stack.Screen options={{ title: 'Player', headerShown: true }} />
+                {isPlaying ? (
+                    <ChapterSkeleton />
+                ) : (
+                    <EmptyState
+                        icon="headset-outline"
+                        title="Nothing is playing"
+                        message={error ?? 'Choose a story to listen to.'}
+                    >
+                        <Button label="Go to the library" onPress={() => router.dismissTo('/')} />
+                    </EmptyState>
+                )}
+            </Screen>
+        );
+    }
+    const placeholder = error ? <View className="flex-1" /> : <ChapterSkeleton />;
+    return (
+        <Screen>
+            <Stack.Screen options={{ title: chapter.title, headerShown: false }} />
+            <PlayerHeader story={story} chapterTitle={chapter.title} />
+            <SupportChips links={chapter.supportLinks} />
+            {error && <PlayerProblem message={error} />}
+            {chapter.text ? <ReadingPage key={chapter.id} chapter={chapter} /> : placeholder}
+            <PlayerControls />
+        </Screen>
+    );
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { Pressable, Text, View } from 'react-native';
+
+import { Cover } from '@/components/ui/Cover';
+import { IconButton } from '@/components/ui/IconButton';
+import { useIsPlaying, usePlayer } from '@/hooks/use-player';
+import { useVisiblePlayer } from '@/hooks/use-visible-player';
+import { player } from '@/runtime/player';
+
+import { PlayButton } from './PlayButton';
+import { SkipButton } from './SkipButton';
+
+function HeardLine() {
+    const percent = useVisiblePlayer(({ position, chapter }) =>
+        Math.round((100 * position) / (chapter?.text.length || 1)),
+    );
+    return <View className="absolute top-0 left-0 h-[2px] bg-accent" style={{ width: `${percent}%` }} />;
+}
+
+/** Draws nothing until a story is loaded. */
+export function MiniPlayer() {
+    const storyTitle = usePlayer((state) => state.story?.title);
+    const chapterTitle = usePlayer((state) => state.chapter?.title);
+    const error = usePlayer((state) => state.error);
+    const isPlaying = useIsPlaying();
+    if (storyTitle === undefined) {
+        return null;
+    }
+    return (
+        <View testID="mini-player" className="border-t border-border bg-card">
+            <HeardLine />
+            <View className="w-full max-w-page flex-row items-center gap-1 self-center pr-4">
+                <Pressable
+                    role="button"
+                    aria-label={`Open the player: ${chapterTitle ?? storyTitle}`}
+                    onPress={() => router.push('/player')}
+                    className="min-h-[60px] flex-1 flex-row items-center gap-3 pl-4 active:opacity-60"
+                >
+                    <Cover title={storyTitle} width={30} />
+                    <View className="flex-1">
+                        <Text numberOfLines={1} className="font-title text-label text-fg">
+                            {chapterTitle}
+                        </Text>
+                        <Text numberOfLines={1} className={`text-caption ${error ? 'text-error' : 'text-muted'}`}>
+                            {error ?? storyTitle}
+                        </Text>
+                    </View>
+                </Pressable>
+                {isPlaying ? (
+                    <SkipButton direction="Back" />
+                ) : (
+                    <IconButton
+                        icon="close"
+                        color="secondary"
+                        label="Close the player"
+                        onPress={() => player.close()}
+                    />
+                )}
+                <PlayButton size={44} />
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,3 @@
+export function formatSpeed(speed: number): string {
+    return `${speed.toFixed(1)}×`;
+}
