@@ -3,6 +3,7 @@ import { router, Tabs } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { HEADER_OPTIONS } from '@/components/shell/header-options';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,6 +22,7 @@ function tabOptions(title: string, activeIcon: IconName, icon: IconName) {
 function TabBar(props: BottomTabBarProps) {
     return (
         <View>
+            <MiniPlayer />
             <BottomTabBar {...props} />
         </View>
     );

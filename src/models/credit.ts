@@ -1,0 +1,2 @@
+/** Someone else's work that the app is made with. */
+export type Credit = { name: string; licence: string; text: string };
