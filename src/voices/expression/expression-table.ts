@@ -48,7 +48,7 @@ export const STRENGTH: Record<ExpressionLevel, number> = { off: 0, subtle: 0.5, 
 export const PAUSES: Record<Pause, number> = { sentence: 0.38, paragraph: 0.68, beat: 1.05, heading: 1.1, scene: 1.7 };
 
 /** Seconds of silence where a sentence has to be spoken in several breaths. */
-export const BREATHS: Partial<Record<PhraseEnd, number>> & { other: number } = { '': 0.04, ',': 0.16, other: 0.28 };
+export const BREATHS: Partial<Record<PhraseEnd, number>> & { other: number } = { '': 0.04, ',': 0.2, other: 0.32 };
 
 /** The share by which a pause gets longer. */
 export const PAUSE_CHANGES = { shortAction: 0.1, longAction: -0.35, trailingOff: 0.4, breakingOff: -0.8, climax: -0.2 };

@@ -37,6 +37,8 @@ export const CHARACTER_VOICES: (CharacterVoice & VoiceRecipe)[] = [
     { id: 'odile',   name: 'Odile',   description: 'Full, ringing woman',  gender: 'female', model: 'kristin',  pitch: 3.5,  size: 1.06, brightness: 2,  length: 1 },
 ];
 
+export const ALL_VOICE_IDS = [...NEURAL_VOICES, ...CHARACTER_VOICES].map(({ id }) => id);
+
 /** Undefined for an id that is neither a neural voice nor a character voice. */
 export function recipeOf(voiceId: string): VoiceRecipe | undefined {
     const narrator = NEURAL_VOICES.find(({ id }) => id === voiceId);
