@@ -1,6 +1,8 @@
 import letterToSoundTable from '@/generated/pronunciation/letter-to-sound.json';
 import lexiconTable from '@/generated/pronunciation/lexicon.json';
 
+import { createHeteronymResolver } from './heteronyms/resolver';
+import heteronymModel from './heteronyms/trained-model.json';
 import { createLetterToSound } from './letter-to-sound';
 import { openLexicon } from './lexicon';
 import { createPhoneticReader } from './phonetic-field';
@@ -16,7 +18,7 @@ export function createEnglishPronouncer(): Pronouncer {
         phonemesOf,
         isKnown: (word) => soundOf(word).source === 'lexicon',
         respellingOf: (word) => (soundOf(word).source === 'foreign' ? respell(phonemesOf(word)) : null),
-        heteronymAt: () => null,
+        heteronymAt: createHeteronymResolver(heteronymModel, lexicon),
         readPhonetic: createPhoneticReader(lexicon, phonemesOf),
     };
 }
