@@ -21,6 +21,7 @@ const client = createSyncClient({
 
 export const sync = {
     ...client,
+    builtInAddress: syncHost.builtInAddress,
     /** Call once, at launch. */
     start(): Promise<void> {
         // Coming to the front brings news. Leaving it is the last chance to push before timers stop.

@@ -1,12 +1,9 @@
 import type { Database, Reader } from '@/storage/database';
 import { putRow } from '@/storage/rows';
+import { shelfNameKey } from '@/storage/shelf-storage';
 
 type Merge = { id: string; intoId: string; updatedAt: number };
 type Move = { id: string; shelfIds: string };
-
-function nameKey(name: string): string {
-    return name.normalize('NFC').toLowerCase();
-}
 
 /** Of the shelves that share a name, the one with the lowest id stays, so every device picks the same. */
 async function findDuplicates(db: Reader): Promise<Merge[]> {
@@ -15,9 +12,9 @@ async function findDuplicates(db: Reader): Promise<Merge[]> {
     );
     const keepers = new Map<string, string>();
     return shelves.flatMap(({ id, name, updatedAt }) => {
-        const intoId = keepers.get(nameKey(name));
+        const intoId = keepers.get(shelfNameKey(name));
         if (intoId === undefined) {
-            keepers.set(nameKey(name), id);
+            keepers.set(shelfNameKey(name), id);
             return [];
         }
         return { id, intoId, updatedAt: updatedAt + 1 };

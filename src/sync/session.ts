@@ -39,7 +39,7 @@ export function startSession(grant: Grant, dependencies: SessionDependencies, on
         const isSynced = isCaughtUp && pending.count === 0 && problem === null;
         if (!signal.aborted) {
             const state = isSynced ? 'synced' : 'pending';
-            onStatus({ state, email: grant.email, pendingCount: pending.count, problem });
+            onStatus({ state, email: grant.email, address: grant.address, pendingCount: pending.count, problem });
         }
         return pending.count;
     }

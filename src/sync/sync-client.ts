@@ -121,5 +121,5 @@ export function createSyncClient(dependencies: SessionDependencies & { secrets: 
         await session?.flush();
     }
 
-    return { start, flush, signIn, signOut, deleteAccount, address: () => session?.grant.address ?? null };
+    return { start, flush, signIn, signOut, deleteAccount };
 }

@@ -49,6 +49,8 @@ async function eraseLibrary(tx: Transaction): Promise<void> {
     for (const { id } of await tx.all<{ id: string }>('SELECT DISTINCT storyId AS id FROM chapters')) {
         await removeChaptersOf(tx, id);
     }
+    // Marked first, as any deletion is, so that whatever hangs on a story goes too.
+    await tx.run('UPDATE stories SET deleted = 1');
     for (const table of ['stories', 'shelves', 'shelfMerges', 'dictionaryEntries']) {
         await tx.run(`DELETE FROM ${table}`);
     }
