@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { PageResponse } from '@/import/page/page-reading';
 import { parsePage } from '@/import/page/parse-page';
 import { readPage } from '@/import/page/read-page';
+import { readWithRules } from '@/import/sites/read-with-rules';
 import { storyParagraphs } from '@/import/text/story-paragraphs';
 
 import { answerJsonLines } from '../json-lines';
@@ -15,7 +16,7 @@ const savedPageSchema = z.object({
 });
 
 export async function runPage({ rules }: { rules: boolean }): Promise<void> {
-    const read = (response: PageResponse) => readPage(parsePage(response));
+    const read = rules ? readWithRules : (response: PageResponse) => readPage(parsePage(response));
 
     await answerJsonLines(savedPageSchema, async ({ url, file, contentType }) => {
         const bytes = await readFileBytes(file, 'page');

@@ -9,7 +9,7 @@ const LONGEST_BLURB_WORDS = 600;
 
 /** Whether the page is there to list chapters. A chapter's page may list them too, in a menu or a sidebar. */
 export function isContentsPage(page: Page, list: FoundList, neighbours: Neighbour[], words: number): boolean {
-    const { chapters, isGuess, current } = list;
+    const { chapters, source, current } = list;
     if (chapters.length === 0 || (current && words > 20) || (page.hinted.length > 0 && words > 0)) {
         return false;
     }
@@ -29,7 +29,7 @@ export function isContentsPage(page: Page, list: FoundList, neighbours: Neighbou
         return chapters.length > 1 || words < LONGEST_BLURB_WORDS;
     }
     const leadsOn = neighbours.some(({ unit, score }) => unit !== 'page' && score >= 4);
-    if (isGuess && (chapters.length < 2 || (leadsOn && words > 50 && list.isInMenu))) {
+    if (source === 'links' && (chapters.length < 2 || (leadsOn && words > 50 && list.isInMenu))) {
         return false;
     }
     return (

@@ -4,7 +4,7 @@ import { layOut } from './layout/lay-out';
 import { controlsOf, type Layout } from './layout/layout';
 import type { PageHints } from './page-reading';
 import type { ParsedPage } from './parse-page';
-import { type Stretch, wholeBox } from './story/find-story';
+import { type Stretch, wholeBox } from './story/stretch';
 
 /** A parsed page with what every part of the reading needs. */
 export type Page = ParsedPage & {

@@ -1,76 +1,95 @@
+import type { CleanText } from '../text/clean-paragraphs';
 import { countWords } from '../text/count-words';
 import { detectLanguage } from '../text/detect-language';
 import { toContent } from '../text/paragraph';
 import { LONGEST_UNSPLIT_WORDS, splitStory } from '../text/split-story';
 import { findAuthor } from './about/author';
 import { findBlock, findProceedUrl } from './about/blocked';
-import { findChapterTitle, findStoryTitle } from './about/titles';
-import { findChapterList } from './links/chapter-list';
+import { findChapterTitle } from './about/chapter-title';
+import { findStoryTitle } from './about/story-title';
+import { isJsonReply } from './embedded-json';
 import { chapterLinks } from './links/chapter-links';
+import { findChapterList } from './links/chapter-list';
 import { findNeighbours } from './links/neighbours';
-import { findStoryLinks, nextListPage } from './links/story-links';
+import { nextListPage } from './links/paging';
+import { findStoryLinks } from './links/story-links';
 import { hintedText, openPage, type Page } from './page';
 import { isContentsPage } from './page-kind';
-import type { PageHints, PageReading } from './page-reading';
+import type { ListedChapter, PageHints, PageReading } from './page-reading';
 import type { ParsedPage } from './parse-page';
+import { findEmbeddedStory } from './story/embedded-story';
 import { findStory } from './story/find-story';
-import { readStory } from './story/read-story';
+import { readBody, readStory } from './story/read-story';
+import type { Titles } from './story/site-lines';
+import type { Stretch } from './story/stretch';
 
-const NO_LINKS = { nextUrl: null, previousUrl: null, continuationUrl: null };
+/** Markup with less text than this may be a shell that a script fills. */
+const LONGEST_SHELL = 600;
 
-function declaredLanguage({ html }: Page): string | undefined {
-    return /<html[^>]*\slang=["']?([\w-]+)/i.exec(html.slice(0, 2000))?.[1];
+function findStretches(page: Page): Stretch[] {
+    if (page.hinted.length > 0) {
+        return page.hinted;
+    }
+    const story = isJsonReply(page) ? undefined : findStory(page.layout, page.url);
+    return story ? [story] : [];
+}
+
+function readText(page: Page, stretches: Stretch[], titles: Titles): CleanText {
+    const shown = readStory(page.layout, stretches, titles);
+    const isShell = shown.paragraphs.reduce((length, { text }) => length + text.length, 0) < LONGEST_SHELL;
+    const embedded = isShell && page.hinted.length === 0 ? findEmbeddedStory(page) : null;
+    return embedded ? readBody(embedded, titles) : shown;
+}
+
+function languageOf({ html }: Page, text: string, listed: ListedChapter[]): string {
+    const declared = /<html[^>]*\slang=["']?([\w-]+)/i.exec(html.slice(0, 2000))?.[1];
+    return detectLanguage([text, ...listed.slice(0, 20).map(({ title }) => title)].join(' '), declared);
 }
 
 /** All that one page says. `hints` come from a site rule, and the general path fills in whatever they leave open. */
 export function readPage(parsed: ParsedPage, hints: PageHints = {}): PageReading {
     const page = openPage(parsed, hints);
-    const stretches = page.hinted.length > 0 ? page.hinted : [findStory(page.layout, page.url) ?? []].flat();
+    const stretches = findStretches(page);
     const [story] = stretches;
     const list = findChapterList(page);
-    const neighbours = { next: findNeighbours(page, 'next', story), previous: findNeighbours(page, 'previous', story) };
 
-    const ownStoryTitle = findStoryTitle(page, true);
+    const serialTitle = findStoryTitle(page, 'chapter');
     const chapterTitle =
-        hintedText(page, 'chapterTitle') ?? findChapterTitle(page, story, ownStoryTitle, list.current?.title);
-    const clean = readStory(page.layout, stretches, { chapterTitle, storyTitle: ownStoryTitle });
+        hintedText(page, 'chapterTitle') ?? findChapterTitle(page, story, serialTitle, list.current?.title);
+    const clean = readText(page, stretches, { chapterTitle, storyTitle: serialTitle });
     const content = toContent(clean.paragraphs, clean.supportLinks);
-    const wordCount = countWords(content.text);
+    const words = countWords(content.text);
 
-    const isContents = isContentsPage(page, list, [...neighbours.next, ...neighbours.previous], wordCount);
-    const blockReason = findBlock(page, story, wordCount, isContents && list.chapters.length > 2);
-    const isChapter = !isContents && !blockReason && wordCount > 0;
-    const storyTitle = isContents ? findStoryTitle(page, false) : ownStoryTitle;
-    const chapters = !blockReason && (isContents || list.current || !list.isGuess) ? list.chapters : [];
-    const sample = isContents
-        ? `${content.text} ${chapters
-              .slice(0, 20)
-              .map(({ title }) => title)
-              .join(' ')}`
-        : content.text;
+    const neighbours = findNeighbours(page, story);
+    const around = [...neighbours.next, ...neighbours.previous];
+    const isContents = isContentsPage(page, list, around, words);
+    const isInSerial =
+        page.hinted.length > 0 || list.current !== undefined || around.some(({ unit }) => unit === 'chapter');
+    const blockReason = findBlock(page, { story, words, isInSerial, isList: isContents && list.chapters.length > 2 });
+    const chapters = isContents || list.current || list.source === 'rule' ? list.chapters : [];
+    const links = isContents
+        ? { nextUrl: nextListPage(page, neighbours.next, chapters), previousUrl: null, continuationUrl: null }
+        : chapterLinks(page, neighbours, list, chapterTitle);
 
-    const reading: PageReading = {
-        kind: blockReason ? 'blocked' : isContents ? 'contents' : isChapter ? 'chapter' : 'empty',
+    const hasText = !isContents && !blockReason && words > 0;
+    const standsAlone = Object.values(links).every((url) => url === null) && chapters.length < 2;
+    const isBook = hasText && standsAlone && words > LONGEST_UNSPLIT_WORDS;
+    const storyTitle = isContents || isBook ? findStoryTitle(page, 'story') : serialTitle;
+    const textKind = isBook ? 'single-page' : hasText ? 'chapter' : 'empty';
+    return {
+        kind: blockReason ? 'blocked' : isContents ? 'contents' : textKind,
         blockReason,
         proceedUrl: blockReason === 'adult-gate' ? findProceedUrl(page) : null,
         storyTitle,
-        author: findAuthor(page, isChapter ? story : undefined),
+        author: findAuthor(page, hasText ? story : undefined),
         chapterTitle: isContents ? null : chapterTitle,
-        language: detectLanguage(sample, declaredLanguage(page)),
-        content: isChapter ? content : toContent([], clean.supportLinks),
-        wordCount: isChapter ? wordCount : 0,
-        ...(isContents ? NO_LINKS : chapterLinks(page, neighbours, list)),
+        language: languageOf(page, content.text, isContents ? chapters : []),
+        content: hasText ? content : toContent([], clean.supportLinks),
+        wordCount: hasText ? words : 0,
+        ...links,
         ...findStoryLinks(page, storyTitle),
         chapters,
         listedNewestFirst: chapters.length > 0 && list.listedNewestFirst,
-        parts: [],
+        parts: isBook ? splitStory(storyTitle ?? '', clean) : [],
     };
-    if (isContents) {
-        return { ...reading, nextUrl: nextListPage(page, neighbours.next, new Set(chapters.map(({ url }) => url))) };
-    }
-    const standsAlone = !reading.nextUrl && !reading.previousUrl && !reading.continuationUrl && chapters.length < 2;
-    if (isChapter && standsAlone && wordCount > LONGEST_UNSPLIT_WORDS) {
-        return { ...reading, kind: 'single-page', parts: splitStory(storyTitle ?? '', clean) };
-    }
-    return reading;
 }

@@ -26,6 +26,7 @@ const BRACKETED_NOTE = new RegExp(
 const NOTE_END = /^\W*end (?:of )?(?:a\/?n|(?:author['’]?s? )?notes?)\W*$/i;
 const CREDIT =
     /^\W?(?:translat(?:or|ed by)|edit(?:or|ed by)|proofread(?:er|ed by)|tlc?|traducteur|traductor)s? ?[:：]/i;
+const ASIDE = /^\((?=.*\b(?:the author|the translator|hiatus)\b).*\)$/i;
 /** What writers talk about and characters seldom do. */
 const SHOP_TALK =
     /\b(?:chapters?|(?:this|the|my) (?:story|fic|novel|series|arc)|fanfic\w*|read(?:ers|ing)|review\w*|updat\w+|writing|post(?:ed|ing)|upload\w*|comments?|kudos|feedback|beta|translat\w+|patreon|discord|hiatus|thank(?:s| you)|enjoy|you (?:guys|all)|see you|next (?:week|time)|p+\.?s|chapitres?|cap[ií]tulos?|kapitel|merci|gracias)\b|глав[аыуе]|спасибо|更新|[读讀]者|收藏|月票|推荐票|感[谢謝]|評価|ブックマーク/i;
@@ -80,7 +81,9 @@ export function withoutAuthorNotes(paragraphs: Paragraph[]): Paragraph[] {
             index = paragraph === whole ? noteEnd(paragraphs, index) : index + 1;
             continue;
         }
-        const isCredit = index < EDGE && paragraph.text.length < 100 && CREDIT.test(paragraph.text);
+        const isAtEdge = index < EDGE || index >= paragraphs.length - EDGE;
+        const isCredit =
+            isAtEdge && paragraph.text.length < 300 && (CREDIT.test(paragraph.text) || ASIDE.test(paragraph.text));
         if (paragraph.text && !isCredit) {
             kept.push(paragraph);
         }

@@ -79,3 +79,7 @@ export function findChapterLabel(title: string): ChapterLabel | null {
 export function openingChapterLabel(text: string): ChapterLabel | null {
     return labelOf(HEADING_LABEL.exec(text));
 }
+
+export function looksLikeChapter(title: string): boolean {
+    return /^#?\d+(?:[.:)、 -]|$)/.test(title) || LABEL.test(title) || UNNUMBERED_CHAPTER.test(title);
+}

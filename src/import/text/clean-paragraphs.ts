@@ -4,7 +4,7 @@ import { withoutAuthorNotes } from './author-notes';
 import { silenceFootnotes } from './footnotes';
 import { breakLongParagraph } from './long-paragraphs';
 import type { Paragraph } from './paragraph';
-import { isSceneBreak } from './scene-break';
+import { isSceneBreak, sceneBreak } from './scene-break';
 import { findSupportLinks, uniqueSupportLinks } from './support-links';
 import { withoutPleas } from './support-pleas';
 
@@ -27,7 +27,7 @@ export function cleanParagraphs(written: Paragraph[]): CleanText {
         found.forEach(({ link }) => supportLinks.push(link));
         const rest = withoutPleas(paragraph, found);
         if (rest.text) {
-            paragraphs.push(isSceneBreak(rest.text) ? { ...rest, role: 'sceneBreak', marks: [] } : rest);
+            paragraphs.push(isSceneBreak(rest.text) ? sceneBreak(rest.text) : rest);
         }
     }
     return {

@@ -2,16 +2,20 @@ import { namesOf } from '../dom';
 import { embeddedJson, isJsonObject, stringAt } from '../embedded-json';
 import { type Box, inherited } from '../layout/layout';
 import { hintedText, type Page } from '../page';
-import type { Stretch } from '../story/find-story';
+import type { Stretch } from '../story/stretch';
 
 const AUTHOR_META = ['og:novel:author', 'books:author', 'book:author', 'dc.creator'];
 const LABEL = /(?:^|\s)(?:author(?:\(s\))?|auteur|autora?|автор|tác giả|作\s*者|著者|작가)\s*[:：]\s*(.*)/i;
 const BYLINE = /^(?:[Ww]ritten |[Pp]osted )?[Bb]y:? (\p{Lu}[^,|]*)$/u;
-const PROFILE = /\/(?:u|users?|profile|authors?|members?|tac-gia|auteur)\/[^/]|viewuser|mypage\./;
+const PROFILE = /\/(?:u|users?|profile|authors?|members?|tac-gia|auteur)\/[^/]+\/?(?:[^/]+\/?)?$|viewuser|mypage\./;
 
 function asName(text: string | null | undefined): string | null {
-    const name = text?.split(/\s{2}| \| | \S+[:：]/)[0]!.trim();
-    return name && name.length <= 60 && !/^https?:|^(?:admin|unknown|author|profile|log ?in|sign|my )/i.test(name)
+    const name = text?.split(/ \| | \S+[:：]|(?<=[\u3400-\u9fff]) /)[0]!.trim();
+    return name &&
+        name.length <= 60 &&
+        !/^https?:|^(?:admin$|unknown|authors?$|profile|log ?(?:in|out)|sign (?:in|up)|my |members? list)|^[\d,.]+$|\?$/i.test(
+            name,
+        )
         ? name
         : null;
 }
@@ -29,7 +33,10 @@ function declaredAuthor(page: Page): string | undefined {
 
 export function findAuthor(page: Page, story: Stretch | undefined): string | null {
     const { layout, meta } = page;
-    const isReaders = inherited(false, ({ zone }, outer) => outer || zone === 'comments');
+    const isReaders = inherited(
+        false,
+        ({ zone, element }, outer) => outer || zone === 'comments' || element?.name === 'nav',
+    );
     const links = layout.links.filter(({ text, box }) => text && !isReaders(box));
     const above = layout.lines.slice(0, Math.min((story?.firstLine ?? 300) + 6, 400));
     const sources = [
@@ -45,8 +52,13 @@ export function findAuthor(page: Page, story: Stretch | undefined): string | nul
         },
         () => /, by (.+?)(?: [|–—-] |$)/.exec(page.title)?.[1],
         () => above.find(({ box }) => box.element && /byline/.test(namesOf(box.element)))?.text.replace(/^by /i, ''),
+        () => links.find(({ href, line }) => PROFILE.test(href) && /^by\b/i.test(layout.lines[line]?.text ?? ''))?.text,
         () => declaredAuthor(page),
-        () => links.find(({ href, text }) => PROFILE.test(href) && asName(text))?.text,
+        () =>
+            links.find(
+                ({ href, text }) =>
+                    PROFILE.test(href) && !/login|password|sign|setting|register|new$/.test(href) && asName(text),
+            )?.text,
         () =>
             above
                 .map(({ text }) => (text.length < 50 && !/[.!?]$/.test(text) ? BYLINE.exec(text)?.[1] : null))

@@ -1,15 +1,16 @@
 import { startsWithSpeech } from '../../text/sentence-ends';
 import { pathOf, resolveUrl } from '../addresses';
-import { selectFirstOf } from '../dom';
+import { namesOf, selectFirstOf } from '../dom';
 import { controlsOf, inherited, type Line } from '../layout/layout';
 import { linkWords } from '../links/link-words';
-import { clickables } from '../links/neighbours';
+import { clickables } from '../links/clickables';
 import type { Page } from '../page';
 import type { BlockReason } from '../page-reading';
-import type { Stretch } from '../story/find-story';
+import type { Stretch } from '../story/stretch';
 
 /** A notice takes fewer words than this. A page with more prose is a story, whatever its characters say. */
 const LONGEST_NOTICE_WORDS = 250;
+const BARE_NOTICE_WORDS = 30;
 const LONGEST_TEASER_WORDS = 900;
 
 const CHALLENGE_TITLE =
@@ -24,7 +25,7 @@ const WORDINGS: [BlockReason, RegExp][] = [
     ],
     [
         'adult-gate',
-        /(?:could|may|might) (?:have|contain) (?:adult|mature|explicit|sensitive) content|(?:are you|you must be|confirm (?:that )?you are|i am) (?:over |at least )?(?:18|eighteen)\b|age verification|only suitable for adults|年齢確認|18歳以上ですか|[满滿] ?18 ?[岁歲]|вам (?:уже )?(?:есть|исполнилось) 18|avez-vous (?:plus de )?18/i,
+        /(?:could|may|might) (?:have|contain) (?:adult|mature|explicit|sensitive) content|(?:are you|you must be|confirm (?:that )?you are) (?:over |at least )?(?:18|eighteen)\b|age verification|only suitable for adults|年齢確認|18歳以上ですか|[满滿] ?18 ?[岁歲]|вам (?:уже )?(?:есть|исполнилось) 18|avez-vous (?:plus de )?18/i,
     ],
     [
         'login',
@@ -46,19 +47,27 @@ function statusReason({ status }: Page): BlockReason | null {
 }
 
 /** Lines in which the site may be speaking: short ones, outside comments, notes, menus and dialogue. */
-function noticeLines({ layout }: Page, firstLine: number, endLine: number): Line[] {
+function noticeLines({ layout }: Page, firstLine: number, endLine: number, words: number): Line[] {
     const isAside = inherited(
         false,
         ({ zone, element }, outer) =>
-            outer || (zone !== null && (/comments|note|hidden/.test(zone) || /nav|footer/.test(element!.name))),
+            outer ||
+            (zone !== null &&
+                (/comments|note|hidden/.test(zone) ||
+                    /nav|footer/.test(element!.name) ||
+                    (words >= BARE_NOTICE_WORDS &&
+                        /modal|popup|dialog/.test(`${element!.name} ${namesOf(element!)}`)))),
     );
     return layout.lines
         .slice(firstLine, endLine)
         .filter(({ text, box }) => text.length < 400 && !isAside(box) && !startsWithSpeech(text));
 }
 
-/** Why the page is not what was asked for, or null. `words` counts the prose that was found on it. */
-export function findBlock(page: Page, story: Stretch | undefined, words: number, isList: boolean): BlockReason | null {
+/** What was found on the page. `isInSerial` is true where it links to other chapters or a site rule knows its text. */
+type Findings = { story: Stretch | undefined; words: number; isInSerial: boolean; isList: boolean };
+
+/** Why the page is not what was asked for, or null. */
+export function findBlock(page: Page, { story, words, isInSerial, isList }: Findings): BlockReason | null {
     const isBrief = words < LONGEST_NOTICE_WORDS && !isList;
     if (
         isBrief &&
@@ -74,7 +83,9 @@ export function findBlock(page: Page, story: Stretch | undefined, words: number,
         return 'paywall';
     }
     const end = story?.endLine ?? 0;
-    const afterTeaser = isBrief ? noticeLines(page, 0, Infinity) : noticeLines(page, Math.max(0, end - 4), end + 8);
+    const afterTeaser = isBrief
+        ? noticeLines(page, 0, Infinity, words)
+        : noticeLines(page, Math.max(0, end - 4), end + 8, words);
     if (words < LONGEST_TEASER_WORDS && afterTeaser.some(({ text }) => PAYWALL.test(text))) {
         return 'paywall';
     }
@@ -82,7 +93,9 @@ export function findBlock(page: Page, story: Stretch | undefined, words: number,
         return null;
     }
 
-    const worded = WORDINGS.find(([, wording]) => afterTeaser.some(({ text }) => wording.test(text)))?.[0];
+    // A very short chapter may itself tell of a lost page or a birthday.
+    const possible = WORDINGS.filter(([reason]) => reason === 'login' || !isInSerial || words < BARE_NOTICE_WORDS);
+    const worded = possible.find(([, wording]) => afterTeaser.some(({ text }) => wording.test(text)))?.[0];
     const asksPassword = controlsOf(page.layout, 'input').some(({ attribs }) => attribs.type === 'password');
     const isLoginPage =
         asksPassword &&
@@ -92,7 +105,7 @@ export function findBlock(page: Page, story: Stretch | undefined, words: number,
 
 /** The link that passes an adult gate. */
 export function findProceedUrl(page: Page): string | null {
-    const passes = clickables(page).filter(
+    const passes = clickables(page.layout).filter(
         ({ text, href }) => /adult=|over18|mature=/i.test(href) || PROCEED.test(linkWords(text)),
     );
     return passes.map(({ href }) => resolveUrl(href, page.base)).find(Boolean) ?? null;

@@ -1,5 +1,6 @@
 import type { ChildNode, Document, Element, ParentNode } from 'domhandler';
 
+import { PLAIN_BREAK } from '../../text/scene-break';
 import { undoHardWraps } from '../../text/undo-hard-wraps';
 import { isText, textOf } from '../dom';
 import { dropCapOf, isDividerImage, isFootnoteLink, writeRuby, writeSuperscript } from './inline-forms';
@@ -190,7 +191,7 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
     function writeSceneBreak(): true {
         if (!isInRow) {
             writer.endLine(box, role);
-            writer.write('* * *');
+            writer.write(PLAIN_BREAK);
             writer.endLine(box, 'sceneBreak');
         }
         return true;

@@ -1,10 +1,12 @@
-import { fragmentOf, placeOf, resolveUrl } from '../addresses';
+import { findChapterLabel } from '../../text/chapter-number';
+import { isSameSite, pathOf, placeOf, resolveUrl } from '../addresses';
 import { selectFirstOf } from '../dom';
 import type { Page } from '../page';
 import type { PageReading } from '../page-reading';
 import type { FoundList } from './chapter-list';
-import { clickTarget, continuesChapter, type Direction, type Neighbour } from './neighbours';
-import { numberedNextPage } from './story-links';
+import { clickTarget } from './clickables';
+import type { Direction, Neighbour } from './neighbours';
+import { continuesChapter, numberedNextPage } from './paging';
 
 type ChapterLinks = Pick<PageReading, 'nextUrl' | 'previousUrl' | 'continuationUrl'>;
 
@@ -14,30 +16,53 @@ function hintedNext(page: Page): Neighbour[] {
     return url ? [{ url, score: Infinity, unit: 'chapter' }] : [];
 }
 
-/** Where a chapter leads: by a site rule's link, else a link that says "chapter", else the list, else any "next". */
-export function chapterLinks(page: Page, neighbours: Record<Direction, Neighbour[]>, list: FoundList): ChapterLinks {
-    // A thread's next page holds other people's replies, not the rest of this post.
-    const isPost = placeOf(page.url) === `#${fragmentOf(page.url)}` || /\/threads\//.test(page.url);
-    const ahead = [...hintedNext(page), ...neighbours.next].filter(({ url }) => !isPost || /post/.test(url));
-    const numbered = isPost ? null : numberedNextPage(page);
-    const candidates: Neighbour[] = numbered ? [...ahead, { url: numbered, score: 0, unit: 'page' }] : ahead;
-    const continuation = candidates.find((neighbour) => continuesChapter(neighbour, page.url));
+/** A link that is named only by its chapter's title, where that is numbered one on from this page's. */
+function numberedNeighbour({ layout, base, url: pageUrl }: Page, wanted: number): string | undefined {
+    const firstFolder = (url: string) => /^\/\D[^/]*\//.exec(pathOf(url))?.[0];
+    return layout.links
+        .filter(
+            ({ text, box }) =>
+                text.includes(`${wanted}`) && box.zone !== 'comments' && findChapterLabel(text)?.number === wanted,
+        )
+        .map(({ href }) => resolveUrl(href, base) ?? '')
+        .find(
+            (url) =>
+                url &&
+                isSameSite(url, pageUrl) &&
+                firstFolder(url) === firstFolder(pageUrl) &&
+                placeOf(url) !== placeOf(pageUrl),
+        );
+}
 
-    const place = list.current ? list.chapters.indexOf(list.current) : -1;
-    const choose = (links: Neighbour[], step: number): string | null => {
-        const listed = place < 0 ? undefined : list.chapters[place + step]?.url;
-        const [best] = links;
-        return (best?.unit === 'chapter' || list.isGuess ? (best?.url ?? listed) : (listed ?? best?.url)) ?? null;
+/** Where a chapter leads: by a site rule's link, else a link that says "chapter", else the list, else any "next". */
+export function chapterLinks(
+    page: Page,
+    neighbours: Record<Direction, Neighbour[]>,
+    list: FoundList,
+    title: string | null,
+): ChapterLinks {
+    // A thread's next page holds other people's replies, not the rest of this post.
+    const isPost = placeOf(page.url).startsWith('#') || /\/threads\//.test(page.url);
+    const isChapter = ({ url }: Neighbour) => !isPost || /post/.test(url);
+    const ahead = [...hintedNext(page), ...neighbours.next].filter(isChapter);
+    const numbered = isPost ? null : numberedNextPage(page);
+    const pages: Neighbour[] = numbered ? [...ahead, { url: numbered, score: 0, unit: 'page' }] : ahead;
+    const continuation = pages.find((neighbour) => continuesChapter(neighbour, page.url));
+
+    const place = list.current ? list.chapters.indexOf(list.current) : NaN;
+    const number = findChapterLabel(title ?? '')?.number;
+    const choose = ([best]: Neighbour[], step: number): string | null => {
+        const listed = list.chapters[place + step]?.url;
+        const found =
+            best?.unit === 'chapter' || list.source === 'links' ? (best?.url ?? listed) : (listed ?? best?.url);
+        return found ?? (number === undefined ? undefined : numberedNeighbour(page, number + step)) ?? null;
     };
     return {
         nextUrl: choose(
             ahead.filter(({ url }) => url !== continuation?.url),
             1,
         ),
-        previousUrl: choose(
-            neighbours.previous.filter(({ url }) => !isPost || /post/.test(url)),
-            -1,
-        ),
+        previousUrl: choose(neighbours.previous.filter(isChapter), -1),
         continuationUrl: continuation?.url ?? null,
     };
 }

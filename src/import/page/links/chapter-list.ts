@@ -8,8 +8,12 @@ import { type ChapterList, inReadingOrder } from './list-order';
 import { listedChapter } from './listed-link';
 import { findMenuList, menuOf, readMenu } from './menu-list';
 
-/** `isGuess` is true of links that only look like a list, and `current` is the entry for the page itself. */
-export type FoundList = ChapterList & { isGuess: boolean; isInMenu: boolean; current: ListedChapter | undefined };
+/** `source` says how sure the list is, since plain links may only look like one. `current` is the entry for the page itself. */
+export type FoundList = ChapterList & {
+    source: 'rule' | 'data' | 'links';
+    isInMenu: boolean;
+    current: ListedChapter | undefined;
+};
 
 function hintedList(page: Page): { listed: ListedChapter[]; current?: ListedChapter } {
     const elements = selectFirstOf(page.hints.chapterLinks, page.document);
@@ -29,7 +33,7 @@ function hintedList(page: Page): { listed: ListedChapter[]; current?: ListedChap
 export function findChapterList(page: Page): FoundList {
     const found = (listed: ListedChapter[], more: Partial<FoundList> = {}): FoundList => ({
         ...inReadingOrder(listed),
-        isGuess: false,
+        source: 'data',
         isInMenu: false,
         ...more,
         current: more.current ?? listed.find(({ url }) => placeOf(url) === placeOf(page.url)),
@@ -37,7 +41,7 @@ export function findChapterList(page: Page): FoundList {
 
     const hinted = hintedList(page);
     if (hinted.listed.length > 0) {
-        return found(hinted.listed, { current: hinted.current });
+        return found(hinted.listed, { source: 'rule', current: hinted.current });
     }
     const menu = findMenuList(page);
     if (menu?.current) {
@@ -46,7 +50,7 @@ export function findChapterList(page: Page): FoundList {
     const links = findLinkList(page);
     const [longest = []] = [findJsonList(page), menu?.listed ?? []].sort((a, b) => b.length - a.length);
     if (links && links.listed.length > longest.length) {
-        return found(links.listed, { isGuess: true, isInMenu: links.isInMenu });
+        return found(links.listed, { source: 'links', isInMenu: links.isInMenu });
     }
     return found(longest);
 }

@@ -44,13 +44,18 @@ export function findJsonList(page: Page): ListedChapter[] {
             .flatMap((object) => Object.keys(object).flatMap((key) => (LIST_KEY.test(key) ? [object[key]] : []))),
     );
     const lists = containers.filter(Array.isArray).map((array) => {
-        const entries = array.filter(isJsonObject).filter((entry) => stringAt(entry, TITLE_KEYS));
+        const entries = array
+            .filter(isJsonObject)
+            .filter((entry) => stringAt(entry, TITLE_KEYS) && entry['@type'] !== 'ListItem');
         const chapterLike = entries.filter(
             (entry) =>
                 findChapterLabel(stringAt(entry, TITLE_KEYS)!) ||
                 /chapter|episode/i.test(stringAt(entry, URL_KEYS) ?? ''),
         );
-        if (entries.length === 0 || !(named.has(array) || chapterLike.length * 2 > entries.length)) {
+        if (
+            entries.length === 0 ||
+            !(named.has(array) || (chapterLike.length > 1 && chapterLike.length * 2 > entries.length))
+        ) {
             return [];
         }
         const addressOf = addressMaker(page, entries);

@@ -1,4 +1,4 @@
-import { findChapterLabel, UNNUMBERED_CHAPTER } from '../../text/chapter-number';
+import { findChapterLabel, looksLikeChapter } from '../../text/chapter-number';
 import { folderOf, isSameSite, pathOf, placeOf, resolveUrl } from '../addresses';
 import { namesOf } from '../dom';
 import { type Box, inherited, type PageLink, rangeSums } from '../layout/layout';
@@ -30,14 +30,10 @@ function templateOf({ box }: PageLink): string {
 
 /** An address with its numbers and its last name blanked, so that one site's chapters look alike. */
 function shapeOf(url: string): string {
-    return pathOf(url)
+    return placeOf(url)
         .replace(/\?.*/, (query) => query.replace(/=[^&]*/g, '='))
         .replace(/\/[^/?]*(?=\?|$)/, '/*')
         .replace(/\d+/g, '0');
-}
-
-function looksLikeChapter(title: string): boolean {
-    return /^#?\d+(?:[.:)、 -]|$)/.test(title) || findChapterLabel(title) !== null || UNNUMBERED_CHAPTER.test(title);
 }
 
 function tally<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, number> {
@@ -154,10 +150,14 @@ export function findLinkList(page: Page): { listed: ListedChapter[]; isInMenu: b
     const likely = signed.length > 0 ? signed : inBox.filter(({ signs }) => signs > 0);
     const shapes = tally(likely, ({ url }) => shapeOf(url));
     const templates = tally(likely, ({ template }) => template);
-    const isCommon = (count = 0) => count * 10 >= likely.length || count >= 5;
-    const entries = inBox.filter(({ url, template, signs }) => {
+    const isCommon = (count = 0) => count * 10 >= likely.length;
+    const entries = inBox.filter(({ link, url, template, signs }) => {
         const [hasShape, hasTemplate] = [isCommon(shapes.get(shapeOf(url))), isCommon(templates.get(template))];
-        return (hasShape && hasTemplate) || (signs >= 1 && hasShape) || (signs >= 2 && hasTemplate);
+        return (
+            (hasShape && hasTemplate) ||
+            (signs >= 1 && (hasShape || hasTemplate)) ||
+            findChapterLabel(link.text)?.start === 0
+        );
     });
     const listed = listedOnce(withoutLatest(page, entries)).map(({ link, url }) =>
         listedChapter(link.element, link.text, url),

@@ -1,11 +1,12 @@
 import type { Element } from 'domhandler';
 
-import { folderOf, isSameSite, pathOf, placeOf, resolveUrl } from '../addresses';
-import { isPlainElement, isText, namesOf, parentOf, textOf } from '../dom';
-import { controlsOf, type PageLink } from '../layout/layout';
+import { folderOf, isSameSite, placeOf, resolveUrl } from '../addresses';
+import { isPlainElement, isText, namesOf, parentOf } from '../dom';
+import { controlsOf } from '../layout/layout';
 import { nameWords } from '../layout/zones';
 import type { Page } from '../page';
-import type { Stretch } from '../story/find-story';
+import type { Stretch } from '../story/stretch';
+import { type Clickable, clickables, clickTarget } from './clickables';
 import { LINK_WORDS, linkWords } from './link-words';
 
 export type Direction = 'next' | 'previous';
@@ -30,21 +31,6 @@ const SCRIPT_VARIABLES = {
 const NOT_A_CHAPTER =
     /comment-page|[?&](?:c|comment_?|review_?)page|[?&](?:comments|reviews)=|#comments?|\/(?:login|signup|register)\b/i;
 
-/** The address that a button's script goes to. */
-export function clickTarget({ attribs }: Element): string | undefined {
-    const scripted = /location(?:\.href)?\s*=\s*["']([^"']+)["']\s*(?:;|$)/.exec(attribs.onclick ?? '')?.[1];
-    return scripted ?? attribs['data-href'] ?? attribs['data-url'];
-}
-
-/** Links, and buttons that act as links. */
-export function clickables({ layout }: Page): Pick<PageLink, 'element' | 'href' | 'text' | 'line'>[] {
-    const buttons = [...controlsOf(layout, 'button'), ...controlsOf(layout, 'input')].flatMap((element) => {
-        const href = clickTarget(element);
-        return href ? [{ element, href, text: element.attribs.value ?? textOf(element), line: -1 }] : [];
-    });
-    return [...layout.links, ...buttons];
-}
-
 /** What a link says where it shows only a picture or an icon. */
 function silentLabel({ attribs, children }: Element): string {
     const picture = children.find(isPlainElement)?.attribs;
@@ -67,13 +53,19 @@ function rate(element: Element, text: string, direction: Direction): Omit<Neighb
     const words = LINK_WORDS[direction].test(lead) ? lead : label;
     const isSaid = LINK_WORDS[direction].test(words);
     const isTitled =
-        !isSaid && LINK_WORDS[`${direction}Titled`].test(words) && (isNamed || /[:：>»→<«←]|chap/i.test(text));
+        !isSaid &&
+        LINK_WORDS[`${direction}Titled`].test(words) &&
+        (isNamed || /[:：>»→<«←\d]|chap/i.test(text) || element.children.some(isPlainElement));
     const isArrow = !label && signs.arrow.test(text);
     const opposite = LINK_WORDS[direction === 'next' ? 'previous' : 'next'];
     if (!(isNamed || isSaid || isTitled || isArrow) || opposite.test(words)) {
         return null;
     }
-    if (LINK_WORDS.otherUnit.test(words.slice(0, 16)) || /disabled/.test(namesOf(element))) {
+    if (
+        LINK_WORDS.otherUnit.test(words.split(' ', 2).join(' ')) ||
+        /(?:^|\s)disabled(?!:)/.test(namesOf(element)) ||
+        element.attribs.disabled !== undefined
+    ) {
         return null;
     }
     const unit = LINK_WORDS.chapterUnit.test(words) ? 'chapter' : LINK_WORDS.pageUnit.test(words) ? 'page' : null;
@@ -99,72 +91,52 @@ function unlinkedNeighbour({ layout, url }: Page, direction: Direction): string 
 }
 
 /** Cheap signs that a link is worth rating, since a page may hold thousands. */
-const MAY_LEAD = {
-    next: /next|suiv|sigu|pr[oó]|segu|succ|näch|weit|volg|nast|след|дал|впер|наст|sau|tiếp|selan|berik|sonr|التالي|[下次다>›»→⇒▶►]/i,
-    previous: /pr[eé]|anter|vor|zur|popr|пред|назад|попер|trước|sebel|önce|السابق|[上前이<‹«←⇐◀◄]/i,
-};
+const MAY_LEAD =
+    /^$|next|pr[eéoó]|suiv|s[ie]gu|succ|näch|weit|vo[lr]|nast|anter|zur|popr|след|дал|пер|наст|пред|назад|sau|tiếp|trước|se[lb]|berik|sonr|önce|ال|[下次다上前이>›»→⇒▶►<‹«←⇐◀◄]/i;
 
-/** Every link that may lead to the next or previous page, best first. */
-export function findNeighbours(page: Page, direction: Direction, story: Stretch | undefined): Neighbour[] {
-    const found: Neighbour[] = [];
-    const add = (href: string | undefined, rating: Omit<Neighbour, 'url'>) => {
-        const url = resolveUrl(href, page.base);
-        if (!url || NOT_A_CHAPTER.test(url) || placeOf(url) === placeOf(page.url) || !isSameSite(url, page.url)) {
-            return;
-        }
-        // On the last chapter, many sites point "next" at the story's own page.
-        const leadsUp =
-            placeOf(url) === pathOf(url) &&
-            !url.includes('?') &&
-            folderOf(url) !== folderOf(page.url) &&
-            folderOf(page.url).startsWith(folderOf(url));
-        if (!leadsUp) {
-            found.push({ url, ...rating });
-        }
-    };
-
-    const { name } = SIGNS[direction];
-    for (const { element, href, text, line } of clickables(page)) {
-        const { attribs, parent } = element;
-        const around = `${attribs.class} ${attribs.id} ${attribs.rel} ${(parent as Element | null)?.attribs?.class}`;
-        const mayLead = !text || MAY_LEAD[direction].test(text) || name.test(around) || leadIn(element) !== '';
-        const rating = mayLead ? rate(element, text, direction) : null;
-        if (rating) {
-            const isInStory = story !== undefined && line >= story.firstLine && line < story.endLine;
-            add(href.startsWith('javascript:') ? clickTarget(element) : href, {
-                ...rating,
-                score: rating.score + (isInStory ? 1 : 0),
-            });
-        }
-    }
-    for (const { attribs } of controlsOf(page.layout, 'link')) {
-        if (attribs.rel === direction.slice(0, 4)) {
-            add(attribs.href, { score: 1.5, unit: null });
-        }
-    }
-    if (found.length === 0) {
-        add(unlinkedNeighbour(page, direction), { score: 1, unit: null });
-    }
-    return found.sort((a, b) => b.score - a.score);
+function mayLead({ element, text }: Clickable): boolean {
+    const { attribs, parent } = element;
+    const names = `${attribs.class}${attribs.id}${attribs.rel}${(parent as Element | null)?.attribs?.class}`;
+    return MAY_LEAD.test(text) || /next|prev/i.test(names) || leadIn(element) !== '';
 }
 
-const PAGE_SUFFIX = /(?:[_-](\d{1,2})(?=\.\w+$|$)|\/(?:page[/-]?)?(\d{1,2})$|[?&](?:page|p|pg)=(\d+)$)/;
+function isOtherPage(url: string, pageUrl: string): boolean {
+    // On the last chapter, many sites point "next" at the story's own page.
+    const [folder, pageFolder] = [folderOf(url), folderOf(pageUrl)];
+    const leadsUp = !/[?#]/.test(url) && folder !== pageFolder && pageFolder.startsWith(folder);
+    return !leadsUp && !NOT_A_CHAPTER.test(url) && placeOf(url) !== placeOf(pageUrl) && isSameSite(url, pageUrl);
+}
 
-/** Whether `url` is the page after `pageUrl` in one chapter: `12.html`, `12_2.html`, `12_3.html`, or `?page=2`. */
-export function continuesChapter({ url, unit }: Neighbour, pageUrl: string): boolean {
-    const [next, current] = [pathOf(url), pathOf(pageUrl)];
-    const suffix = PAGE_SUFFIX.exec(next);
-    if (!suffix) {
-        return false;
-    }
-    const number = Number(suffix[1] ?? suffix[2] ?? suffix[3]);
-    const stem = next.replace(PAGE_SUFFIX, '');
-    if (stem === current) {
-        return number === 2 && (unit !== 'chapter' || /^[_?&]/.test(suffix[0]));
-    }
-    // `/12/2` to `/12/3` is as often the next chapter, so it needs more than its shape.
-    const isPaged = /page|pg=/.test(suffix[0]) || /\d_\d{1,2}(?:\.\w+)?$/.test(next) || unit === 'page';
-    const isNumberedByPage =
-        unit === 'page' && !/^_|page|pg=/.test(suffix[0]) && !/[a-z]-[a-z\d]|\d/.test(stem.split('/').at(-1)!);
-    return isPaged && !isNumberedByPage && number > 2 && stem === current.replace(PAGE_SUFFIX, '');
+/** Every link that may lead to the next or the previous page, best first. */
+export function findNeighbours(page: Page, story: Stretch | undefined): Record<Direction, Neighbour[]> {
+    const links = clickables(page.layout).filter(mayLead);
+
+    const toward = (direction: Direction): Neighbour[] => {
+        const found: Neighbour[] = [];
+        const add = (href: string | undefined, unit: Neighbour['unit'], score: number) => {
+            const url = resolveUrl(href, page.base);
+            if (url && isOtherPage(url, page.url)) {
+                found.push({ url, unit, score });
+            }
+        };
+        for (const { element, href, text, line } of links) {
+            const rating = rate(element, text, direction);
+            const isInStory = story !== undefined && line >= story.firstLine && line < story.endLine;
+            if (rating) {
+                add(
+                    /^(?:javascript:|#$)/.test(href) ? clickTarget(element) : href,
+                    rating.unit,
+                    rating.score + Number(isInStory),
+                );
+            }
+        }
+        for (const { attribs } of controlsOf(page.layout, 'link')) {
+            add(attribs.rel === direction.slice(0, 4) ? attribs.href : undefined, null, 1.5);
+        }
+        if (found.length === 0) {
+            add(unlinkedNeighbour(page, direction), null, 1);
+        }
+        return found.sort((a, b) => b.score - a.score);
+    };
+    return { next: toward('next'), previous: toward('previous') };
 }

@@ -1,10 +1,7 @@
 import { comparable } from '../../text/tidy-text';
 import { folderOf, isSameSite, pathOf, resolveUrl } from '../addresses';
-import { textOf } from '../dom';
-import { controlsOf } from '../layout/layout';
 import type { Page } from '../page';
 import { LINK_WORDS, linkWords } from './link-words';
-import type { Neighbour } from './neighbours';
 
 const MOST_CONTENTS_URLS = 4;
 const STORY_META = ['og:novel:read_url', 'og:novel:novel_url'];
@@ -27,7 +24,7 @@ export function findStoryLinks(page: Page, storyTitle: string | null): StoryLink
     };
     for (const { href, text } of page.layout.links) {
         const words = text.length < 40 ? linkWords(text) : '';
-        if (LINK_WORDS.contents.test(words)) {
+        if (LINK_WORDS.contents.test(words) && !/chapter[-/]\d/.test(href)) {
             offer(href, 4);
         } else if (LINK_WORDS.first.test(words)) {
             firstChapterUrl ??= resolveUrl(href, page.base);
@@ -45,34 +42,4 @@ export function findStoryLinks(page: Page, storyTitle: string | null): StoryLink
     STORY_META.forEach((name) => offer(page.meta.get(name), 2));
     const contentsUrls = [...scores].sort((a, b) => b[1] - a[1]).map(([url]) => url);
     return { contentsUrls: contentsUrls.slice(0, MOST_CONTENTS_URLS), firstChapterUrl };
-}
-
-const PAGE_NUMBER = /(?:[?&](?:page|p|pg|toc|pagenum)=|\/(?:page|trang)[-/]?|index_)(\d+)/i;
-
-/** The page after this one in a paged list or chapter, by its number in the address, as pagers often have no "next". */
-export function numberedNextPage(page: Page): string | null {
-    const wanted = Number(PAGE_NUMBER.exec(page.url)?.[1] ?? 1) + 1;
-    const stemOf = (url: string) =>
-        folderOf(url.replace(PAGE_NUMBER, (part) => (part.startsWith('?') ? '?' : '')).replace(/\/\.\w+$/, ''));
-    const options = controlsOf(page.layout, 'select').flatMap(({ children }) => children);
-    const hrefs = [
-        ...page.layout.links.filter(({ box }) => box.zone !== 'comments').map(({ href }) => href),
-        ...options.map((option) => ('attribs' in option && textOf(option) ? (option.attribs.value ?? '') : '')),
-    ];
-    const urls = hrefs
-        .filter((href) => Number(PAGE_NUMBER.exec(href)?.[1]) === wanted)
-        .map((href) => resolveUrl(href, page.base));
-    return (
-        urls
-            .find((url) => url && !/#(?:comments|reviews)/.test(url) && stemOf(url) === stemOf(page.url))
-            ?.replace(/#.*/, '') ?? null
-    );
-}
-
-/** A list's next page is the list's own address with a little added, and never one of its chapters. */
-export function nextListPage(page: Page, neighbours: Neighbour[], chapterUrls: Set<string>): string | null {
-    const stem = folderOf(page.url).replace(/(?:\/page)?[/_-]\d{1,3}\/$|\/$/, '');
-    const isMoreOfList = ({ url, unit }: Neighbour) =>
-        unit !== 'chapter' && !chapterUrls.has(url) && pathOf(url).startsWith(stem);
-    return numberedNextPage(page) ?? neighbours.find(isMoreOfList)?.url ?? null;
 }

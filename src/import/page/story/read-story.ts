@@ -1,7 +1,9 @@
 import { type CleanText, cleanParagraphs } from '../../text/clean-paragraphs';
 import { findSupportLinks, uniqueSupportLinks } from '../../text/support-links';
+import { layOut } from '../layout/lay-out';
 import type { Layout } from '../layout/layout';
-import type { Stretch } from './find-story';
+import { parseHtml } from '../parse-page';
+import { type Stretch, wholeBox } from './stretch';
 import { type Titles, withinBookFences, withoutSiteLines } from './site-lines';
 import { pageSupportLinks, storyLines } from './story-lines';
 
@@ -20,4 +22,10 @@ export function readStory(layout: Layout, stretches: Stretch[], titles: Titles):
             ...pageSupportLinks(layout, stretches[0]?.box),
         ]),
     };
+}
+
+/** The same for markup that is all story. */
+export function readBody(html: string, titles: Titles): CleanText {
+    const layout = layOut(parseHtml(html), html);
+    return readStory(layout, [wholeBox(layout.root)], titles);
 }

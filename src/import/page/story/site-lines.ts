@@ -72,7 +72,9 @@ function isLinkLine(paragraph: Paragraph, isAtEdge: boolean): boolean {
     const leadsAway = links.some(({ href }) => !href.startsWith('#'));
     const unlinked = comparable(cutRanges(paragraph, links).text).length;
     const isAdvert = /^[[(].*[\])]$/.test(text) || (SHOP_LINK.test(text) && text.length < LONGEST_SITE_LINE);
-    const isAllLinks = unlinked === 0 || (links.length > 1 && linkedLength(paragraph) > unlinked * 2);
+    const isAttribution = /^[-–—]/.test(text);
+    const isAllLinks =
+        (unlinked === 0 && !isAttribution) || (links.length > 1 && linkedLength(paragraph) > unlinked * 2);
     return isNavigationText(text) || (isAtEdge && leadsAway && !startsWithSpeech(text) && (isAdvert || isAllLinks));
 }
 

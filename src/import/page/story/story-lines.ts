@@ -2,7 +2,7 @@ import type { SupportLink } from '@/models/chapter';
 
 import { toSupportLink } from '../../text/support-links';
 import { type Box, inherited, isInside, type Layout, type Line, rangeSums, type Zone } from '../layout/layout';
-import type { Stretch } from './find-story';
+import type { Stretch } from './stretch';
 
 /** The lines of a stretch that are story, and those that markup sets apart as the author's notes. */
 export function storyLines(layout: Layout, { box: container, firstLine, endLine }: Stretch): Line[] {

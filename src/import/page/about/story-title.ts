@@ -1,0 +1,95 @@
+import { findChapterLabel } from '../../text/chapter-number';
+import { comparable } from '../../text/tidy-text';
+import { folderOf, pathOf, resolveUrl } from '../addresses';
+import { textOf } from '../dom';
+import { LINK_WORDS, linkWords } from '../links/link-words';
+import { hintedText, type Page } from '../page';
+import {
+    isChapterName,
+    isSiteName,
+    isTitleLine,
+    NOT_A_TITLE_LINK,
+    titleMatcher,
+    titleParts,
+    withoutSalesWords,
+} from './title-parts';
+
+const STORY_META = ['og:novel:book_name', 'og:novel:novel_name', 'og:novel:name'];
+const INDEX_HEADING = /^(?:chapter index|table of contents) (?:for|of) (.+?)(?: by \S+)?$/i;
+
+/** A link back to the story is named after it, and so is a piece of the page's `title`. */
+function linkedTitle(page: Page, written: string[]): string | undefined {
+    const isInTitle = titleMatcher(page);
+    const folder = folderOf(page.url);
+    // The last piece is the site's name, unless all before it is the chapter's.
+    const endsWithSite = written.length > 1 && !written.slice(0, -1).every(isChapterName);
+    const parts = (
+        endsWithSite && (written.length > 2 || !isChapterName(written[1]!)) ? written.slice(0, -1) : written
+    ).map(comparable);
+    const rated = page.layout.links.flatMap(({ text, href }) => {
+        const url = isInTitle(text) && !isChapterName(text) && !isSiteName(page, text) && resolveUrl(href, page.base);
+        if (!url || pathOf(url) === '' || pathOf(url) === pathOf(page.url) || NOT_A_TITLE_LINK.test(url)) {
+            return [];
+        }
+        const own = comparable(text);
+        const isAbove = folder.startsWith(folderOf(url));
+        const opensPart = parts.some(
+            (part) => own.startsWith(part) || (part.startsWith(own) && (isAbove || own.length * 3 > part.length)),
+        );
+        const fit = parts.includes(own) ? 2 : opensPart ? 1 : 0;
+        const isStoryPage = isAbove && folderOf(url).length > 8;
+        return fit > 0 || isStoryPage ? [{ text, score: fit + (isAbove ? 1 : 0) + Math.min(own.length, 30) / 20 }] : [];
+    });
+    return rated.sort((a, b) => b.score - a.score)[0]?.text.split(' | ')[0];
+}
+
+function isBlog({ meta }: Page): boolean {
+    return meta.has('article:published_time') || /wordpress|blogger|ghost/i.test(meta.get('generator') ?? '');
+}
+
+/** `pageIs` says whether the page is one chapter of the story or stands for all of it. */
+export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story'): string | null {
+    const written = titleParts(page);
+    const headings = page.layout.lines.filter(isTitleLine);
+    const stated =
+        hintedText(page, 'storyTitle') ??
+        STORY_META.map((name) => page.meta.get(name)).find(Boolean) ??
+        (pageIs === 'chapter'
+            ? linkedTitle(page, written)
+            : headings.map(({ text }) => INDEX_HEADING.exec(text)?.[1]).find(Boolean));
+    if (stated) {
+        return stated;
+    }
+
+    const isStory = (text: string) =>
+        text !== '' && !isSiteName(page, text) && !isChapterName(text) && !LINK_WORDS.contents.test(linkWords(text));
+    // "The Tale Chapter 3: The Toll" names the story before the chapter.
+    const [part] = written
+        .map((text) => text.slice(0, findChapterLabel(text)?.start).replace(/[\s,:–—-]+$/, ''))
+        .filter(isStory);
+    const namesOnlyPost = part === written[0] || (part !== written.at(-1) && /[–—]/.test(page.title));
+    if (
+        pageIs === 'chapter' &&
+        written.length > 1 &&
+        isBlog(page) &&
+        namesOnlyPost &&
+        (written.length === 2 || isChapterName(written[0]!))
+    ) {
+        return written.at(-1)!;
+    }
+    const [h1] = headings
+        .flatMap(({ box: { element } }) => (element?.name === 'h1' ? [element] : []))
+        .slice(0, 1)
+        .map(textOf);
+    if (!part) {
+        return (
+            written.find((text) => isSiteName(page, text)) ??
+            page.meta.get('og:site_name') ??
+            (h1 && isStory(h1) ? h1 : null)
+        );
+    }
+    // The page's own heading is the same title without the words added for search engines.
+    const shown = withoutSalesWords(h1?.split(' | ')[0] ?? '');
+    const agrees = comparable(shown).startsWith(comparable(part)) || comparable(part).startsWith(comparable(shown));
+    return isStory(shown) && agrees && titleMatcher(page)(shown) ? shown : part;
+}

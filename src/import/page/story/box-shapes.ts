@@ -1,0 +1,41 @@
+import { namesOf } from '../dom';
+import type { Box } from '../layout/layout';
+import { nameWords } from '../layout/zones';
+
+const STORY_NAME =
+    / (?:(?:chapter|chap|chp|chr|entry|post|article|story|novel|episode|reading|reader|read|text|message|fic|book) ?(?:content|text|body|inner|raw|c)|userstuff|honbun|bb wrapper) /;
+const BLURB_NAME = / (?:summary|synopsis|description|desc|excerpt|blurb|about) /;
+const PART_OF_A_PARAGRAPH = new Set(['p', 'tr', 'tbody', 'li']);
+
+function wordsOf({ element }: Box): string {
+    return element ? nameWords(`${namesOf(element)} ${element.attribs.itemprop ?? ''}`) : '';
+}
+
+export function isNamedAsStory(box: Box): boolean {
+    return STORY_NAME.test(wordsOf(box));
+}
+
+export function isNamedAsBlurb(box: Box): boolean {
+    return BLURB_NAME.test(wordsOf(box));
+}
+
+/** Equal for boxes that one template made. A box with no class or id has only its tag. */
+export function signatureOf({ element }: Box): string {
+    const names = element?.attribs.class ?? element?.attribs.id;
+    const stable = names?.replace(/\S+/g, (name) => (/\d/.test(name) ? name.slice(0, 3) : name)).trim();
+    return stable ? `${element?.name} ${stable}` : (element?.name ?? '');
+}
+
+/** The box that a line is a paragraph of: the nearest that holds more than that paragraph, or is named as the story. */
+export function holderOf(start: Box): Box {
+    let box = start;
+    while (box.parent) {
+        const isWrapper =
+            PART_OF_A_PARAGRAPH.has(box.element!.name) || (box.endLine - box.firstLine < 2 && !isNamedAsStory(box));
+        if (!isWrapper) {
+            break;
+        }
+        box = box.parent;
+    }
+    return box;
+}

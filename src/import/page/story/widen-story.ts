@@ -1,0 +1,99 @@
+import type { Box } from '../layout/layout';
+import { isNamedAsBlurb, isNamedAsStory, signatureOf } from './box-shapes';
+import type { Scale, Stretch } from './stretch';
+
+/** Between two parts of one story there may be a stray link. Between two forum posts there are many. */
+const MOST_LINK_LINES_BETWEEN = 1;
+const SENTENCE_WEIGHT = 20;
+/** A few paragraphs. This much prose beside a story is taken for more of it, whatever box it is in. */
+const PASSAGE_WEIGHT = 1200;
+const GRID_NAME = /^\w+ (?:row|col|container|wrap|clear)/;
+
+/**
+ * Takes in what a story goes on in outside its heaviest box: loose paragraphs around that box, and neighbours made by
+ * the same template. A box that is named as the story is believed, and only its like may join it.
+ */
+export function widenStory(seed: Stretch, scope: Box, { lines, weightOf, linkLinesIn, trustOf }: Scale): Stretch {
+    const story = { ...seed };
+    let isNamed = false;
+
+    function continuesStory(neighbour: Box, inner: Box): boolean {
+        const { firstLine, endLine } = neighbour;
+        const weight = weightOf(firstLine, endLine);
+        const isProse = weight > (endLine - firstLine) * SENTENCE_WEIGHT || (weight > 0 && endLine - firstLine < 3);
+        if (
+            !isProse ||
+            linkLinesIn(firstLine, endLine) * 5 > endLine - firstLine ||
+            trustOf(neighbour) < trustOf(inner)
+        ) {
+            return false;
+        }
+        const signature = signatureOf(inner);
+        const wrapsOnlyStory = inner.firstLine >= story.firstLine - 2 && inner.endLine <= story.endLine + 2;
+        if (signatureOf(neighbour) === signature) {
+            const isTelling = signature.includes(' ') && !GRID_NAME.test(signature);
+            return (
+                (isTelling && (weight > SENTENCE_WEIGHT || endLine - firstLine === 1)) ||
+                weight > PASSAGE_WEIGHT ||
+                (wrapsOnlyStory && !isNamed && weight > SENTENCE_WEIGHT * 4)
+            );
+        }
+        const isParagraph = /^(?:p|blockquote|pre)$/.test(neighbour.element!.name);
+        return (
+            !isNamed &&
+            !isNamedAsBlurb(neighbour) &&
+            (isParagraph ? isBare(inner) && wrapsOnlyStory : weight > PASSAGE_WEIGHT)
+        );
+    }
+
+    function extend(inner: Box, outer: Box, step: 1 | -1): void {
+        let index = step > 0 ? inner.endLine : inner.firstLine - 1;
+        while (index >= outer.firstLine && index < outer.endLine) {
+            const neighbour = childOf(outer, lines[index]!.box);
+            const [first, end] = neighbour ? [neighbour.firstLine, neighbour.endLine] : [index, index + 1];
+            const between = step > 0 ? linkLinesIn(story.endLine, first) : linkLinesIn(end, story.firstLine);
+            if (between > MOST_LINK_LINES_BETWEEN) {
+                return;
+            }
+            if (
+                neighbour
+                    ? continuesStory(neighbour, inner)
+                    : !isNamed && isBare(inner) && weightOf(first, end) > SENTENCE_WEIGHT
+            ) {
+                story.box = outer;
+                story.firstLine = Math.min(story.firstLine, first);
+                story.endLine = Math.max(story.endLine, end);
+            }
+            index = step > 0 ? end : first - 1;
+        }
+    }
+
+    for (let inner = seed.box; inner !== scope && inner.parent; inner = inner.parent) {
+        isNamed ||= isNamedAsStory(inner);
+        const holdsOtherProse =
+            weightOf(inner.firstLine, inner.endLine) > weightOf(story.firstLine, story.endLine) * 1.25;
+        if (holdsOtherProse) {
+            break;
+        }
+        extend(inner, inner.parent, -1);
+        extend(inner, inner.parent, 1);
+    }
+    return story;
+}
+
+/** A box that an editor or a paste made inside a story, and not one that the site's theme made around it. */
+function isBare({ element }: Box): boolean {
+    return (
+        !/^(?:article|main|td|body)$/.test(element!.name) &&
+        !/content|text|chapter|story/i.test(element!.attribs.id ?? '')
+    );
+}
+
+/** The child of `outer` that holds `box`, or null where `box` is `outer` itself. */
+function childOf(outer: Box, box: Box): Box | null {
+    let child: Box | null = box;
+    while (child && child.parent !== outer) {
+        child = child.parent;
+    }
+    return child;
+}
