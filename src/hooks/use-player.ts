@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { PlayerState } from '@/playback/player';
+import { isListening } from '@/playback/player-store';
 import { player } from '@/runtime/player';
 
 export function usePlayer<Selected>(select: (state: PlayerState) => Selected): Selected {
@@ -9,5 +10,5 @@ export function usePlayer<Selected>(select: (state: PlayerState) => Selected): S
 
 /** Whether Pause is the button to show: the voice is sounding, or about to. */
 export function useIsPlaying(): boolean {
-    return usePlayer(({ status }) => status === 'playing' || status === 'waiting');
+    return usePlayer(isListening);
 }

@@ -1,11 +1,38 @@
+import { showFailure } from '@/stores/notice-store';
 import { loadSettings } from '@/stores/settings-store';
+import { lastListenedStoryId } from '@/storage/story-storage';
 
+import { startAutoImport } from './auto-import';
+import { clock } from './clock';
 import { database } from './database';
+import { player, warmUpPlayer } from './player';
+import { sync } from './sync';
+
+// Long enough for the first screen to be drawn before the voice starts to compete with it.
+const WARM_UP_DELAY_MS = 300;
 
 let starting: Promise<void> | undefined;
 
-/** Opens what every screen needs. It runs once, however often it is called. */
+/** Loads the last story, paused, so that going on is one tap. */
+async function reopenLastStory(): Promise<void> {
+    const storyId = await lastListenedStoryId(database);
+    if (storyId && player.store.getState().status === 'idle') {
+        await player.open({ storyId, play: false });
+    }
+}
+
+async function start(): Promise<void> {
+    await Promise.all([database.ready(), loadSettings()]);
+    void sync.start();
+    reopenLastStory().catch(showFailure);
+    void clock.sleep(WARM_UP_DELAY_MS).then(() => {
+        startAutoImport();
+        return warmUpPlayer();
+    });
+}
+
+/** Resolves once screens can read the library; the rest goes on behind them. It runs once, however often it is called. */
 export function startApp(): Promise<void> {
-    starting ??= Promise.all([database.ready(), loadSettings()]).then(() => undefined);
+    starting ??= start();
     return starting;
 }
