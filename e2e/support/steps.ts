@@ -8,7 +8,7 @@ export async function openTab(page: Page, name: 'Library' | 'Search' | 'Settings
         await page.goto('/');
     }
     const tab = page.getByRole('tab', { name, exact: true });
-    const wayBack = button(page, /^(Back|Close player|Exit)$/);
+    const wayBack = button(page, /^(Back|Exit)$/);
     await expect(async () => {
         if (await wayBack.isVisible()) {
             await wayBack.click({ timeout: 2000 });

@@ -4,6 +4,7 @@ import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -46,7 +47,7 @@ export default function RootLayout() {
             <SafeAreaProvider>
                 <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
                 <KeyboardProvider>
-                    <ActionSheetProvider>
+                    <ActionSheetProvider useNativeDriver={Platform.OS !== 'web'}>
                         {failure === null ? <Navigator /> : <StartFailure reason={failure} />}
                     </ActionSheetProvider>
                 </KeyboardProvider>

@@ -47,7 +47,7 @@ export default function TabLayout() {
                 tabBarActiveTintColor: colors['tab-active'],
                 tabBarInactiveTintColor: colors.muted,
                 tabBarLabelPosition: 'below-icon',
-                tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+                tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
                 tabBarStyle: { height: 58 + insets.bottom, paddingTop: 2 },
             }}
         >

@@ -34,14 +34,14 @@ function PronunciationForm({ term, entry, entries, onClose }: FormProps) {
         setErrors({});
     }
 
-    async function whenValid(use: (pronunciation: Pronunciation) => Promise<void>) {
+    async function whenValid(act: (pronunciation: Pronunciation) => Promise<void>) {
         const checked = await checkPronunciation(
             draft,
             entries.filter(({ id }) => id !== entry?.id),
         );
         setErrors(checked.errors);
         if (checked.pronunciation) {
-            await use(checked.pronunciation);
+            await act(checked.pronunciation);
         }
     }
 

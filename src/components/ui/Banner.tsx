@@ -21,7 +21,11 @@ export function Banner({ title, message, tone = 'info', icon, action, children }
     return (
         <View className="gap-3 rounded-card bg-card p-3.5">
             <View className="flex-row items-center">
-                <View role={isError ? 'alert' : undefined} className="flex-1 flex-row gap-2.5">
+                <View
+                    role={isError ? 'alert' : undefined}
+                    aria-live={isError ? 'polite' : undefined}
+                    className="flex-1 flex-row gap-2.5"
+                >
                     <Icon
                         name={icon ?? (isError ? 'alert-circle' : 'information-circle')}
                         color={isError ? 'error' : 'accent'}

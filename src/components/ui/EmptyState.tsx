@@ -13,7 +13,7 @@ type Props = {
 
 export function EmptyState({ title, message, icon, children }: Props) {
     return (
-        <View className="w-full max-w-[360px] items-center gap-2 self-center px-6 pt-16 pb-6">
+        <View className="w-full max-w-[360px] items-center gap-2 self-center px-6 pt-10 pb-6">
             {icon && (
                 <View className="mb-2 size-20 items-center justify-center rounded-full bg-card">
                     <Icon name={icon} size={32} color="accent" />

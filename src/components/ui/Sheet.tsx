@@ -37,10 +37,11 @@ export function Sheet({ title, onClose, hasUnsavedText, footer, children }: Prop
             <Pressable accessible={false} tabIndex={-1} onPress={close} className="absolute inset-0 bg-scrim" />
             <KeyboardAvoidingView
                 behavior="padding"
+                keyboardVerticalOffset={-insets.bottom}
                 style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 28, pointerEvents: 'box-none' }}
             >
                 <Animated.View style={{ flexShrink: 1, pointerEvents: 'box-none', transform: [{ translateY: drop }] }}>
-                    <View className="w-full max-w-page shrink self-center rounded-t-2xl bg-background">
+                    <View className="w-full max-w-page shrink self-center rounded-t-2xl border-t border-border bg-background">
                         <View className="flex-row items-center gap-2 pt-2 pr-2 pl-5">
                             <Text role="heading" numberOfLines={2} className="flex-1 text-title font-bold text-fg">
                                 {title}

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { whyVoiceIsMissing } from '@/runtime/neural-voice';
 import { player } from '@/runtime/player';
 import { isEnglish } from '@/utils/language';
 import { NEURAL_VOICES } from '@/voices/neural/voice-catalog';
@@ -77,7 +78,13 @@ export function VoiceSheet({ title, language, ownWords, chosenId, fallback, onCh
                         : 'They read English only, and this story is in another language.'
                 }
             >
-                {NEURAL_VOICES.map((voice) => row(voice, !allowsNeural))}
+                {NEURAL_VOICES.map((voice) => {
+                    const whyMissing = whyVoiceIsMissing(voice.id);
+                    return row(
+                        { ...voice, description: whyMissing ?? voice.description },
+                        !allowsNeural || whyMissing !== null,
+                    );
+                })}
             </Section>
             <Section
                 title="System voices"

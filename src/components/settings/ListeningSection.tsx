@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Text } from 'react-native';
+
+import { Row, RowFrame } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Segments } from '@/components/ui/Segments';
+import { Stepper } from '@/components/ui/Stepper';
+import { useSystemVoices } from '@/components/voices/use-system-voices';
+import { voiceName } from '@/components/voices/voice-options';
+import { VoiceSheet } from '@/components/voices/VoiceSheet';
+import { SPEED_RANGE } from '@/models/settings';
+import { player } from '@/runtime/player';
+import { changeSettings, useSettingsStore } from '@/stores/settings-store';
+import { formatSpeed } from '@/utils/format-speed';
+
+const EXPRESSION_LEVELS = [
+    { value: 'off', label: 'Off' },
+    { value: 'subtle', label: 'Subtle' },
+    { value: 'full', label: 'Full' },
+] as const;
+
+export function ListeningSection() {
+    const { defaultVoiceId, speed, expression } = useSettingsStore();
+    const installed = useSystemVoices('en') ?? [];
+    const [isPicking, setIsPicking] = useState(false);
+
+    return (
+        <Section title="Listening">
+            <Row
+                icon="mic-outline"
+                label="Default voice"
+                value={voiceName(defaultVoiceId, installed)}
+                onPress={() => setIsPicking(true)}
+            />
+            <Row icon="speedometer-outline" label="Speed">
+                <Stepper
+                    label="speed"
+                    value={speed}
+                    range={SPEED_RANGE}
+                    format={formatSpeed}
+                    onChange={(value) => player.setSpeed(value)}
+                />
+            </Row>
+            <Row
+                icon="text-outline"
+                label="Dictionary"
+                detail="Teach the voices how to say a name"
+                onPress={() => router.push('/dictionary')}
+            />
+            <RowFrame>
+                <Text className="text-label text-fg">Expression</Text>
+                <Segments
+                    label="Expression"
+                    options={EXPRESSION_LEVELS}
+                    value={expression}
+                    onChange={(level) => changeSettings({ expression: level })}
+                />
+                <Text className="text-detail text-muted">
+                    Emphasis and pacing in action scenes and intense dialogue.
+                </Text>
+            </RowFrame>
+            {isPicking && (
+                <VoiceSheet
+                    title="Default voice"
+                    language="en"
+                    chosenId={defaultVoiceId}
+                    onChoose={(voiceId) => changeSettings({ defaultVoiceId: voiceId })}
+                    onClose={() => setIsPicking(false)}
+                />
+            )}
+        </Section>
+    );
+}

@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { useChoices, type Choice } from '@/hooks/use-choices';
+import type { ChapterSummary } from '@/models/chapter';
+import { database } from '@/runtime/database';
+import { importer } from '@/runtime/importer';
+import { CHAPTER_PAGE_SIZE, type ResumePoint } from '@/storage/chapter-list-storage';
+import { markReadUpTo } from '@/storage/progress-storage';
+import { useChapterPage } from '@/stores/library-queries';
+import { showNotice } from '@/stores/notice-store';
+
+import { ChapterRow, ChapterRowSkeleton } from './ChapterRow';
+import { listen } from './listen';
+
+// Two rows stay in view above the current chapter, to show that the list goes on upwards.
+const ROWS_ABOVE_CURRENT = 2;
+
+function choicesFor({ id, storyId, index, url, title }: ChapterSummary): Choice[] {
+    const markRead = { label: 'Mark read up to here', run: () => markReadUpTo(database, storyId, index) };
+    const downloadAgain = {
+        label: 'Download again',
+        run: () => importer.downloadAgain(id).then(() => showNotice(`“${title}” was downloaded again.`)),
+    };
+    return url === null ? [markRead] : [markRead, downloadAgain];
+}
+
+type SlotProps = { storyId: string; position: number; currentId: string | undefined };
+
+/** Each row asks for the page that holds it, so only the pages in view are read. */
+function ChapterSlot({ storyId, position, currentId }: SlotProps) {
+    const page = useChapterPage(storyId, Math.floor(position / CHAPTER_PAGE_SIZE));
+    const chapter = page.data?.[position % CHAPTER_PAGE_SIZE];
+    const ask = useChoices();
+
+    if (page.error !== null) {
+        const action = { label: 'Try again', onPress: page.reload };
+        return <Banner tone="error" title="This chapter could not be read" message={page.error} action={action} />;
+    }
+    if (!chapter) {
+        return <ChapterRowSkeleton />;
+    }
+    return (
+        <ChapterRow
+            chapter={chapter}
+            number={position + 1}
+            isCurrent={chapter.id === currentId}
+            onOpen={() => listen(storyId, chapter.id)}
+            onMore={() => ask({ title: chapter.title, choices: choicesFor(chapter) })}
+        />
+    );
+}
+
+type Props = { storyId: string; chapterCount: number; current: ResumePoint | null };
+
+export function ChapterList({ storyId, chapterCount, current }: Props) {
+    const [firstInView] = useState(() => Math.max(0, (current?.position ?? 0) - ROWS_ABOVE_CURRENT));
+    return (
+        <FlashList
+            data={Array.from({ length: chapterCount }, (_, position) => position)}
+            initialScrollIndex={firstInView || undefined}
+            keyExtractor={String}
+            renderItem={({ item }) => <ChapterSlot storyId={storyId} position={item} currentId={current?.id} />}
+        />
+    );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useTask } from '@/hooks/use-task';
+import type { StorySummary } from '@/models/story';
+import { importer } from '@/runtime/importer';
+import { showNotice } from '@/stores/notice-store';
+import { countOf } from '@/utils/count-of';
+import { describeFailure, type Failure } from '@/utils/describe-failure';
+import { areChecksFailing } from '@/utils/story-status';
+
+import { listen } from './listen';
+
+export function StoryActions({ story }: { story: StorySummary }) {
+    const [failure, setFailure] = useState<Failure | null>(null);
+    const checking = useTask((error) => setFailure(describeFailure(error, 'The check failed')));
+    const check = () =>
+        checking.run(async () => {
+            setFailure(null);
+            const found = await importer.checkForNewChapters(story.id);
+            showNotice(found === 0 ? 'No new chapters.' : `Found ${countOf(found, 'new chapter')}.`);
+        });
+
+    return (
+        <>
+            <View testID="story-actions" className="flex-row flex-wrap gap-2">
+                <Button
+                    label="Play"
+                    icon="play"
+                    className="grow"
+                    disabled={story.chapterCount === 0}
+                    onPress={() => listen(story.id)}
+                />
+                {story.sourceType === 'url' && (
+                    <Button
+                        label="Check for new chapters"
+                        variant="secondary"
+                        className="grow"
+                        busy={checking.isBusy}
+                        onPress={check}
+                    />
+                )}
+            </View>
+            {failure && (
+                <Banner
+                    tone="error"
+                    title={failure.headline}
+                    message={failure.detail}
+                    action={{ label: 'Dismiss', onPress: () => setFailure(null) }}
+                />
+            )}
+            {areChecksFailing(story) && (
+                <Banner
+                    tone="error"
+                    icon="warning"
+                    title={`The last ${story.failedCheckCount} checks for new chapters failed`}
+                    message="The story may have moved, or its site may be refusing the app."
+                />
+            )}
+        </>
+    );
+}
