@@ -4,6 +4,7 @@ import type { SampleQueue } from '@/playback/devices';
 import { SAMPLE_RATE } from '@/voices/voice';
 
 const POSITION_INTERVAL_MS = 40;
+const CLOSING_SAMPLES = 4096;
 /** The silence that the node plays, and counts in its position, each time it runs dry. */
 const UNDERRUN_PADDING_SECONDS = 0.03;
 
@@ -31,8 +32,8 @@ export function openAudioQueue(context: AudioContext, speed: number, onEvent: ()
         onEvent();
     };
     node.onBufferEnded = ({ bufferId, isLastBufferInQueue }) => {
-        heard = ends.get(String(bufferId)) ?? heard;
-        ends.delete(String(bufferId));
+        heard = ends.get(bufferId) ?? heard;
+        ends.delete(bufferId);
         padding += isLastBufferInQueue ? UNDERRUN_PADDING_SECONDS : 0;
         onEvent();
     };
@@ -62,8 +63,10 @@ export function openAudioQueue(context: AudioContext, speed: number, onEvent: ()
             isClosed = true;
             node.onPositionChanged = null;
             node.onBufferEnded = null;
+            // The library frees a node only once it has acted on `stop`, for which it must be connected and not empty.
+            node.clearBuffers();
+            node.enqueueBuffer(context.createBuffer(1, CLOSING_SAMPLES, SAMPLE_RATE));
             node.stop();
-            node.disconnect();
         },
     };
 }

@@ -7,6 +7,7 @@ import { isAtEnd, within } from './chapter-state';
 import type { AudioEvent } from './devices';
 import { followLibrary } from './follow-library';
 import { createNavigation } from './navigation';
+import { measurePace } from './pace';
 import type { OpenRequest, Player, PreviewRequest } from './player';
 import type { PlayerSetup } from './player-setup';
 import { createPlayerStore, isListening, update } from './player-store';
@@ -52,7 +53,7 @@ export function createPlayer(setup: PlayerSetup): Player {
         runOutRetryAt = Infinity;
         void inTurn(async () => {
             const { story } = store.getState();
-            const isFinding = story && (await setup.isFindingChapters(story.id));
+            const isFinding = story && setup.isFindingChapters(story.id);
             if (story && hasRunOut() && !(await navigation.runOn()) && !isFinding && hasRunOut()) {
                 void endStory(story.language);
             }
@@ -163,6 +164,7 @@ export function createPlayer(setup: PlayerSetup): Player {
         }
         void navigation.prepare();
     });
+    measurePace(store, clock);
     setup.audio.listen(onAudioEvent);
     connectLockScreen(player, setup.lockScreen, clock);
     return player;

@@ -138,13 +138,13 @@ export function createNavigation(setup: PlayerSetup, store: PlayerStore, transpo
     }
 
     async function skip(seconds: number): Promise<void> {
-        const { story, chapter, position } = store.getState();
+        const { story, chapter, position, charactersPerSecond } = store.getState();
         const lines = voicing.lines();
         if (!story || !chapter || !lines || !hasText(chapter)) {
             return;
         }
         const landing = playhead.findSkip(seconds) ?? { chapter, offset: position, secondsLeft: seconds };
-        const place = await finishSkip(database, landing, lines.scriptOf);
+        const place = await finishSkip(database, landing, { charactersPerSecond, scriptOf: lines.scriptOf });
         if (place.chapter.id === store.getState().chapter?.id) {
             seek(place);
             return;

@@ -27,7 +27,7 @@ export type PlayerSetup = CastingSetup & {
     renderedVoicesFor(story: Story): VoiceOption[];
     ensureChapter(chapterId: string): Promise<void>;
     /** Whether the story's chapter list is still growing, so that its last chapter may not be the last. */
-    isFindingChapters(storyId: string): Promise<boolean>;
+    isFindingChapters(storyId: string): boolean;
     isInForeground(): boolean;
     /** The listener paused or finished a chapter, and that is saved. The app is kept awake briefly for this. */
     onRestingPoint(): Promise<void>;

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TextRange } from '@/models/text-range';
 
 import type { PlayerState } from './player';
-import { CHARACTERS_PER_SECOND } from './reading/tape';
+import { CHARACTERS_PER_SECOND } from './usual-pace';
 
 export type PlayerStore = StoreApi<PlayerState>;
 

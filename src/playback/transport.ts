@@ -74,9 +74,14 @@ export function createTransport(setup: PlayerSetup, store: PlayerStore, hooks: H
     }
 
     function stop(change: Partial<PlayerState>): void {
+        const { chapter } = store.getState();
         const wasListening = isListening(store.getState());
         asides.cancel();
         playhead.hold();
+        if (wasListening && chapter) {
+            // Sync may have brought another current chapter meanwhile, and this listening is the later.
+            progress.enter(chapter);
+        }
         carrier.stop(wasListening ? progress.rest() : undefined);
         update(store, change);
     }

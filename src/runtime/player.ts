@@ -5,10 +5,13 @@ import { createSystemSpeech } from '@/platform/speech';
 import { createPlayer } from '@/playback/create-player';
 import { showNotice } from '@/stores/notice-store';
 import { changeSettings, useSettingsStore } from '@/stores/settings-store';
+import { isNeuralVoice } from '@/voices/neural/voice-catalog';
 import { createSystemVoices, systemVoiceId } from '@/voices/system/system-voices';
 
 import { clock } from './clock';
 import { database } from './database';
+import { importer } from './importer';
+import { neuralVoice } from './neural-voice';
 import { processorBudget } from './processor-budget';
 import { neuralOption, renderedVoicesFor } from './story-voices';
 import { sync } from './sync';
@@ -32,8 +35,11 @@ export const player = createPlayer({
     settings: useSettingsStore,
     saveSpeed: (speed) => changeSettings({ speed }),
     loadNarrator,
-    ensureChapter: () => Promise.reject(new Error('This chapter has not been downloaded.')),
-    isFindingChapters: async () => false,
+    ensureChapter: importer.ensureChapter,
+    isFindingChapters(storyId) {
+        const { activity, isTotalFinal } = importer.downloads.getState()[storyId] ?? {};
+        return activity === 'discovering' || (activity === 'downloading' && !isTotalFinal);
+    },
     isInForeground,
     notify: showNotice,
     onRestingPoint: () => sync.flush(),
@@ -41,7 +47,8 @@ export const player = createPlayer({
 
 /** Loads what the first Play would wait for. It never rejects: Play meets the same failure, and reports it. */
 export async function warmUpPlayer(): Promise<void> {
-    await Promise.allSettled([loadNarrator()]);
+    const { defaultVoiceId } = useSettingsStore.getState();
+    await Promise.allSettled([loadNarrator(), isNeuralVoice(defaultVoiceId) && neuralVoice.load(defaultVoiceId)]);
 }
 
 /** The on-device voices for a language, best first. Each `id` can be saved as a story's or the default voice. */

@@ -34,7 +34,7 @@ export type Casting = {
 export type CastingSetup = {
     systemVoices: SystemVoices;
     /** The plain neural voice, which also stands in for a system voice that is missing or broken. */
-    neuralOption: VoiceOption | null;
+    neuralOption: VoiceOption;
     notify(message: string): void;
 };
 

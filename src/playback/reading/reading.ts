@@ -96,6 +96,7 @@ export function startReading(setup: ReadingSetup, first: Line, lines: LineSource
     function dropOption(cue: Cue, option: VoiceOption, reason: string): void {
         casting().dropOption(option, cue.line, reason);
         recast(cue);
+        governor.forget();
         governor.noteRestart();
     }
 

@@ -1,22 +1,25 @@
 import type { ExpressionLevel } from '@/models/settings';
 import type { ScriptWord } from '@/narration/script';
 import type { Clock } from '@/utils/clock';
+import { isEnglish } from '@/utils/language';
 import type { InstalledVoice, SystemSpeech } from '@/voices/system/system-speech';
 import { pauseAfterUtterance, utterancesOf } from '@/voices/system/utterances';
 
+import { CHARACTERS_PER_SECOND } from '../usual-pace';
 import type { Lane, LaneReport } from './lane';
-import { CHARACTERS_PER_SECOND, type Cue, type Tape } from './tape';
+import type { Cue, Tape } from './tape';
 
 const START_DEADLINE_MS = 8000;
 /** An utterance has failed if it takes this many times its estimate, or ends in this share of it. */
 const SLOWEST = 6;
-const QUICKEST = 0.03;
+const QUICKEST = 0.12;
 
 /** A cue in the engine's hands. It may be several utterances, where its mood changes. */
 type Turn = {
     cue: Cue;
     word: ScriptWord | null;
-    queuedAt: number;
+    /** When the engine was free to begin it. */
+    dueAt: number;
     expectedMs: number;
     hasStarted: boolean;
     /** When the pause after it is over. Null until its words are. */
@@ -47,12 +50,18 @@ export function openSpeechLane(setup: Setup, firstCue: Cue, firstSpeed: number):
         return (pauseAfterUtterance(cue.line.said, expression) * 1000) / speed;
     }
 
+    /** An engine with no voice data reports each utterance done at once, which would race through the story. */
+    function wasSkipped({ cue, dueAt, expectedMs }: Turn): boolean {
+        const isForeignScript = isEnglish(voice.language) && !/[a-z]/i.test(cue.line.said.systemText);
+        return !isForeignScript && clock.now() - dueAt < expectedMs * QUICKEST;
+    }
+
     function finish(turn: Turn): void {
-        // An engine with no voice data reports each utterance done at once, which would race through the story.
-        if (hasFailed || clock.now() - turn.queuedAt < turn.expectedMs * QUICKEST) {
-            hasFailed = true;
+        hasFailed ||= wasSkipped(turn);
+        if (hasFailed) {
             return;
         }
+        turns.forEach((each) => (each.dueAt = clock.now()));
         turn.restsUntil = clock.now() + pauseMs(turn.cue);
         if (stopsAfter === turn) {
             stopsAfter = null;
@@ -67,7 +76,7 @@ export function openSpeechLane(setup: Setup, firstCue: Cue, firstSpeed: number):
         const expectedMs = ((said.systemText.length - from) / CHARACTERS_PER_SECOND / speed) * 1000;
         const now = clock.now();
         const restsUntil = utterances.length === 0 ? now : null;
-        const turn: Turn = { cue, word: fromWord, queuedAt: now, expectedMs, hasStarted: false, restsUntil };
+        const turn: Turn = { cue, word: fromWord, dueAt: now, expectedMs, hasStarted: false, restsUntil };
         turns.push(turn);
         lastEventAt = now;
 

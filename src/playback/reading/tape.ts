@@ -1,5 +1,6 @@
 import { SAMPLE_RATE, type TimedWord, type VoiceOption } from '@/voices/voice';
 
+import { CHARACTERS_PER_SECOND } from '../usual-pace';
 import type { Line, LineSource } from './line';
 
 /** What a rendered voice has made of a line so far. */
@@ -30,8 +31,6 @@ export type Tape = {
     forgetBefore(cue: Cue): void;
 };
 
-/** The usual pace at speed 1.0, pauses included. */
-export const CHARACTERS_PER_SECOND = 15.5;
 const HISTORY_SECONDS = 35;
 
 export function clipOf(cue: Cue): Clip | null {
