@@ -59,6 +59,8 @@ export type Importer = {
     downloadAgain(chapterId: string): Promise<void>;
     /** Resolves with the number of new chapters. */
     checkForNewChapters(storyId: string): Promise<number>;
-    /** Checks each auto-import story whose last check is over six hours old. */
+    /** Checks each auto-import story whose last check is over six hours old, and names those that gained chapters. */
     checkDueStories(signal?: AbortSignal): Promise<{ storyId: string; title: string; newChapters: number }[]>;
+    /** Resolves once no story is being downloaded. */
+    whenIdle(): Promise<void>;
 };

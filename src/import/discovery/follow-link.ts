@@ -1,0 +1,97 @@
+import { parentFolderOf, isSamePage, sourceKeyOf } from '../links/source-key';
+import { differingNumber, likelyFirstPage } from './address-numbers';
+import { type Entry, numberInTitle, toEntry } from './entry';
+import { linksOf, type ReadChapter, readChapter, type Visit } from './read-chapter';
+import { hasKind, orNull, RefusedPage } from './refusal';
+import type { ChapterLinks } from './site-reader';
+
+const MOST_SKIPPED_PAGES = 4;
+
+export type Direction = 'next' | 'previous';
+
+/**
+ * What lies along a link: a new chapter, or the key of a known one. `locked` are the chapters in between that could
+ * not be read, nearest first.
+ */
+export type Step = { locked: Entry[] } & (
+    { chapter: ReadChapter; knownKey?: never } | { chapter?: never; knownKey: string }
+);
+
+export function entryOf({ title, url, text }: ReadChapter): Entry {
+    return { ...toEntry(title, url), text };
+}
+
+export async function linksAt(url: string, visit: Visit): Promise<ChapterLinks> {
+    return visit.reader.linksSeen.get(sourceKeyOf(url)) ?? readChapter(url, visit);
+}
+
+/** The last chapter's next link may lead round to the first. */
+function wrapsAround(earlier: string, later: string): boolean {
+    const [from = 0, to = 0] = differingNumber(earlier, later)?.values ?? [];
+    return to <= 1 && from > to;
+}
+
+/** Whether a chapter that the list leaves out is plainly the one after `before`, and not a sequel or a blog post. */
+export function carriesOn(before: ChapterLinks, after: ChapterLinks, byNumberOnly = false): boolean {
+    const [from, to] = [numberInTitle(before.title), numberInTitle(after.title)];
+    const isSameFolder = parentFolderOf(after.url) === parentFolderOf(before.url) && parentFolderOf(after.url) !== '/';
+    return (isSameFolder && !byNumberOnly) || (from !== null && to !== null && to > from);
+}
+
+/** A previous link may lead to the last page of a chapter that has several. */
+export async function readFromFirstPage(url: string, visit: Visit): Promise<ReadChapter> {
+    const start = likelyFirstPage(url);
+    const whole = start ? await orNull(readChapter(start, visit), visit.errand.signal) : null;
+    return whole?.pageKeys.includes(sourceKeyOf(url)) ? whole : readChapter(url, visit);
+}
+
+/** Null at the story's end. It throws where the story goes on but cannot be followed. */
+export async function followLink(
+    from: ChapterLinks,
+    direction: Direction,
+    findKnown: (url: string) => string | undefined,
+    visit: Visit,
+): Promise<Step | null> {
+    const locked: Entry[] = [];
+    let refusal: unknown;
+    for (let links = from, skipped = 0; skipped <= MOST_SKIPPED_PAGES; skipped++) {
+        const url = links[direction];
+        if (!url || (direction === 'next' ? wrapsAround(links.url, url) : wrapsAround(url, links.url))) {
+            break;
+        }
+        let knownKey = findKnown(url);
+        if (knownKey) {
+            return { locked, knownKey };
+        }
+        if (locked.some((entry) => isSamePage(entry.url, url))) {
+            break;
+        }
+        try {
+            const chapter = await (direction === 'next' ? readChapter : readFromFirstPage)(url, visit);
+            knownKey = findKnown(chapter.url);
+            if (knownKey || !chapter.isAside) {
+                return knownKey ? { locked, knownKey } : { locked, chapter };
+            }
+            links = chapter;
+        } catch (error) {
+            if (hasKind(error, 'not-found')) {
+                break;
+            }
+            if (!(error instanceof RefusedPage) || hasKind(error, 'challenge')) {
+                throw error;
+            }
+            if (error.opened.reading.kind === 'contents') {
+                break;
+            }
+            links = linksOf(error.opened);
+            if (error.kind !== 'no-text') {
+                refusal ??= error;
+                locked.push(toEntry(links.title, url));
+            }
+        }
+    }
+    if (refusal) {
+        throw refusal;
+    }
+    return null;
+}

@@ -1,0 +1,90 @@
+import { type AnyNode, type Element, isTag, isText } from 'domhandler';
+import { filter } from 'domutils';
+
+import { sourceKeyOf } from '../links/source-key';
+import type { RuledPage } from '../sites/read-with-rules';
+import { differingNumber } from './address-numbers';
+import { type Entry, toEntry } from './entry';
+
+const FOLD_LABEL =
+    /^\W{0,40}?(?:…|⋯|\.\.\.|[\d,]+ (?:more|hidden)\b.{0,30}|(?:show|load) (?:[\d,]+ )?(?:more|all|hidden)\b.{0,30})\W{0,40}$/i;
+// More than this, and the ellipses are part of each row.
+const MOST_FOLDS = 5;
+
+export type ListedEntry = Entry & { isLocked?: boolean; foldUrl?: string };
+
+function isFoldMarker(node: AnyNode): boolean {
+    return isTag(node)
+        ? 'data-fetchurl' in node.attribs
+        : isText(node) && node.data.length < 200 && FOLD_LABEL.test(node.data.trim());
+}
+
+function enclosingLink(node: AnyNode | null): Element | null {
+    while (node && !(isTag(node) && (node.name === 'a' || 'data-fetchurl' in node.attribs))) {
+        node = node.parent;
+    }
+    return node;
+}
+
+/** Marks the entries that follow a fold: an ellipsis, or a "40 hidden" control, between two rows of the list. */
+function markFolds({ page }: RuledPage, entries: ListedEntry[]): void {
+    const nodes = filter((node) => isFoldMarker(node) || (isTag(node) && node.name === 'a'), page.document);
+    if (!nodes.some(isFoldMarker)) {
+        return;
+    }
+    const places = new Map(entries.map(({ sourceKey }, index) => [sourceKey, index]));
+    const targetOf = (link: Element | null) => page.resolve(link?.attribs['data-fetchurl'] ?? link?.attribs.href);
+    const folds: { index: number; url?: string }[] = [];
+    let lastPlace = NaN;
+    let fold: { url?: string } | undefined;
+    for (const node of nodes) {
+        const url = targetOf(enclosingLink(node));
+        const place = url ? places.get(sourceKeyOf(url)) : undefined;
+        if (place === undefined) {
+            if (isFoldMarker(node)) {
+                fold = { url: fold?.url ?? url };
+            }
+            continue;
+        }
+        if (fold && Math.abs(place - lastPlace) === 1) {
+            folds.push({ ...fold, index: Math.max(place, lastPlace) });
+        }
+        fold = undefined;
+        lastPlace = place;
+    }
+    for (const { index, url } of folds.length <= MOST_FOLDS ? folds : []) {
+        Object.assign(entries[index]!, { followsGap: 'fold', foldUrl: url });
+    }
+}
+
+/** The chapters that one page lists, in reading order. */
+export function entriesOf(opened: RuledPage): ListedEntry[] {
+    const entries = opened.reading.chapters.map(({ title, url, locked }) => ({
+        ...toEntry(title, url),
+        isLocked: locked,
+    }));
+    markFolds(opened, entries);
+    return entries;
+}
+
+export function nextListPage({ reading }: RuledPage): string | null {
+    return reading.kind === 'contents' ? reading.nextUrl : null;
+}
+
+/** The furthest page that the list's pager links to, and how many pages on it is. */
+export function lastListPage(opened: RuledPage): { url: string; distance: number } | null {
+    const next = nextListPage(opened);
+    if (!next) {
+        return null;
+    }
+    const listed = new Set(opened.reading.chapters.map(({ url }) => url));
+    let last = { url: next, distance: 1 };
+    for (const link of opened.page.all('a[href]')) {
+        const url = opened.page.resolve(link.attribs.href);
+        const [from, to] = (url && !listed.has(url) && differingNumber(next, url)?.values) || [NaN, NaN];
+        if (url && from <= 2 && to - from + 1 > last.distance) {
+            last = { url, distance: to - from + 1 };
+        }
+    }
+    return last;
+}

@@ -1,0 +1,98 @@
+import type { ChapterText } from '@/storage/queue-storage';
+
+import type { Errand } from '../fetch/page-fetcher';
+import { ImportError } from '../import-error';
+import { isSamePage, partIndexOf, sourceKeyOf, withoutFragment } from '../links/source-key';
+import type { RuledPage } from '../sites/read-with-rules';
+import { joinContents } from '../text/join-contents';
+import { numberInTitle } from './entry';
+import { RefusedPage } from './refusal';
+import type { ChapterLinks, SiteReader } from './site-reader';
+
+const MOST_PAGES = 200;
+
+export type Visit = { reader: SiteReader; errand: Errand };
+
+/** `pageKeys` are the source keys of all its pages. */
+export type ReadChapter = ChapterLinks & { text: ChapterText; pageKeys: string[]; isAside: boolean };
+
+export function holdsText({ reading }: RuledPage): boolean {
+    return (reading.kind === 'chapter' || reading.kind === 'single-page') && reading.wordCount > 0;
+}
+
+/** The first and last chapters often link to the story's own page as their neighbour. */
+export function linksOf({ url, reading }: RuledPage): ChapterLinks {
+    const title = reading.chapterTitle ?? '';
+    const toChapter = (link: string | null) =>
+        link && !reading.contentsUrls.some((contents) => isSamePage(contents, link)) ? link : null;
+    const isPastFirst = (numberInTitle(title) ?? 0) > 1;
+    return {
+        url,
+        title,
+        next: toChapter(reading.nextUrl),
+        previous: isPastFirst ? reading.previousUrl : toChapter(reading.previousUrl),
+    };
+}
+
+/** The text of a page that is a whole chapter by itself. */
+export function wholeTextOf(opened: RuledPage): ChapterText | undefined {
+    const { content, wordCount, continuationUrl } = opened.reading;
+    const isPartial = continuationUrl || opened.rule?.textRequest?.(opened.page.url);
+    return isPartial ? undefined : { ...content, wordCount };
+}
+
+/** The first page of a chapter's text. */
+export async function openChapter(url: string, { reader, errand }: Visit): Promise<RuledPage> {
+    const openText = (rule = reader.ruleFor(new URL(url))) => {
+        const request = rule?.textRequest?.(new URL(url));
+        return request && reader.open(request, errand, rule);
+    };
+    let opened = await openText();
+    if (!opened) {
+        opened = await reader.open({ url }, errand);
+        opened = (await openText(opened.rule)) ?? opened;
+    }
+    if (!holdsText(opened)) {
+        throw new RefusedPage('no-text', `The page at ${opened.page.url.host} holds no story text.`, opened);
+    }
+    return opened;
+}
+
+async function readPart(url: string, index: number, { reader, errand }: Visit): Promise<ReadChapter> {
+    const part = (await reader.open({ url: withoutFragment(url) }, errand)).reading.parts[index];
+    if (!part) {
+        throw new ImportError('not-found', 'The page no longer holds this chapter.');
+    }
+    return { url, title: part.title, next: null, previous: null, text: part, pageKeys: [], isAside: false };
+}
+
+/** A chapter with all its pages, or an error: a part of one is never returned. */
+export async function readChapter(url: string, visit: Visit): Promise<ReadChapter> {
+    const partIndex = partIndexOf(url);
+    if (partIndex !== null) {
+        return readPart(url, partIndex, visit);
+    }
+    const first = await openChapter(url, visit);
+    const pageKeys = [sourceKeyOf(url), sourceKeyOf(first.url)];
+    const readings = [first.reading];
+    let last = first;
+    while (last.reading.continuationUrl && !pageKeys.includes(sourceKeyOf(last.reading.continuationUrl))) {
+        if (readings.length === MOST_PAGES) {
+            throw new ImportError('too-large', `The chapter runs over more than ${MOST_PAGES} pages.`);
+        }
+        pageKeys.push(sourceKeyOf(last.reading.continuationUrl));
+        last = await openChapter(last.reading.continuationUrl, visit);
+        // Past the last page, some sites serve that page again.
+        if (last.reading.content.text === readings.at(-1)!.content.text) {
+            break;
+        }
+        readings.push(last.reading);
+    }
+    const links = { ...linksOf(first), next: linksOf(last).next };
+    visit.reader.linksSeen.set(pageKeys[0]!, links);
+    const content =
+        readings.length > 1 ? joinContents(readings.map((reading) => reading.content)) : first.reading.content;
+    const wordCount = readings.reduce((sum, reading) => sum + reading.wordCount, 0);
+    const isAside = first.rule?.asideTitle?.test(links.title) === true && wordCount < 1000;
+    return { ...links, text: { ...content, wordCount }, pageKeys, isAside };
+}

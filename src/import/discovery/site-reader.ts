@@ -1,0 +1,82 @@
+import { createPageFetcher, type Errand, type Network } from '../fetch/page-fetcher';
+import type { PageReply, PageRequest } from '../fetch/page-transport';
+import { ImportError } from '../import-error';
+import { isPrivateHost } from '../links/hosts';
+import { applyRules, type RuledPage } from '../sites/read-with-rules';
+import type { SiteRule } from '../sites/site-rule';
+import { identifyChapter, ruleForHost } from '../sites/site-rules';
+import { RefusedPage, refusalOf } from './refusal';
+
+const MOST_GATES = 2;
+
+export type SiteReader = ReturnType<typeof createSiteReader>;
+
+/** Opens the pages of one story, which starts at `homeUrl`. A page that refuses the reader is thrown, never returned. */
+export function createSiteReader(network: Network, homeUrl: string | null, allowAdult: boolean) {
+    const fetchPage = createPageFetcher(network);
+    const isHomePrivate = homeUrl !== null && isPrivateHost(new URL(homeUrl).hostname);
+    const rulesSeen = new Map<string, SiteRule>();
+    let gateParameters: [string, string][] = [];
+
+    function ruleFor(url: URL): SiteRule | undefined {
+        return ruleForHost(url) ?? rulesSeen.get(url.host);
+    }
+
+    function withConsent(request: PageRequest): PageRequest {
+        if (!allowAdult) {
+            return request;
+        }
+        const url = new URL(request.url);
+        gateParameters.forEach(([name, value]) => url.searchParams.set(name, value));
+        return { ...request, url: url.href, headers: ruleFor(url)?.adultHeaders };
+    }
+
+    function read(reply: PageReply, asked: URL, rule?: SiteRule): RuledPage {
+        // A redirect may drop the fragment that names one post of a page.
+        const lostItsId = identifyChapter(asked)?.id.startsWith('post-') && !identifyChapter(new URL(reply.url));
+        const opened = applyRules(lostItsId ? { ...reply, url: asked.href } : reply, { rule, allowAdult });
+        if (opened.rule) {
+            rulesSeen.set(asked.host, opened.rule);
+        }
+        if (opened.rule?.paceMs) {
+            network.pacer.setPace(asked, opened.rule.paceMs);
+        }
+        const refusal = refusalOf(opened, reply.status);
+        if (refusal) {
+            throw refusal;
+        }
+        return opened;
+    }
+
+    /** `rule` is the rule whose endpoint this is. */
+    async function open(request: PageRequest, errand: Errand, rule?: SiteRule, gates = 0): Promise<RuledPage> {
+        const asked = new URL(request.url);
+        if (!isHomePrivate && isPrivateHost(asked.hostname)) {
+            throw new ImportError('invalid-url', `The story links to ${asked.host}, which is a private address.`);
+        }
+        try {
+            return await fetchPage(withConsent(request), errand, (reply) => read(reply, asked, rule));
+        } catch (error) {
+            const gate = error instanceof RefusedPage && error.kind === 'adult-gate' ? error.opened : null;
+            if (!gate?.reading.proceedUrl || !allowAdult || gates >= MOST_GATES) {
+                throw error;
+            }
+            const proceed = new URL(gate.reading.proceedUrl);
+            if (proceed.pathname === gate.page.url.pathname) {
+                gateParameters = [...proceed.searchParams].filter(
+                    ([name]) => !asked.searchParams.has(name) || gateParameters.some(([known]) => known === name),
+                );
+            }
+            return open({ url: proceed.href }, errand, rule, gates + 1);
+        }
+    }
+
+    return {
+        open,
+        ruleFor,
+        /** The links of the chapters read so far, by source key, so that a walk need not fetch them again. */
+        linksSeen: new Map<string, ChapterLinks>(),
+    };
+}
+
+export type ChapterLinks = { url: string; title: string; next: string | null; previous: string | null };

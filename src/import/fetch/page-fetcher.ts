@@ -1,0 +1,97 @@
+import type { Clock } from '@/utils/clock';
+
+import { ImportError } from '../import-error';
+import { isLoopback } from '../links/hosts';
+import { withoutFragment } from '../links/source-key';
+import type { Pacer } from './pacer';
+import type { PageReply, PageRequest, PageTransport } from './page-transport';
+
+export type Network = { transport: PageTransport; clock: Clock; pacer: Pacer; isOnline(): Promise<boolean> };
+
+/** Who is waiting for a request. The player's requests must work with timers frozen, so they never sleep by choice. */
+export type Errand = { waiter: 'queue' | 'listener' | 'player'; signal?: AbortSignal };
+
+const MANNERS = {
+    queue: { isPaced: true, patienceMs: 120_000, retryWaitsMs: [2000, 4000, 8000], silentRetries: 2 },
+    listener: { isPaced: false, patienceMs: 15_000, retryWaitsMs: [500, 1000, 2000], silentRetries: 1 },
+    player: { isPaced: false, patienceMs: 15_000, retryWaitsMs: [0], silentRetries: 1 },
+};
+const LOOPBACK_WAIT_SHARE = 0.1;
+const REMEMBERED_REPLIES = 12;
+
+export function offlineError(): ImportError {
+    return new ImportError('offline', 'Connect to the internet and try again.');
+}
+
+export function throwIfStopped(signal?: AbortSignal): void {
+    if (signal?.aborted) {
+        throw new ImportError('unreachable', 'The request was cancelled.');
+    }
+}
+
+// 445 is Webnovel's own "too many requests".
+function isWorthRetrying(status: number): boolean {
+    return [408, 425, 429, 445].includes(status) || (status >= 500 && status !== 501);
+}
+
+function retryAfterMs({ retryAfter }: PageReply, now: number): number {
+    const value = retryAfter?.trim() ?? '';
+    return (/^[\d.]+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - now) || 0;
+}
+
+/** Polite requests for one piece of work. It remembers its last few replies, so no page is asked for twice. */
+export function createPageFetcher({ transport, clock, pacer, isOnline }: Network) {
+    const replies = new Map<string, Promise<PageReply>>();
+
+    async function send(key: string, request: PageRequest, { waiter, signal }: Errand): Promise<PageReply> {
+        const url = new URL(request.url);
+        if (!replies.has(key)) {
+            if (!(await isOnline())) {
+                throw offlineError();
+            }
+            await pacer.takeTurn(url, MANNERS[waiter], signal);
+        }
+        throwIfStopped(signal);
+        // A request is shared only once it is under way, so the player never waits out the queue's pace.
+        const shared = replies.get(key);
+        const replying = shared ?? transport(request, signal);
+        replies.set(key, replying);
+        if (replies.size > REMEMBERED_REPLIES) {
+            replies.delete(replies.keys().next().value!);
+        }
+        const reply = await replying;
+        return shared && url.hash ? { ...reply, url: withoutFragment(reply.url) + url.hash } : reply;
+    }
+
+    /** `read` judges the reply. If it finds the site unreachable, and the status may pass, the request is repeated. */
+    return async function fetchPage<Page>(request: PageRequest, errand: Errand, read: (reply: PageReply) => Page) {
+        const url = new URL(request.url);
+        const key = JSON.stringify([withoutFragment(request.url), request.form, request.headers]);
+        const { retryWaitsMs, silentRetries } = MANNERS[errand.waiter];
+        for (let attempt = 0; ; attempt++) {
+            let reply: PageReply | undefined;
+            try {
+                reply = await send(key, request, errand);
+                return read(reply);
+            } catch (error) {
+                const isPassing = !reply || isWorthRetrying(reply.status);
+                if (isPassing) {
+                    replies.delete(key);
+                }
+                throwIfStopped(errand.signal);
+                if (!(error instanceof ImportError && error.kind === 'unreachable' && isPassing)) {
+                    throw error;
+                }
+                if (!(await isOnline())) {
+                    throw offlineError();
+                }
+                pacer.close(url, reply ? retryAfterMs(reply, clock.now()) : 0);
+                if (attempt >= (reply ? retryWaitsMs.length : silentRetries)) {
+                    throw error;
+                }
+                const share = isLoopback(url.hostname) ? LOOPBACK_WAIT_SHARE : 1;
+                await clock.sleep(retryWaitsMs[attempt]! * share, errand.signal);
+            }
+        }
+    };
+}

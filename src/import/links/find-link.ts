@@ -1,0 +1,56 @@
+import { ImportError } from '../import-error';
+import { isPrivateHost } from './hosts';
+
+const LONGEST_INPUT = 20_000;
+const REST = '[^\\s<>"“”「」（）【】。，、]';
+const WITH_SCHEME = new RegExp(`https?://${REST}+`, 'i');
+const BARE = new RegExp(
+    `^(?:localhost|\\d+(?:\\.\\d+){3}|(?:[a-z0-9\\u00c0-\\uffff-]+\\.)+[a-z][a-z0-9-]+)(?::\\d+)?(?:[/?#]${REST}*)?$`,
+    'i',
+);
+const TRACKING_PARAMETER =
+    /^(?:utm_.*|wp_(?:page|uname|originator)|(?:fb|g|d|ms|tw|tt|y)clid|mc_[ce]id|igsh(?:id)?|_gl?a?|ref(?:_src|errer)?|si|share|spm|__cf_chl.*)$/i;
+
+export function isTrackingParameter(name: string): boolean {
+    return TRACKING_PARAMETER.test(name);
+}
+
+/** Keeps the other parameters as they were spelled, which `URLSearchParams` would not. */
+export function withoutParameters(url: URL, isUnwanted: (name: string) => boolean): URL {
+    const kept = url.search.slice(1).split('&');
+    const result = new URL(url.href);
+    result.search = kept.filter((pair) => !isUnwanted(pair.split('=')[0]!)).join('&');
+    return result;
+}
+
+function withoutSentenceMarks(link: string): string {
+    let end = link.length;
+    const closing = link.includes('(') ? '' : ')';
+    while (end > 0 && `.,;:!?'’»]*${closing}`.includes(link.charAt(end - 1))) {
+        end--;
+    }
+    return link.slice(0, end);
+}
+
+function findBareLink(text: string): string | undefined {
+    const words = text.split(/\s+/).map((word) => withoutSentenceMarks(word.replace(/^[(<"“]+|[>"”]+$/g, '')));
+    // Among other words, "Mr.Smith" is no address.
+    const link = words.find((word) => BARE.test(word) && (words.length === 1 || /^www\.|\//i.test(word)));
+    return link && `${isPrivateHost(link.split(/[:/?#]/)[0]!) ? 'http' : 'https'}://${link}`;
+}
+
+/** The first web address in typed or shared text, without tracking parameters. */
+export function findLink(input: string): string {
+    const text = input
+        .slice(0, LONGEST_INPUT)
+        .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
+        .trim();
+    const written = WITH_SCHEME.exec(text)?.[0];
+    try {
+        const url = new URL((written ? withoutSentenceMarks(written) : findBareLink(text)) ?? '');
+        url.username = url.password = '';
+        return withoutParameters(url, isTrackingParameter).href;
+    } catch {
+        throw new ImportError('invalid-url', 'Enter a web address, such as https://example.com/story/chapter-1.');
+    }
+}

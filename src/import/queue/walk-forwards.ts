@@ -1,0 +1,75 @@
+import type { ChapterSummary } from '@/models/chapter';
+import { editPlan } from '@/storage/import-plan-storage';
+import { chapterIdOf, getChapterSummary, insertChapters } from '@/storage/queue-storage';
+
+import { carriesOn, entryOf, followLink, linksAt } from '../discovery/follow-link';
+import type { KnownAddresses } from '../discovery/known-addresses';
+import { hasKind } from '../discovery/refusal';
+import type { ChapterLinks } from '../discovery/site-reader';
+import { checkChapterCount } from '../page/limits';
+import { type Job, saveProgress, StoryDeleted } from './job';
+
+const MOST_REMOVED_AT_END = 5;
+
+export type Walk = { job: Job; known: KnownAddresses; limit: number; hasList: boolean };
+
+/** The author may have removed the last chapters, and linked an earlier one to what replaces them. */
+async function lastLinks(chapters: ChapterSummary[], { job }: Walk): Promise<ChapterLinks | null> {
+    for (const { url } of chapters.slice(-MOST_REMOVED_AT_END).reverse()) {
+        try {
+            if (url) {
+                return await linksAt(url, job.visit);
+            }
+        } catch (error) {
+            if (!hasKind(error, 'not-found', 'no-text', 'paywall')) {
+                throw error;
+            }
+        }
+    }
+    return null;
+}
+
+/**
+ * Follows next links from the last of `chapters`, and saves what it finds after it.
+ * Returns the key of the saved chapter that it ran into, `capped` where the limit stopped it, or null at the end.
+ */
+export async function walkForwards(chapters: ChapterSummary[], walk: Walk, most = Infinity): Promise<string | null> {
+    const { job, known, limit, hasList } = walk;
+    let links = await lastLinks(chapters, walk);
+    let anchorId = chapters.at(-1)!.id;
+    let count = chapters.length;
+    let lastText = '';
+    while (links?.next && count - chapters.length < most) {
+        if (count >= limit && !known.find(links.next)) {
+            await saveProgress(job, (tx) => editPlan(tx, job.storyId, { leftOut: 1, isLeftOutFinal: false }));
+            return 'capped';
+        }
+        const step = await followLink(links, 'next', known.find, job.visit);
+        const chapter = step?.chapter;
+        // Past the end, some sites serve their last chapter under any number.
+        const isRepeat = chapter?.title === links.title && chapter.text.text === lastText;
+        // A chapter with no previous link, after one that has one, is the start of this story or of another.
+        const isStart = links.previous !== null && chapter?.previous === null && !carriesOn(links, chapter, true);
+        if (!step || (chapter && (isRepeat || isStart || (hasList && !carriesOn(links, chapter))))) {
+            return null;
+        }
+        if (!chapter) {
+            return step.knownKey;
+        }
+        const found = [...step.locked, entryOf(chapter)];
+        checkChapterCount(count + found.length);
+        await saveProgress(job, async (tx) => {
+            const anchor = await getChapterSummary(tx, anchorId);
+            if (!anchor) {
+                throw new StoryDeleted();
+            }
+            return insertChapters(tx, job.storyId, anchor.index + 1, found);
+        });
+        found.forEach(known.add);
+        known.add({ url: links.next, sourceKey: found[0]!.sourceKey });
+        anchorId = chapterIdOf(job.storyId, found.at(-1)!.sourceKey);
+        count += found.length;
+        [links, lastText] = [chapter, chapter.text.text];
+    }
+    return null;
+}

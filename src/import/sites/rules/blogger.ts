@@ -1,0 +1,24 @@
+import { BLOG_NOTICE, preferWrittenLinks } from '../blog-posts';
+import type { SiteRule } from '../site-rule';
+
+export const blogger: SiteRule = {
+    name: 'Blogger',
+    hosts: ['blogspot.com'],
+    markers: ["content='blogger'", 'content="blogger"', 'blog-pager', 'post-body entry-content'],
+    hints: {
+        text: ['.post-body'],
+        drop: ['.post-share-buttons', '.post-footer', '#comments'],
+        chapterTitle: ['.post-title'],
+    },
+    asideTitle: BLOG_NOTICE,
+    refine(reading, page) {
+        if (reading.kind !== 'chapter') {
+            return undefined;
+        }
+        const byDate = {
+            nextUrl: page.link('a.blog-pager-newer-link') ?? reading.nextUrl,
+            previousUrl: page.link('a.blog-pager-older-link') ?? reading.previousUrl,
+        };
+        return preferWrittenLinks(page, '.post-body') ?? byDate;
+    },
+};

@@ -1,0 +1,38 @@
+import { selectAll, selectOne } from 'css-select';
+import type { AnyNode, Element } from 'domhandler';
+
+import type { PageRequest } from '../fetch/page-transport';
+import { resolveUrl } from '../page/addresses';
+import type { ParsedPage } from '../page/parse-page';
+
+export type SitePage = ReturnType<typeof toSitePage>;
+
+/** A page as a site rule sees it. Addresses are built on the page's own origin, so that mirrors work. */
+export function toSitePage({ url: address, html, document }: ParsedPage, allowAdult: boolean) {
+    const url = new URL(address);
+    const first = (selector: string) => selectOne<AnyNode, Element>(selector, document);
+
+    const resolve = (href: string | undefined) => resolveUrl(href, address) ?? undefined;
+
+    return {
+        url,
+        html,
+        document,
+        allowAdult,
+        resolve,
+        all: (selector: string) => selectAll<AnyNode, Element>(selector, document),
+        has: (selector: string) => first(selector) !== null,
+        attribute: (selector: string, name: string) => first(selector)?.attribs[name],
+        link: (selector: string) => resolve(first(selector)?.attribs.href),
+        /** The first group of `pattern` in the page's own path, or else in the target of the `link` selector. */
+        fromPath(pattern: RegExp, link?: string): string | undefined {
+            const inOwnPath = pattern.exec(url.pathname)?.[1];
+            const linked = inOwnPath || !link ? undefined : resolve(first(link)?.attribs.href);
+            return linked ? pattern.exec(new URL(linked).pathname)?.[1] : inOwnPath;
+        },
+        request(href: string | undefined, form?: Record<string, string>): PageRequest | undefined {
+            const target = resolve(href);
+            return target ? { url: target, form } : undefined;
+        },
+    };
+}

@@ -1,0 +1,33 @@
+export type Notifications = {
+    requestPermission(): Promise<boolean>;
+    /** Does nothing without permission. A later notice with the same `id` replaces the earlier one. */
+    show(notice: { id: string; title: string; body: string }): Promise<void>;
+};
+
+const CHANNEL_ID = 'new-chapters';
+
+// Android asks for permission only once a channel exists. Elsewhere the call does nothing.
+async function loadWithChannel() {
+    const system = await import('expo-notifications');
+    await system.setNotificationChannelAsync(CHANNEL_ID, {
+        name: 'New chapters',
+        importance: system.AndroidImportance.DEFAULT,
+    });
+    return system;
+}
+
+export const notifications: Notifications = {
+    async requestPermission() {
+        return (await (await loadWithChannel()).requestPermissionsAsync()).granted;
+    },
+    async show({ id, title, body }) {
+        const system = await loadWithChannel();
+        if ((await system.getPermissionsAsync()).granted) {
+            await system.scheduleNotificationAsync({
+                identifier: id,
+                content: { title, body },
+                trigger: { channelId: CHANNEL_ID },
+            });
+        }
+    },
+};
