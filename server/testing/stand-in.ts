@@ -9,7 +9,7 @@ export type CannedError = number | 'unreachable' | 'lostReply' | 'slow' | 'capti
 export type StandIn = ReturnType<typeof createStandIn>;
 
 export const STAND_IN_ADDRESS = 'http://localhost';
-const CHEAP_SCRYPT = { N: 16, r: 1, p: 1 };
+export const CHEAP_SCRYPT = { N: 16, r: 1, p: 1 };
 
 /** The local stand-in for tests: the real API, called in this process, with errors on demand. */
 export function createStandIn(store: Store, options: SyncAppOptions = {}) {

@@ -1,42 +1,43 @@
 import type { Database, Transaction } from '@/storage/database';
 
-import { KINDS, readStamp, readUnchecked } from './kinds';
+import { ALL_KINDS, GIVEN_IDS, KINDS, readStamps, readUnchecked } from './kinds';
 import { type Kind, type PullReply, supersedes, type SyncRecord, syncRecordSchema } from './protocol';
-import { writeRecord } from './write-record';
+import { writeRecords } from './write-records';
 
-async function isPending(tx: Transaction, kind: Kind, id: string): Promise<boolean> {
-    return (await tx.first('SELECT 1 FROM syncOutbox WHERE kind = ? AND id = ?', [kind, id])) !== null;
+type Outcome = 'wins' | 'same' | 'loses';
+
+const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
+
+async function withoutDeletedStories(tx: Transaction, kind: Kind, records: SyncRecord[]): Promise<SyncRecord[]> {
+    if (kind === 'story') {
+        const deletedAt = await readStamps(tx, 'storyTombstone', idsOf(records));
+        return records.filter(({ id, updatedAt }) => updatedAt > (deletedAt.get(id) ?? -1));
+    }
+    // Once it hears of a deletion, the server either drops the story's records or sends them all again.
+    const unsent = new Set(idsOf(await tx.all(`SELECT id FROM syncOutbox WHERE kind = 'storyTombstone'`)));
+    return records.filter((record) => !('storyId' in record && unsent.has(record.storyId)));
 }
 
-async function isDeletedHere(tx: Transaction, record: SyncRecord): Promise<boolean> {
-    if (record.kind === 'story') {
-        return record.updatedAt <= ((await readStamp(tx, 'storyTombstone', record.id)) ?? -1);
-    }
-    // Once it hears of the deletion, the server either drops the story's records or sends them all again.
-    return 'storyId' in record && isPending(tx, 'storyTombstone', record.storyId);
-}
-
-async function compareWithHeld(tx: Transaction, record: SyncRecord): Promise<'wins' | 'same' | 'loses'> {
-    const heldStamp = await readStamp(tx, record.kind, record.id);
-    if (heldStamp !== record.updatedAt) {
-        return heldStamp === null || record.updatedAt > heldStamp ? 'wins' : 'loses';
-    }
-    const held = syncRecordSchema.safeParse(await readUnchecked(tx, record.kind, record.id)).data;
+async function settleTie(tx: Transaction, record: SyncRecord): Promise<Outcome> {
+    const unchecked = await readUnchecked(tx, record.kind, [record.id]);
+    const held = syncRecordSchema.safeParse(unchecked.get(record.id)).data;
     if (!held || supersedes(record, held)) {
         return 'wins';
     }
     return supersedes(held, record) ? 'loses' : 'same';
 }
 
-async function applyRecord(tx: Transaction, record: SyncRecord): Promise<void> {
-    const outcome = (await isDeletedHere(tx, record)) ? 'loses' : await compareWithHeld(tx, record);
-    if (outcome === 'loses') {
-        return;
+async function applyKind(tx: Transaction, kind: Kind, records: SyncRecord[]): Promise<void> {
+    const stamps = await readStamps(tx, kind, idsOf(records));
+    const outcomes: Record<Outcome, SyncRecord[]> = { wins: [], same: [], loses: [] };
+    for (const record of await withoutDeletedStories(tx, kind, records)) {
+        const lead = record.updatedAt - (stamps.get(record.id) ?? -1);
+        const byStamp = lead > 0 ? 'wins' : 'loses';
+        outcomes[lead === 0 ? await settleTie(tx, record) : byStamp].push(record);
     }
-    if (outcome === 'wins') {
-        await writeRecord(tx, record);
-    }
-    await tx.run('DELETE FROM syncOutbox WHERE kind = ? AND id = ?', [record.kind, record.id]);
+    await writeRecords(tx, outcomes.wins);
+    const inStep = JSON.stringify(idsOf([...outcomes.wins, ...outcomes.same]));
+    await tx.run(`DELETE FROM syncOutbox WHERE id IN ${GIVEN_IDS} AND kind = ?`, [inStep, kind]);
 }
 
 /** The records and the new `since` are saved together, so an interrupted pull goes on from where it was. */
@@ -44,8 +45,12 @@ export function applyPage(db: Database, { records, since }: Pick<PullReply, 'rec
     const topics = new Set(records.flatMap(({ kind }) => KINDS[kind].topics));
     return db.write([...topics], async (tx) => {
         await tx.run('UPDATE syncState SET recording = 0');
-        for (const record of records) {
-            await applyRecord(tx, record);
+        // Tombstones come first. The server holds no record of a story from before its tombstone.
+        for (const kind of ALL_KINDS) {
+            const ofKind = records.filter((record) => record.kind === kind);
+            if (ofKind.length > 0) {
+                await applyKind(tx, kind, ofKind);
+            }
         }
         await tx.run('UPDATE syncState SET recording = 1, since = ?', [since]);
     });

@@ -56,18 +56,26 @@ export const KINDS: Record<Kind, Place> = {
     },
 };
 
-/** In the order in which they are pushed: a story before what belongs to it, and the bulky texts last. */
+/** In the order in which they are pushed and applied: a story before what belongs to it, and the bulky texts last. */
 export const ALL_KINDS = Object.keys(KINDS) as Kind[];
 export const KINDS_OF_A_STORY: Kind[] = ['chapter', 'chapterProgress', 'speakerMap', 'chapterText'];
 export const SYNCED_TOPICS: Topic[] = ['stories', 'chapters', 'progress', 'shelves', 'dictionary', 'speakers'];
 
-export async function readStamp(db: Reader, kind: Kind, id: string): Promise<number | null> {
-    const sql = `SELECT updatedAt FROM (${KINDS[kind].source}) WHERE id = ?`;
-    return (await db.first<{ updatedAt: number }>(sql, [id]))?.updatedAt ?? null;
+/** For `id IN …`, with the ids as one JSON parameter. Each call to a phone's SQLite is a round trip, so they go in bulk. */
+export const GIVEN_IDS = '(SELECT value FROM json_each(?))';
+
+function selectByIds(db: Reader, columns: string, kind: Kind, ids: string[]): Promise<(Row & { id: string })[]> {
+    return db.all(`SELECT ${columns} FROM (${KINDS[kind].source}) WHERE id IN ${GIVEN_IDS}`, [JSON.stringify(ids)]);
 }
 
-/** The record as the library holds it, for the protocol's schema to check and trim. */
-export async function readUnchecked(db: Reader, kind: Kind, id: string): Promise<object | null> {
-    const row = await db.first<Row>(`SELECT * FROM (${KINDS[kind].source}) WHERE id = ?`, [id]);
-    return row && { ...fromRow<object>(row), kind };
+/** The `updatedAt` of each of them that this device holds, by id. */
+export async function readStamps(db: Reader, kind: Kind, ids: string[]): Promise<Map<string, number>> {
+    const rows = await selectByIds(db, 'id, updatedAt', kind, ids);
+    return new Map(rows.map(({ id, updatedAt }) => [id, Number(updatedAt)]));
+}
+
+/** The records as the library holds them, by id, for the protocol's schema to check and trim. */
+export async function readUnchecked(db: Reader, kind: Kind, ids: string[]): Promise<Map<string, object>> {
+    const rows = await selectByIds(db, '*', kind, ids);
+    return new Map(rows.map((row) => [row.id, { ...fromRow<object>(row), kind }]));
 }

@@ -29,6 +29,18 @@ async function nextEntries(tx: Transaction): Promise<Entry[]> {
     return entries;
 }
 
+/** Texts are left to be read one by one, since a few of them may fill the batch. */
+async function readSmallRecords(tx: Transaction, entries: Entry[]): Promise<Map<Kind, Map<string, object>>> {
+    const held = new Map<Kind, Map<string, object>>();
+    for (const kind of new Set(entries.map((entry) => entry.kind))) {
+        if (kind !== 'chapterText') {
+            const ids = entries.filter((entry) => entry.kind === kind).map(({ id }) => id);
+            held.set(kind, await readUnchecked(tx, kind, ids));
+        }
+    }
+    return held;
+}
+
 function serialize(unchecked: object): { json: string; updatedAt: number } | { problem: string } {
     const checked = syncRecordSchema.safeParse(unchecked);
     if (!checked.success) {
@@ -46,12 +58,13 @@ export function takeBatch(db: Database): Promise<Batch | null> {
     return db.write([], async (tx) => {
         const entries = await nextEntries(tx);
         const batch: Batch = { records: [], seqs: [] };
+        const held = await readSmallRecords(tx, entries);
         let length = 0;
         for (const { seq, kind, id } of entries) {
             if (length >= BATCH_LENGTH) {
                 break;
             }
-            const unchecked = await readUnchecked(tx, kind, id);
+            const unchecked = (held.get(kind) ?? (await readUnchecked(tx, kind, [id]))).get(id);
             const record = unchecked && serialize(unchecked);
             if (record && 'problem' in record) {
                 // Set aside until it is next edited: the server would refuse every batch that held it.
