@@ -1,5 +1,4 @@
-import { selectAll } from 'css-select';
-import type { AnyNode, Document, Element, Text } from 'domhandler';
+import type { AnyNode, Element, Text } from 'domhandler';
 
 import { tidyText } from '../text/tidy-text';
 
@@ -37,19 +36,4 @@ function rawText(element: Element): string {
 
 export function textOf(element: Element): string {
     return tidyText(rawText(element)).trim();
-}
-
-/** All matches of the first selector that has any. */
-export function selectFirstOf(selectors: string[] | undefined, document: Document): Element[] {
-    for (const selector of selectors ?? []) {
-        const found = selectAll<AnyNode, Element>(selector, document);
-        if (found.length > 0) {
-            return found;
-        }
-    }
-    return [];
-}
-
-export function selectEvery(selectors: string[] | undefined, document: Document): Element[] {
-    return selectors?.length ? selectAll<AnyNode, Element>(selectors.join(','), document) : [];
 }

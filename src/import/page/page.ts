@@ -1,9 +1,10 @@
 import { resolveUrl } from './addresses';
-import { selectEvery, selectFirstOf, textOf } from './dom';
+import { textOf } from './dom';
 import { layOut } from './layout/lay-out';
 import { controlsOf, type Layout } from './layout/layout';
 import type { PageHints } from './page-reading';
 import type { ParsedPage } from './parse-page';
+import { select, selectFirstOf } from './select';
 import { type Stretch, wholeBox } from './story/stretch';
 
 /** A parsed page with what every part of the reading needs. */
@@ -22,8 +23,11 @@ export type Page = ParsedPage & {
 
 export function openPage(parsed: ParsedPage, hints: PageHints): Page {
     const { document, html, url } = parsed;
-    const containers = new Set(selectFirstOf(hints.text, document));
-    const layout = layOut(document, html, { boxed: [...containers], dropped: selectEvery(hints.drop, document) });
+    const containers = new Set(selectFirstOf(parsed, hints.text));
+    const layout = layOut(document, html, {
+        boxed: [...containers],
+        dropped: hints.drop?.flatMap((selector) => select(parsed, selector)),
+    });
 
     const hinted: Stretch[] = [];
     for (const box of layout.boxes) {
@@ -42,7 +46,7 @@ export function openPage(parsed: ParsedPage, hints: PageHints): Page {
 }
 
 /** The text of the first element that a hint's selectors find. */
-export function hintedText({ hints, document }: Page, hint: 'storyTitle' | 'chapterTitle' | 'author'): string | null {
-    const [element] = selectFirstOf(hints[hint], document);
+export function hintedText(page: Page, hint: 'storyTitle' | 'chapterTitle' | 'author'): string | null {
+    const [element] = selectFirstOf(page, page.hints[hint]);
     return (element && (element.attribs.content?.trim() || textOf(element))) || null;
 }

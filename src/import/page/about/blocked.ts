@@ -1,11 +1,12 @@
 import { startsWithSpeech } from '../../text/sentence-ends';
 import { pathOf, resolveUrl } from '../addresses';
-import { namesOf, selectFirstOf } from '../dom';
+import { namesOf } from '../dom';
 import { controlsOf, inherited, type Line } from '../layout/layout';
 import { linkWords } from '../links/link-words';
 import { clickables } from '../links/clickables';
 import type { Page } from '../page';
 import type { BlockReason } from '../page-reading';
+import { selectFirstOf } from '../select';
 import type { Stretch } from '../story/stretch';
 
 /** A notice takes fewer words than this. A page with more prose is a story, whatever its characters say. */
@@ -79,7 +80,7 @@ export function findBlock(page: Page, { story, words, isInSerial, isList }: Find
     if (byStatus || isList) {
         return byStatus;
     }
-    if (selectFirstOf(page.hints.locked, page.document).length > 0) {
+    if (selectFirstOf(page, page.hints.locked).length > 0) {
         return 'paywall';
     }
     const end = story?.endLine ?? 0;

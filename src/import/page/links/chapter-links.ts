@@ -1,8 +1,8 @@
 import { findChapterLabel } from '../../text/chapter-number';
 import { isSameSite, pathOf, placeOf, resolveUrl } from '../addresses';
-import { selectFirstOf } from '../dom';
 import type { Page } from '../page';
 import type { PageReading } from '../page-reading';
+import { selectFirstOf } from '../select';
 import type { FoundList } from './chapter-list';
 import { clickTarget } from './clickables';
 import type { Direction, Neighbour } from './neighbours';
@@ -11,7 +11,7 @@ import { continuesChapter, numberedNextPage } from './paging';
 type ChapterLinks = Pick<PageReading, 'nextUrl' | 'previousUrl' | 'continuationUrl'>;
 
 function hintedNext(page: Page): Neighbour[] {
-    const [link] = selectFirstOf(page.hints.next, page.document);
+    const [link] = selectFirstOf(page, page.hints.next);
     const url = link && resolveUrl(link.attribs.href ?? clickTarget(link), page.base);
     return url ? [{ url, score: Infinity, unit: 'chapter' }] : [];
 }

@@ -1,7 +1,8 @@
 import { placeOf, resolveUrl } from '../addresses';
-import { selectFirstOf, textOf } from '../dom';
+import { textOf } from '../dom';
 import type { Page } from '../page';
 import type { ListedChapter } from '../page-reading';
+import { selectFirstOf } from '../select';
 import { findJsonList } from './json-list';
 import { findLinkList } from './link-list';
 import { type ChapterList, inReadingOrder } from './list-order';
@@ -16,7 +17,7 @@ export type FoundList = ChapterList & {
 };
 
 function hintedList(page: Page): { listed: ListedChapter[]; current?: ListedChapter } {
-    const elements = selectFirstOf(page.hints.chapterLinks, page.document);
+    const elements = selectFirstOf(page, page.hints.chapterLinks);
     if (elements[0]?.name === 'option') {
         return readMenu(page, menuOf(elements[0]));
     }

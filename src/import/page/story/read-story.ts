@@ -1,8 +1,9 @@
 import { type CleanText, cleanParagraphs } from '../../text/clean-paragraphs';
 import { findSupportLinks, uniqueSupportLinks } from '../../text/support-links';
+import { parseHtml } from '../html/parse-html';
 import { layOut } from '../layout/lay-out';
 import type { Layout } from '../layout/layout';
-import { parseHtml } from '../parse-page';
+
 import { type Stretch, wholeBox } from './stretch';
 import { type Titles, withinBookFences, withoutSiteLines } from './site-lines';
 import { pageSupportLinks, storyLines } from './story-lines';
