@@ -1,0 +1,83 @@
+import { anyPhrase, inflectedSet, wordSet } from '../text/vocabulary';
+
+/** Verbs that are nearly always a blow, a rush or a wreck. */
+export const VIOLENT_VERBS = inflectedSet(`
+    slam smash lunge stab slash hurl explode detonate shatter crash ram punch kick parry dodge sprint hurtle careen
+    cleave impale skewer gouge hack bash batter pummel tackle wrench fling flung lash pounce erupt splinter plummet
+    swerve sidestep riposte decapitate behead disembowel maul gore headbutt backhand smite smote ricochet catapult barrel
+    vault dive dove leap leapt thrust blast rake deflect clobber wallop throttle strangle grapple thrash trample topple
+    swung bolt somersault skid scythe shear sever rupture lurch whirl plunge yank rip shred counterattack cannon
+    stampede capsize bludgeon lacerate flail stomp jab elbow knee-capped uppercut pivot whizz slew slewed fishtail
+`);
+
+/** Verbs of quick movement or contact that calm scenes use too. */
+export const QUICK_VERBS = inflectedSet(`
+    run ran race dash rush charge chase flee fled scramble dart duck roll jump spring sprang spin spun twist swing throw
+    threw toss grab seize snatch shove drag haul hit strike struck knock block fire shoot shot burst blow blew tear tore
+    slice cut chop pierce bite claw snap crack break broke crush crumple collapse buckle tumble stumble stagger reel sprawl
+    fall fell drop fly flew surge whip streak flash drive drove jam jerk heave pound hammer collide clash clang crunch
+    spray spurt gush splatter spatter scream shriek roar howl screech swipe sweep swept graze clip sear scorch engulf
+    ignite blaze launch loose unleash attack evade feint recoil hurdle scrabble slide slid slip trip pin wrestle swarm
+    sink sank bury caught plough plow smack slap whistle arc rear rocket veer swoop lance thud thunder bounce bowl
+    scatter split snarl bellow wheel pelt lob punt buck pitch rock shudder overturn flip clamp connect miss
+`);
+
+/** Things that a fight or a disaster is made of. */
+export const PERILS = inflectedSet(`
+    sword blade dagger knife knives axe spear saber sabre mace halberd glaive katana club arrow crossbow shield fist claw
+    fang talon tusk jaw teeth tentacle bullet gun pistol rifle shotgun grenade missile trigger muzzle gunfire gunshot
+    shrapnel blood wound skull rib throat gut spine bone flame fireball lightning shockwave explosion impact debris
+    rubble shard spark smoke steel monster beast creature enemy attacker assassin opponent pursuer goblin orc wolf zombie
+    pain agony momentum airborne midair backward backwards sideways headlong aside brake tire tyre hull torpedo avalanche
+    chest shoulder thigh temple wrist ankle flank hilt weapon volley kunai curse hex wand
+`);
+
+export const NOT_DONE = wordSet(`
+    had hadn't would could should might may will can must never not didn't wouldn't couldn't to if nobody almost nearly
+    been being have has he'd she'd i'd they'd we'd you'd without
+`);
+export const BEFORE_A_NOUN = wordSet(
+    'a an the his her my their its our your of that this each every another first second next last',
+);
+
+/** Phrases in which those verbs do no harm. */
+export const FIGURES_OF_SPEECH = anyPhrase(
+    `burst (?:out|into) (?:laugh\\w+|tears|song|giggles|applause|bloom|cry\\w+), (?:shot|threw|flashed|tossed|darted|cast) (?:\\w+ ){0,2}an? (?:\\w+ )?(?:look|glance|glare|grin|smile|wink),
+    roll\\w* (?:his|her|my|their) eyes, (?:eyes|gaze|mind|thoughts?|heart|pulse|stomach|head|voice|face|jaw|smile|mouth|lips|cheeks|prices?|rumou?rs?|news|silence|night|darkness|rain|snow|light|sunlight|sun|shadows?|leaves|waves?|clock|hair|road|path|river|years?|days?|time) (?:had |was |were )?\\w+,
+    (?:it|thought|idea|reali[sz]ation|truth|smell|scent) (?:\\w+ly )?(?:hit|struck), (?:struck|strike) (?:a|up a) (?:deal|bargain|match|chord|pose|conversation),
+    (?:fell|fall\\w*) (?:asleep|silent|quiet|ill|in love|into (?:step|place|a|silence|bed)), (?:ran|run\\w*) (?:a|the|his|her|my|their) (?:\\w+ )?(?:hand|fingers?|thumb|shop|inn|business|numbers|bath|eyes?), (?:ran|run\\w*) out of,
+    (?:caught|catch\\w*) (?:his|her|my|their|a|the) (?:\\w+ )?(?:eye|breath|attention|glimpse|gaze|train|bus|light), caught (?:sight|up), broke (?:the silence|into a (?:grin|smile)|the news|off|bread),
+    kick\\w* off, (?:snapp?\\w*) (?:his|her|my) fingers, cracked a (?:smile|joke|grin), (?:dropp?\\w*|collapsed|sank|fell|flung \\w+|threw \\w+) (?:back |down )?(?:into|onto|on) (?:a|the|his|her|my) (?:\\w+ )?(?:chair|seat|bed|sofa|couch|armchair),
+    (?:erupted|exploded) (?:in|into|with) (?:laughter|cheers|applause), (?:chopp?|slic|cut|hack|crush|crack|toss|roll|pound|punch|whipp?|tor|stabb?)\\w* (?:\\w+ ){0,2}(?:onions?|carrots?|bread|dough|eggs?|cake|vegetables|garlic|herbs|salad|cream|potato\\w*|firewood|apples?|cheese|envelope|button|numbers?),
+    blew (?:out|on|a kiss|his nose|her nose), drove (?:home|to|back), (?:by|beside|near|before) the fire, slipp?\\w* (?:on|into|out|away|off) (?:a|his|her|my|of)`,
+    'g',
+);
+
+export const SUDDENNESS = anyPhrase(
+    `
+    suddenly, instantly, in an instant, in a flash, split second, too (?:late|slow|fast), just in time, barely, without warning,
+    blur\\w*, full (?:speed|tilt|force), with all (?:his|her|my|their) \\w+, off (?:his|her|my|their|its) feet, gave way, caved in, went down,
+    went off, came down, opened fire, wildly, frantically, desperately, violently, for (?:his|her|my|their) li(?:fe|ves), out of the way,
+    (?:hit|struck) the (?:ground|floor|wall|water|deck), sent \\w+(?: \\w+)? (?:flying|sprawling|spinning|tumbling), (?:was|were) on (?:him|her|me|them|us)
+`,
+    'g',
+);
+
+/** Signs of rest, habit or recollection. */
+export const CALM = anyPhrase(
+    `
+    slowly, gently, lazily, quietly, softly, carefully, idly, calmly, peacefully, patiently, neatly, politely, happily, cheerfully, playfully,
+    always, usually, often, sometimes, used to, every (?:day|morning|night|year|evening|week|spring|summer), (?:years?|months?|weeks?|days|hours|centuries) (?:ago|later|before|earlier),
+    for (?:a while|years|hours|days|a long time), remember\\w*, recall\\w*, imagin\\w+, dream\\w*, according to, legends?, stories, history,
+    smil\\w+, laugh\\w*, chuckl\\w+, giggl\\w+, sigh\\w*, yawn\\w*, nodd\\w+, shrugg\\w+, sipp\\w+, sat, lay, waited, slept, tea, coffee, breakfast, supper, dinner,
+    silence, it was over, afterwards?, eventually, drift\\w*, settled, children, practi[cs]\\w+, wiped, cleaned, sheathed
+`,
+    'g',
+);
+
+const SOUND =
+    /^(?:\W*(?:ka-?)?(?:b+o+m+|b+a+n+g+|cr+a+c+k+|cr+a+s+h+|thu+d+|thu+mp|thwack|wham|bam|clang|clank|crunch|sla+m|smash|s?w+h?o{2,}sh|swish|splat|splash|pow|snap|thunk|slash|rumble|shing|peng|puchi))+\W*$/i;
+
+export function isSoundEffect(text: string): boolean {
+    return text.length < 60 && SOUND.test(text);
+}

@@ -1,0 +1,80 @@
+import {
+    BEFORE_A_NOUN,
+    CALM,
+    FIGURES_OF_SPEECH,
+    isSoundEffect,
+    NOT_DONE,
+    PERILS,
+    QUICK_VERBS,
+    SUDDENNESS,
+    VIOLENT_VERBS,
+} from './action-words';
+
+/** `force` is how much of a blow, chase or fall one sentence tells; `calm` is how much speaks against it. */
+export type Stir = { force: number; calm: number };
+
+const WEIGHTS = { violent: 1, quick: 0.5, peril: 0.25, sudden: 0.3, sound: 1.2, calm: 0.4 };
+const MOST_FORCE = 2.5;
+const MOST_PERILS = 3;
+/** A sentence this long has room for a stirring word or two without being stirring. */
+const ORDINARY_LENGTH = 22;
+
+function verbWeight(words: string[], at: number): number {
+    const word = words[at] ?? '';
+    const weight = VIOLENT_VERBS.has(word) ? WEIGHTS.violent : QUICK_VERBS.has(word) ? WEIGHTS.quick : 0;
+    if (weight === 0) {
+        return 0;
+    }
+    const [before = '', earlier = ''] = [words[at - 1], words[at - 2]];
+    if (
+        NOT_DONE.has(before) ||
+        (NOT_DONE.has(earlier) && /^(?:be|been|have|once|just|ever|already|\w+ly)$/.test(before))
+    ) {
+        return weight * 0.2;
+    }
+    if (
+        BEFORE_A_NOUN.has(before) ||
+        (/^(?:a|an|the)$/.test(earlier) &&
+            !/(?:ed|s)$|^(?:swung|flung|leapt|dove|hit|struck|ran|threw|tore|shot|fell|flew|broke|burst|blew|drove|caught|spun|sprang)$/.test(
+                word,
+            ))
+    ) {
+        return weight * 0.4;
+    }
+    return /^(?:was|were|is|are)$/.test(before) && word.endsWith('ed') ? weight * 0.6 : weight;
+}
+
+/** `sentence` is narration in lower case. */
+export function measureStir(sentence: string): Stir {
+    if (isSoundEffect(sentence)) {
+        return { force: WEIGHTS.sound, calm: 0 };
+    }
+    const calm = (sentence.match(CALM)?.length ?? 0) * WEIGHTS.calm;
+    const wordsOf = (text: string) => text.match(/[a-z]+(?:'[a-z]+)?/g) ?? [];
+    const sudden = (sentence.match(SUDDENNESS)?.length ?? 0) * WEIGHTS.sudden;
+    const written = wordsOf(sentence);
+    const hasVerb = written.some((word) => VIOLENT_VERBS.has(word) || QUICK_VERBS.has(word));
+    const words = hasVerb ? wordsOf(sentence.replace(FIGURES_OF_SPEECH, ' it ')) : written;
+    const verbs = words.reduce((sum, _, at) => sum + verbWeight(words, at), 0);
+    const perils = Math.min(MOST_PERILS, words.filter((word) => PERILS.has(word)).length) * WEIGHTS.peril;
+    const support =
+        (perils + sudden + (/!\W*$/.test(sentence) ? WEIGHTS.sudden : 0)) * (verbs >= WEIGHTS.quick ? 1 : 0.4);
+    const isRecollected = /\b(?:had|'d) (?:been|once|\w+ed|seen|fallen|thrown|broken|torn)\b|\bwould\b|^if\b/.test(
+        sentence,
+    );
+    const force =
+        (verbs + support) *
+        Math.min(1, Math.sqrt(ORDINARY_LENGTH / Math.max(1, words.length))) *
+        (isRecollected ? 0.6 : 1);
+    return { force: Math.min(MOST_FORCE, Math.max(0, force - calm)), calm };
+}
+
+/** Whether a sentence is action, from its own stir and the force of the sentences before and after it. */
+export function isAction({ force, calm }: Stir, before: number, after: number): boolean {
+    const around = before + after;
+    if (force >= 0.45) {
+        return force + around * 0.7 >= 1.75;
+    }
+    // A plain sentence is carried along in the thick of a fight, but neither starts nor ends one.
+    return calm === 0 && (force > 0.1 ? around >= 2 && Math.min(before, after) >= 0.4 : Math.min(before, after) >= 1.1);
+}

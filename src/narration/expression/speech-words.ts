@@ -1,0 +1,86 @@
+import { anyPhrase } from '../text/vocabulary';
+
+/** What the words of a quotation say of how it was spoken. Each is a weight, and 1 is enough to decide. */
+export type Wording = {
+    heat: number;
+    alarm: number;
+    hush: number;
+    cheer: number;
+    /** The share of its sentences that end in "!". */
+    exclaimed: number;
+    isInCapitals: boolean;
+};
+
+const WILL = "(?:i|we)(?:'ll| will| shall|'m going to| am going to|'re going to|'m gonna| swear i'll)";
+const HARM =
+    '(?:kill|end|destroy|break|gut|cut|tear|rip|burn|bury|hunt|crush|skin|flay|ruin|hurt|shoot|slit|slaughter|cripple|hang|strangle|carve|drown|feed you|make you (?:pay|suffer|regret|beg|wish|watch)|see you (?:hang|dead|burn)\\w*|have your (?:head|hide|tongue))';
+
+/** Threats, rage, terror and grief that are hardly said any other way. */
+const FIERCE = anyPhrase(
+    `
+    ${WILL} (?:\\w+ )?${HARM}, you(?:'ll| will| shall|'re going to| are going to) (?:all )?(?:die|pay|regret|suffer|burn|hang|beg|rot), how dare, you dare, (?:don't|do not) you (?:dare|ever),
+    court(?:ing)? death, (?:i )?hate you, never forgive, (?:damn|curse|fuck|screw) you, go to hell, shut (?:up|your), get (?:out|away from|your hands off|off me), (?:don't|do not) touch (?:me|her|him),
+    you (?:\\w+ )?(?:killed|murdered|betrayed|lied|abandoned|butchered|ruined|destroyed|used me|left (?:me|us|him|her)|let (?:him|her|them) die),
+    you (?:\\w+ ){0,2}(?:bastard|bitch|coward|traitor|monster|murderer|liar|scum|filth|trash|wretch|worm|swine|snake)s?, (?:all )?(?:your|my) fault,
+    (?:don't|do not) (?:want to )?(?:die|leave me|hurt (?:me|her|him|them)|kill), (?:we're|i'm|he's|she's) (?:all )?(?:going to|gonna) die, (?:i'm )?begging you, i beg you, spare (?:me|him|her|them|my),
+    (?:he|she|they)(?:'s|'re| is| are) (?:all )?(?:dead|dying|not breathing), stay with me, no\\W+no\\W+no, please\\W+(?:please|no|don't|stop|god), let (?:me|her|him) go, let go of, you're hurting,
+    (?:i'm|i am) (?:so )?(?:scared|terrified|frightened), can't (?:breathe|lose (?:you|her|him)), last (?:warning|chance), (?:one more|another) (?:step|word), (?:touch|hurt) (?:her|him|them|me|my \\w+) (?:again|and),
+    i trusted you, how could you, what have you done, you (?:have|had) no right, over my dead body, (?:couldn't|could not) save, should have been me, never (?:speak|come|touch|see)(?: \\w+){1,3} again, or (?:i swear|so help me|i(?:'ll| will))
+`,
+    'g',
+);
+
+/** Words that lean that way, and decide only together or with a cue. */
+const DARK = anyPhrase(
+    `
+    kill\\w*, die[ds]?, dying, dead, death, murder\\w*, blood, bleeding, buried, grave, damn\\w*, hell, fuck\\w*, shit, bastards?, idiots?, fools?, liar, lying, traitors?, coward, pathetic, disgusting, worthless, insolent,
+    hate, i swear, you (?:knew|promised|swore|did this|never|always), (?:don't|do not) (?:lie|move|you|make me|say|come|ever), (?:oh|dear|my) gods?, please, enough, never, mercy, revenge, i (?:can't|cannot), (?:so|i'm) sorry,
+    (?:he|she)(?:'s| is) gone, wake up, look at me, listen to me, answer me, stay (?:back|away), where is (?:he|she|my), what did you do, give (?:him|her|it) back, stop it, leave me alone, kneel, something's (?:in|out|down), scream\\w*
+`,
+    'g',
+);
+
+/** Calls that are made at full voice. Each stands at the start of a sentence or after a name. */
+const ALARM = new RegExp(
+    `(?:^\\W*|[.!?,—] )(?:${`run, move, go, now, duck, jump, fire, charge, attack, retreat, halt, stop, freeze, help, no+, wait, hey, oi, hurry, faster, loose, shoot, incoming, grenade, ambush, medic, guards?, archers?, shields?, thief,
+    die, silence, enough, brace, pull, heave, push, row, down, back, out, forward, hold, scatter, careful, contact, clear, kill, seize, catch, grab, drop, cut, open, close, bring, cover, protect, abandon, surrender, form, stand, everyone, everybody, somebody, someone,
+    (?:look|watch) out, get (?:down|back|out|up|off|in|inside|away|over|to|clear|him|her|them|the), (?:fall|stay|come|keep) (?:back|down|out|moving|going|away), take cover, behind (?:you|us), to (?:arms|me|the \\w+), on (?:your|the) (?:left|right|feet|knees|ground),
+    over here, this way, let go, hang on, man overboard, all hands, they're (?:coming|here|through), it's (?:coming|going to), after (?:him|her|them), don't (?:let|move|shoot|stop)`
+        .split(/,\s+/)
+        .join('|')})\\b[^.!?]{0,40}!`,
+);
+
+const HUSH = anyPhrase(`
+    s+h{2,}, ps+t, hush, keep (?:your voice|it) down, (?:be|keep|stay) (?:quiet|still|low), not so loud, lower your voice, (?:'ll|will|might|can|could) hear (?:you|us), you'll wake, don't wake,
+    (?:don't make|not) a sound, ^\\W*quiet
+`);
+
+const FRIENDLY = anyPhrase(`
+    thanks?, thank you, congratulations, welcome, hello, hi, good (?:morning|evening|night|luck|job|work|to see), morning, happy, glad, love(?:ly|d)?, wonderful, beautiful, amazing, awesome, brilliant, great, perfect, fantastic, excellent, splendid,
+    delicious, cute, adorable, gorgeous, fun, funny, nice, cool, wow, yay, hooray, (?:ha|he){2,}h?, well done, of course, birthday, surprise, best, favou?rite, cheers, see you, can't wait, (?:we|you|i) (?:did it|made it|won), kidding, joking, cake, dinner, breakfast, tea
+`);
+
+function isMostlyCapitals(written: string): boolean {
+    const words = written.match(/[A-Za-z][A-Za-z'’]+/g) ?? [];
+    const loud = words.filter(
+        (word) => word === word.toUpperCase() && /[AEIOUY]/.test(word) && !/^(?:OK|AI|ID|FBI|USA)$/.test(word),
+    );
+    return loud.length > words.length * 0.6 && (loud.length > 1 || written.includes('!') || (loud[0]?.length ?? 0) > 3);
+}
+
+export function readWording(written: string, plain: string): Wording {
+    const endings = plain.match(/[.!?！？。]+(?=\W*$|\W* )|[,—…]\W*$/g) ?? [];
+    const fierce = plain.match(FIERCE)?.length ?? 0;
+    const dark = new Set(plain.replace(FIERCE, '').match(DARK)).size;
+    const length = plain.split(' ').length;
+    const isFaltering = /\b([a-z])-\1/.test(plain) || /\?!|!\?/.test(plain);
+    const isClipped = /(?:\b\w+\. ){2}\w+\.\W*$/.test(plain) && length <= 5;
+    return {
+        heat: (fierce + Math.min(3, dark) * 0.3) * Math.min(1, 35 / length) + (isFaltering || isClipped ? 0.3 : 0),
+        alarm: (ALARM.test(plain) ? 1 : 0) + (/!!|！！|([a-z])\1\1\w*!/.test(plain) ? 0.6 : 0),
+        hush: HUSH.test(plain) ? 1 : 0,
+        cheer: FRIENDLY.test(plain) || /[~♪♡♥]/.test(plain) ? 1 : 0,
+        exclaimed: endings.filter((ending) => /[!！]/.test(ending)).length / Math.max(1, endings.length),
+        isInCapitals: isMostlyCapitals(written),
+    };
+}
