@@ -3,7 +3,7 @@ export const SECOND_READINGS = `
     accent allied annotated annotating baptized bowing buffeted buffeting concrete costume costumes decade decades
     dramatize essay essays exploited exploiting forecasts hers intrigued leaped leveraged negated presenter presenters
     putting rampaged really recess recreated recreating sometimes sowed survey surveys transfer transfers traversed
-    update updates uprising vacated was`;
+    update updates uprising vacated`;
 
 /*
  * The rest is model-written, as `word=respelling`, and replaces whatever the CMU dictionary says. A respelling is in
@@ -25,7 +25,7 @@ export const INTERJECTIONS = `
     'twere=twur 'twill=twil 'twould=twuud mr=MIS-tur dr=DOK-tur st=saynt mt=mownt`;
 
 export const WORDS = `
-    jagged=JAG-id dogged=DAW-gid scythe=sighdh scythes=sighdhz dais=DAY-is houses=HOW-ziz wont=wawnt bade=bad
+    was=wuz jagged=JAG-id dogged=DAW-gid scythe=sighdh scythes=sighdhz dais=DAY-is houses=HOW-ziz wont=wawnt bade=bad
     forbade=fur-BAD cleanly=KLEEN-lee sorta=SOR-tuh kinda=KIGHN-duh outta=OW-tuh lemme=LEM-ee dunno=duh-NOH ya=yuh
     imma=EYE-muh gotcha=GOCH-uh whatcha=WUCH-uh doth=duth saith=seth prithee=PRIDH-ee milord=mih-LORD milady=mih-LAY-dee
     gaol=jayl gaoler=JAY-lur teared=teerd teary=TEER-ee rowing=ROH-ing sowing=SOH-ing bowstring=BOH-string

@@ -8,7 +8,7 @@ const DISCOUNT = 0.85;
 /** A sound that a letter makes more rarely than this is a misalignment or a typing slip. */
 const RAREST_SOUND = 6;
 /** A pair is kept only where its history tells this much more (in nats, over all its words) than a shorter one. */
-const LEAST_GAIN = 4;
+const LEAST_GAIN = 7;
 
 type Counts = Map<string, Map<string, number>>;
 

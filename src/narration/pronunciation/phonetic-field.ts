@@ -45,13 +45,10 @@ function stressedIndex(syllables: readonly string[]): number {
 /** Reads what people type to say how a term sounds. */
 export function createPhoneticReader(lexicon: Lexicon, phonemesOf: (word: string) => string) {
     function readSyllable(letters: string, place: SyllablePlace): string {
-        if (!VOWEL.test(letters)) {
-            return phonemesOf(letters);
-        }
         const entry = lexicon(letters);
         const byRule = readSoundSpelling(letters === 'i' && place.isStressed ? 'eye' : letters, place);
         const isWord = isCommonWord(entry) && (WORDS_OF_TWO_LETTERS.test(letters) || !NOT_AS_A_WORD.test(letters));
-        if (!isWord && (countSyllables(byRule) === 1 || SOUND_SPELLING.test(letters))) {
+        if (!isWord && VOWEL.test(letters) && (countSyllables(byRule) === 1 || SOUND_SPELLING.test(letters))) {
             return byRule;
         }
         const phonemes = entry?.phonemes ?? phonemesOf(letters);
@@ -95,7 +92,11 @@ export function createPhoneticReader(lexicon: Lexicon, phonemesOf: (word: string
         if (phonemes) {
             return { phonemes, respelling: respell(phonemes) };
         }
-        const words = typed.split(/\s+/).filter(Boolean).map(readWord);
+        const words = typed
+            .replace(/ˈ[a-z]+|ˌ/g, (marked) => marked.slice(1).toUpperCase())
+            .split(/\s+/)
+            .filter(Boolean)
+            .map(readWord);
         return {
             phonemes: joinPhonemes(words.map((word) => word.phonemes)),
             respelling: words.map((word) => word.respelling).join(' '),

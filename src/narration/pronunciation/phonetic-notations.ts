@@ -12,7 +12,7 @@ const IPA_SYMBOL = new RegExp(
     'g',
 );
 /** Not æ, ð or ə, which also turn up in names and respellings. */
-const IPA_SIGNS = /^\s*\/.+\/\s*$|[ˈˌːɑɒɔɛɜɝɚɪʊʌθʃʒŋɹɡʧʤ]/;
+const IPA_SIGNS = /^\s*\/.+\/\s*$|^[^-]*[ˈˌ][^-]*$|[ːɑɒɔɛɜɝɚɪʊʌθʃʒŋɹɡʧʤ]/;
 
 function withMainStress(phonemes: string): string {
     return phonemes.includes('1') ? phonemes : phonemes.replace(/(?<!AH)[02]|[02](?!.*\d)/, '1');

@@ -65,7 +65,7 @@ const FINALS: Record<string, string> = {
     uo: 'W OW1',
 };
 
-/** Syllables that are not the sum of their parts, and those with no initial that are common in names. */
+/** Syllables that are not the sum of their parts. */
 const IRREGULAR = {
     zhi: 'JH ER1',
     chi: 'CH IY1',
@@ -92,11 +92,20 @@ const SYLLABLES = new Map([
 const LONGEST_SYLLABLE = 6;
 const MOST_SYLLABLES = 4;
 
-/** Spellings that English has no use for, and that the lexicon gets wrong where it has them. */
-const SURELY_PINYIN = /^(x[iu]|qi|zh|ji[aeu]n?g?$)|^(qu|qun|quan|cao|cui|cai|cang|ceng|yue|[ghkz]uang|wuxia)$/;
+/** Spellings that English has no use for, and names that the lexicon reads as if they were English. */
+const SURELY_PINYIN =
+    /^(x[iu]|qi|zh|ji[aeu]n?g?$)|^(qu|qun|quan|c(i|ao|ui|ai|ang)|[cdfmp]h?eng|[jy]un|yue|hou|hua|zi|wang|liang|[ghkz]uang|wuxia)$/;
+
 /** Spellings that are rare in Western names, real or invented. */
-const LIKELY_PINYIN =
-    /qi|zh|ao|[iu]ang|iong|[^aeiou]uo|eng(?![aeiou]$)|(?<!^[lmnprdbtf][aeiou])x[iu](?!a$|e$)|x(ian|in|ue|uan)|[jy]u(e|an|n)|ji[aenu]|hu[ai]|[wmf]ei|^tian|[^s]tian$|ng[bcdfgjmpqswxyz]|^(ling|ming|long|ning|bing)[^aeiou]|(ch|sh|y|f|h)[ao]ng/;
+const LIKELY_PINYIN = [
+    /qi|zh|ao|[iu]ang|iong|[^aeiou]uo|uan|eng(?![aeiou]$)/,
+    // Not Lexia or Maxin.
+    /(?<!^[bdflmnprt][aeio])x[iu](?![ae]$)/,
+    /[jy]u(e|n(?!a$))|ji[aenu]|hu[ai]|[wmf]ei/,
+    /^tian(?!n?a$)|[ngou]tian$/,
+    /ng[bcdfgjmpqswxyz]|^([blmn]ing|long)[^aeiou]|(ch|sh|[fhy])[ao]ng|^....*ong$/,
+    /^(yi|zi|bai|wen|yan)[^aeiou].*([ae]n|ng|i|u)$|chen$/,
+];
 
 function splitSyllables(spelling: string, most: number): string[] | undefined {
     if (spelling === '') {
@@ -114,9 +123,9 @@ function splitSyllables(spelling: string, most: number): string[] | undefined {
 
 /** Undefined unless the whole spelling is Mandarin syllables. The last takes the main stress, as in Beijing. */
 export function readPinyin(spelling: string): string | undefined {
-    return splitSyllables(spelling, MOST_SYLLABLES)
-        ?.join(' ')
-        .replace(/1(?=.*1)/g, '2');
+    const [, opening = '', rest = ''] = /^(a[no]|ou)?(.*)$/.exec(spelling) ?? [];
+    const syllables = splitSyllables(rest, MOST_SYLLABLES);
+    return (opening && syllables ? [FINALS[opening], ...syllables] : syllables)?.join(' ').replace(/1(?=.*1)/g, '2');
 }
 
 export function isSurelyPinyin(spelling: string): boolean {
@@ -124,5 +133,5 @@ export function isSurelyPinyin(spelling: string): boolean {
 }
 
 export function isLikelyPinyin(spelling: string): boolean {
-    return LIKELY_PINYIN.test(spelling);
+    return LIKELY_PINYIN.some((pattern) => pattern.test(spelling));
 }

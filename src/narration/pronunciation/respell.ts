@@ -3,7 +3,7 @@ const VOWELS: Record<string, [open: string, closed: string]> = {
     AA: ['ah', 'ah'],
     AE: ['ah', 'a'],
     AH: ['uh', 'u'],
-    AO: ['aw', 'o'],
+    AO: ['aw', 'aw'],
     AW: ['ao', 'ou'],
     AY: ['ai', 'igh'],
     EH: ['eh', 'e'],
@@ -27,6 +27,7 @@ const REPAIRS: readonly [RegExp, string][] = [
     [/igh([^t])$/, 'i$1e'],
     [/([aeiou]h?)s$/, '$1ss'],
     [/ngk/, 'nk'],
+    [/aw(?=ng|r)/, 'o'],
     [/^reen$/, 'rean'],
 ];
 

@@ -20,8 +20,13 @@ const VOWELS: Record<string, string> = {
 };
 
 /** Elara, Torin and Amara could all be Japanese, so a word needs a spelling that Western names seldom have. */
-const LIKELY_ROMAJI =
-    /tsu|suk|zu|fu[jkmy]|[kr]y[aou]|uu|ii|kk[aou]|[^aeiou]ou$|[^aeiou]u$|[aeiou]ch[io]|shi|j[iou]|[aeiou]k[aiou](?!n?$)|[aeiou]k[io]$|[aiu]k[ae]$|^k[aeiou][kgzhy]|[aeiou]h[aeiou]|^y[aou]|[iuo]y[aou]|ku|yama|mura|moto|awa|^(sh|k)ou[hjkstm]|[aeiou]gum|kai$|pai$/;
+const LIKELY_ROMAJI = [
+    /tsu|suk|zu|ku|shi|fu[jkmy]|[kr]y[aou]|uu|ii|kk[aou]|j(i|u(?!n)|o$)/,
+    /[aeiou](ch[io]|h[aeiou]|k[aiou](?!n?$)|gum)|[iuo]y[aou]/,
+    /^(k[aeiou][kgzhy]|y[aou](?!r)|yur|(sh|k)ou[hjkstm]|haru|haya)/,
+    /([^aeiou]o?u|[aeiou]k[io]|[aiu]k[ae]|[kp]ai)$/,
+    /yama|mura|moto|awa/,
+];
 
 /** Common in translated fiction, and either unmarked by the spellings above or misread by the lexicon. */
 const SURELY_ROMAJI = new Set(
@@ -78,5 +83,5 @@ export function isSurelyRomaji(spelling: string): boolean {
 }
 
 export function isLikelyRomaji(spelling: string): boolean {
-    return LIKELY_ROMAJI.test(spelling);
+    return LIKELY_ROMAJI.some((pattern) => pattern.test(spelling));
 }

@@ -65,8 +65,9 @@ export function createWordSounds(lexicon: Lexicon, letterToSound: (spelling: str
             listed(word) ??
             unstretched(word) ??
             from('lexicon', withDroppedG(word) ?? derive(word)) ??
+            from('guess', compound(word)) ??
             from('foreign', foreign(word)) ?? {
-                phonemes: (/[aeiouy]/.test(word) && (compound(word) ?? letterToSound(word))) || spellOut(word),
+                phonemes: (/[aeiouy]/.test(word) && letterToSound(word)) || spellOut(word),
                 source: 'guess',
             }
         );

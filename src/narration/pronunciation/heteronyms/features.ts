@@ -17,10 +17,10 @@ const isContent = ({ tag }: ContextWord) => /^[A-Z-]/.test(tag);
 const kindOf = (word: ContextWord) => (isContent(word) ? word.tag.charAt(0) : word.tag);
 
 /** Rough, but enough for "arrow" to stand for "arrows". */
-export function topicFeature(word: string): string {
-    return `topic:${word.replace(/(?<=...)(ing|ed|es|s|e)$/, '').slice(0, 7)}`;
-}
+const stemOf = (word: string) => word.replace(/(?<=...)(ing|ed|es|s|e)$/, '').slice(0, 7);
 
+export const topicFeature = (word: string) => `topic:${stemOf(word)}`;
+export const lastContentFeature = (word: string) => `last:${stemOf(word)}`;
 export const nextWordFeature = (word: string) => `w+1:${word}`;
 export const previousWordFeature = (word: string) => `w-1:${word}`;
 
@@ -122,8 +122,10 @@ export function featuresOf({ before, after, isCapitalised }: Context, hasTopics:
         `w-1+1:${b1.word},${a1.word}`,
         `k-2w-1:${left2},${b1.word}`,
         `w+1k+2:${a1.word},${right2}`,
-        `last:${until(before, CLAUSE_EDGE).find(isContent)?.word ?? ''}`,
-        `next:${until(after, CLAUSE_EDGE).find(isContent)?.word ?? ''}`,
+        `around:${leader},${a1.tag},${right2}`,
+        `w+2:${a2.word}`,
+        lastContentFeature(clause.find(isContent)?.word ?? ''),
+        `next:${stemOf(until(after, CLAUSE_EDGE).find(isContent)?.word ?? '')}`,
         ...(hasTopics ? new Set(neighbours.filter(isContent).map(({ word }) => topicFeature(word))) : []),
     ];
     return { shared, own };
