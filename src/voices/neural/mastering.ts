@@ -6,8 +6,8 @@ const KNEE = 0.7;
 const CEILING = 0.98;
 const HEADROOM = CEILING - KNEE;
 
-/** A frame that never passes this, about -42 dB, is breath or room noise. */
-const SILENT_PEAK = 0.008;
+/** A frame that never passes this, about -38 dB, is breath or room noise. */
+const SILENT_PEAK = 0.012;
 const FADE_SAMPLES = 128;
 
 function limited(sample: number): number {

@@ -34,15 +34,19 @@ function* chunksOf(frameCount: number): Generator<FrameSpan> {
     }
 }
 
+function wordsEnd({ spans }: FramePlan): number {
+    return spans[spans.length - 1]!.to;
+}
+
 /** The part of a chunk that is left once the model's own silence is off the phrase's two ends. */
-function sounding(samples: Float32Array, chunk: FrameSpan, words: FrameSpan, frameCount: number): FrameSpan {
+function sounding(samples: Float32Array, chunk: FrameSpan, plan: FramePlan, frameCount: number): FrameSpan {
     let { from, to } = chunk;
-    while (chunk.from === 0 && from < Math.min(words.from, to - 1) && isSilentFrame(samples, from)) {
+    while (chunk.from === 0 && from < Math.min(plan.spans[0]!.to, to) - 1 && isSilentFrame(samples, from)) {
         from++;
     }
     while (
         chunk.to === frameCount &&
-        to > Math.max(words.to, from + 1) &&
+        to > Math.max(wordsEnd(plan), from + 1) &&
         isSilentFrame(samples, to - 1 - chunk.from)
     ) {
         to--;
@@ -53,8 +57,7 @@ function sounding(samples: Float32Array, chunk: FrameSpan, words: FrameSpan, fra
 /** A phrase's samples, a chunk at a time. */
 export async function* phraseSound(job: PhraseJob, signal: AbortSignal): AsyncGenerator<PhraseChunk> {
     const { model, encoding, plan, directions } = job;
-    const words = { from: plan.spans[0]!.from, to: plan.spans[plan.spans.length - 1]!.to };
-    const frameCount = job.stopsShort ? words.to : plan.gains.length;
+    const frameCount = job.stopsShort ? wordsEnd(plan) : plan.gains.length;
     const readLatent = createLatentReader(plan, (frames) => model.flow(encoding, frames, directions));
 
     for (const chunk of chunksOf(frameCount)) {
@@ -64,7 +67,7 @@ export async function* phraseSound(job: PhraseJob, signal: AbortSignal): AsyncGe
             return;
         }
         applyGains(decoded, plan.gains, chunk.from);
-        const { from, to } = sounding(decoded, chunk, words, frameCount);
+        const { from, to } = sounding(decoded, chunk, plan, frameCount);
         const samples = decoded.slice((from - chunk.from) * FRAME_SAMPLES, (to - chunk.from) * FRAME_SAMPLES);
         if (chunk.from === 0) {
             fadeEdge(samples, 'start');

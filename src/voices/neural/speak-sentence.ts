@@ -51,7 +51,7 @@ export async function* speakSentence(
         for await (const chunk of phraseSound(job, signal)) {
             if (elapsed === elapsedBefore) {
                 const secondsAt = (frame: number) =>
-                    (elapsed + (frame - chunk.from) * FRAME_SAMPLES * size) / SAMPLE_RATE;
+                    (elapsed + Math.max(0, frame - chunk.from) * FRAME_SAMPLES * size) / SAMPLE_RATE;
                 plan.spans.forEach(({ from, to }, piece) =>
                     times.add(phrase.pieces[piece]!.wordIndex, secondsAt(from), secondsAt(to)),
                 );
