@@ -89,5 +89,15 @@ export function composeSentence(
         };
     });
     const intensity = Math.max(0, ...ownMoods.map((mood) => mood.intensity));
-    return { ...outline.clean.toSource(range), spoken, systemText, pauseAfter, intensity, words };
+    // Rules say their words in lower case, and a voice should still see where a sentence starts.
+    const opened = (text: string) =>
+        /^\W*[a-z]/.test(sentence.text) || !isEnglish ? text : text.replace(/^[a-z]/, (first) => first.toUpperCase());
+    return {
+        ...outline.clean.toSource(range),
+        spoken: opened(spoken),
+        systemText: opened(systemText),
+        pauseAfter,
+        intensity,
+        words,
+    };
 }

@@ -7,7 +7,7 @@ export const VIOLENT_VERBS = inflectedSet(`
     swerve sidestep riposte decapitate behead disembowel maul gore headbutt backhand smite smote ricochet catapult barrel
     vault dive dove leap leapt thrust blast rake deflect clobber wallop throttle strangle grapple thrash trample topple
     swung bolt somersault skid scythe shear sever rupture lurch whirl plunge yank rip shred counterattack cannon
-    stampede capsize bludgeon lacerate flail stomp jab elbow knee-capped uppercut pivot whizz slew slewed fishtail
+    stampede capsize bludgeon lacerate flail stomp jab streak uppercut pivot whizz slew slewed fishtail
 `);
 
 /** Verbs of quick movement or contact that calm scenes use too. */
@@ -19,7 +19,8 @@ export const QUICK_VERBS = inflectedSet(`
     spray spurt gush splatter spatter scream shriek roar howl screech swipe sweep swept graze clip sear scorch engulf
     ignite blaze launch loose unleash attack evade feint recoil hurdle scrabble slide slid slip trip pin wrestle swarm
     sink sank bury caught plough plow smack slap whistle arc rear rocket veer swoop lance thud thunder bounce bowl
-    scatter split snarl bellow wheel pelt lob punt buck pitch rock shudder overturn flip clamp connect miss
+    scatter split snarl bellow wheel pelt lob punt buck pitch rock shudder overturn flip clamp connect miss land hiss barge wrest gallop cartwheel zip slither whack
+    stamp hook flatten dent puncture
 `);
 
 /** Things that a fight or a disaster is made of. */
@@ -29,7 +30,8 @@ export const PERILS = inflectedSet(`
     shrapnel blood wound skull rib throat gut spine bone flame fireball lightning shockwave explosion impact debris
     rubble shard spark smoke steel monster beast creature enemy attacker assassin opponent pursuer goblin orc wolf zombie
     pain agony momentum airborne midair backward backwards sideways headlong aside brake tire tyre hull torpedo avalanche
-    chest shoulder thigh temple wrist ankle flank hilt weapon volley kunai curse hex wand
+    chest shoulder thigh temple wrist ankle flank hilt weapon volley kunai curse hex wand buckler lance javelin
+    bayonet rider bandit horde scales pincer stinger maw
 `);
 
 export const NOT_DONE = wordSet(`
@@ -58,7 +60,10 @@ export const SUDDENNESS = anyPhrase(
     suddenly, instantly, in an instant, in a flash, split second, too (?:late|slow|fast), just in time, barely, without warning,
     blur\\w*, full (?:speed|tilt|force), with all (?:his|her|my|their) \\w+, off (?:his|her|my|their|its) feet, gave way, caved in, went down,
     went off, came down, opened fire, wildly, frantically, desperately, violently, for (?:his|her|my|their) li(?:fe|ves), out of the way,
-    (?:hit|struck) the (?:ground|floor|wall|water|deck), sent \\w+(?: \\w+)? (?:flying|sprawling|spinning|tumbling), (?:was|were) on (?:him|her|me|them|us)
+    (?:hit|struck) the (?:ground|floor|wall|water|deck), sent \\w+(?: \\w+)? (?:flying|sprawling|spinning|tumbling), (?:was|were) on (?:him|her|me|them|us),
+    (?:dropp?ed|threw \\w+) flat, landed (?:hard|badly|on (?:his|her|my|their) \\w+), already moving, the force of, (?:cut|cutting|mow\\w+) (?:\\w+ )?down,
+    (?:took|caught|catches|takes|hit|hits) (?:him|her|me|it|the \\w+) (?:in|across|under|behind|through|square\\w*), (?:threw|throws|thrown|knocked) (?:him|her|me|them) \\w+,
+    (?:floor|ground|ceiling|roof|bridge|deck|ice) (?:dropped|gave|vanished|tilted|heaved|split|fell), (?:inches|an inch|a hair) from, where (?:his|her|my) \\w+ had been
 `,
     'g',
 );
@@ -70,7 +75,8 @@ export const CALM = anyPhrase(
     always, usually, often, sometimes, used to, every (?:day|morning|night|year|evening|week|spring|summer), (?:years?|months?|weeks?|days|hours|centuries) (?:ago|later|before|earlier),
     for (?:a while|years|hours|days|a long time), remember\\w*, recall\\w*, imagin\\w+, dream\\w*, according to, legends?, stories, history,
     smil\\w+, laugh\\w*, chuckl\\w+, giggl\\w+, sigh\\w*, yawn\\w*, nodd\\w+, shrugg\\w+, sipp\\w+, sat, lay, waited, slept, tea, coffee, breakfast, supper, dinner,
-    silence, it was over, afterwards?, eventually, drift\\w*, settled, children, practi[cs]\\w+, wiped, cleaned, sheathed
+    silence, it was over, afterwards?, eventually, drift\\w*, settled, children, practi[cs]\\w+, wiped, cleaned, sheathed,
+    dough, oven, laundry, dishes, drawer, bin, bucket, pillows?, blankets?, sandwich\\w*, homework, ledger, groceries, garden, puppy, kitten
 `,
     'g',
 );

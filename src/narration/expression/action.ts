@@ -73,7 +73,7 @@ export function measureStir(sentence: string): Stir {
 export function isAction({ force, calm }: Stir, before: number, after: number): boolean {
     const around = before + after;
     if (force >= 0.45) {
-        return force + around * 0.7 >= 1.75;
+        return force + around * 0.7 >= 1.65;
     }
     // A plain sentence is carried along in the thick of a fight, but neither starts nor ends one.
     return calm === 0 && (force > 0.1 ? around >= 2 && Math.min(before, after) >= 0.4 : Math.min(before, after) >= 1.1);

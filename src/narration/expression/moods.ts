@@ -16,6 +16,7 @@ const FADE = 0.65;
 const FADE_AT_PARAGRAPH = 0.65;
 /** The action around a sentence at which a scene is at its height. */
 const FULL_INTENSITY = 4;
+const LONGEST_TAG = 100;
 
 function hear(block: BlockReading): Heard[] {
     return block.passages.map((passage) => ({
@@ -70,7 +71,10 @@ function settleSpeech(scene: Heard[], at: number, decided: (Mood | null)[], arou
             continue;
         }
         const [from, to] = step < 0 ? [other.end - 1, passage.start] : [passage.end - 1, other.start];
-        const isSameSentence = !runsOn && block.outline.sentences.some(({ start, end }) => start <= from && to < end);
+        const isSameSentence =
+            !runsOn &&
+            to - from < LONGEST_TAG &&
+            block.outline.sentences.some(({ start, end }) => start <= from && to < end);
         const mood = inheritMood(passage.line, decided[near] ?? null, isSameSentence);
         if (mood) {
             return mood;

@@ -70,9 +70,14 @@ function readQuotation(outline: Outline, quotation: Quotation, narration: TextRa
     const sides = [isSpent ? undefined : before, after].filter((side) => side !== undefined);
     const leadsOn = (side: (typeof sides)[number]) =>
         side === after && !side.isJoined && /[,:]$/.test(written(side.range));
-    const cues = sides
+    const beside = sides
         .filter((side) => isEnglish && !leadsOn(side))
         .reduce((sum, { range, isJoined }) => addCues(sum, readCues(plainText(text, range), isJoined)), NO_CUES);
+    // In `he said. His voice shook.` the sentence after the tag still speaks of this quotation.
+    const sequel =
+        after?.isJoined && isEnglish ? narration.find((range) => range.start === after.range.end + 1) : undefined;
+    const describesVoice = sequel && /\b(?:voice|tone|words)\b/.test(written(sequel));
+    const cues = describesVoice ? addCues(beside, readCues(plainText(text, sequel), false)) : beside;
     const wording = readWording(
         written(quotation),
         isEnglish ? plainText(text, quotation) : written(quotation).replace(/[A-Za-z]/g, ''),

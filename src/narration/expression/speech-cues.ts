@@ -16,7 +16,7 @@ export const NO_CUES: Cues = { shout: 0, whisper: 0, heat: 0, cheer: 0, calls: 0
 
 const OWN = '(?:his|her|my|their|its|our)';
 const DENIED =
-    /\b(?:not|never|without|didn't|don't|no need to|wanted to|wanting to|urge to|instead of|rather than|stopped|no longer|too tired to)(?: \w+){0,2}? (?:shout|yell|scream|rais|whisper|lower|snap|cry|smil|laugh|sob|growl)\w*/g;
+    /\b(?:mock|feigned|pretend) \w+|\b(?:not|never|without|didn't|don't|no need to|wanted to|wanting to|urge to|instead of|rather than|stopped|no longer|too tired to)(?: \w+){0,2}? (?:shout|yell|scream|rais|whisper|lower|snap|cry|smil|laugh|sob|growl)\w*/g;
 
 const LOUD = anyPhrase(`
     at the top of ${OWN} (?:voice|lungs), rais(?:ed|ing|es) ${OWN} voice, voice (?:rose|rising|boomed|rang|carried|thundered|echoed|cracked like), cupp(?:ed|ing) ${OWN} hands,
@@ -36,15 +36,16 @@ const HEATED = anyPhrase(`
     angrily, furiously, coldly, icily, fiercely, harshly, savagely, viciously, venomously, bitterly, hotly, desperately, frantically, fearfully, brokenly, tearfully,
     menacingly, dangerously, threateningly, shakily, urgently, hysterically, hatefully, wrathfully, indignantly, pleadingly, murderously, raggedly,
     (?:through|between) (?:${OWN} )?(?:\\w+ )?(?:teeth|tears|sobs), (?:gritt|clench|bar|grind|gnash)\\w* ${OWN} (?:teeth|jaw), (?:ground|bit|forced) out,
-    voice (?:\\w+ ){0,2}(?:shook|shak\\w+|trembl\\w+|crack\\w+|broke|break\\w+|quaver\\w+|waver\\w+|thick|raw|ragged|tight|hard\\w*|cold|ice|icy|steel|venom\\w*|deadly|dangerous),
+    voice (?:\\w+ ){0,4}(?:shook|shak\\w+|trembl\\w+|crack\\w+|broke|break\\w+|quaver\\w+|waver\\w+|thick|raw|ragged|tight|hard\\w*|cold|ice|icy|steel|venom\\w*|deadly|dangerous),
     (?:shaking|trembling|broken|cold|icy|deadly|dangerous|strangled|choked|ragged) (?:voice|tone),
-    (?:in|with|of) (?:\\w+ )?(?:rage|fury|anger|terror|horror|panic|anguish|despair|grief|hatred|fear|venom|menace|contempt), killing intent, furious, terrified, livid, enraged, seething
+    (?:in|with|of) (?:\\w+ )?(?:rage|fury|anger|terror|horror|panic|anguish|despair|grief|hatred|fear|venom|menace|contempt), killing intent, (?:was|were|started|began|is) (?:to )?(?:cry|crying|sobbing|weeping), tears (?:\\w+ )?(?:ran|running|stream\\w+|spill\\w+|roll\\w+), furious, terrified, livid, enraged, seething
 `);
 const UPSET = anyPhrase(
     `
     sharply, hoarsely, darkly, grimly, thickly, tightly, glar(?:ed|ing|es), glower\\w+, tears, crying, trembl\\w+, (?:was|were|hands?) shaking, hands? shook, fists?, knuckles, rounded on,
     (?:went|gone|turned|face) (?:\\w+ )?(?:white|pale|purple|cold|hard), eyes (?:\\w+ )?(?:blaz\\w+|burn\\w+|narrow\\w+|flash\\w+|wild|hard\\w*), (?:face|expression) (?:\\w+ )?(?:twist\\w+|darken\\w+|contort\\w+|crumpl\\w+),
-    slamm\\w+, (?:grabbed|seized|gripped|clutched) (?:\\w+ ){1,3}(?:collar|throat|wrist|arm|shoulders|sleeve), (?:to|at|against) (?:${OWN}|\\w+'s) throat, back(?:ed|ing) away, angry, anger, rage, panic\\w*, afraid
+    slamm\\w+, (?:grabbed|seized|gripped|clutched) (?:\\w+ ){1,3}(?:collar|throat|wrist|arm|shoulders|sleeve), (?:to|at|against) (?:${OWN}|\\w+'s) throat, back(?:ed|ing) away, (?:gun|pistol|knife|dagger|blade|sword) (?:in|at|against|pressed|level\\w+), (?:level+ed|pointed|aimed|drew|cocked) (?:\\w+ ){1,2}(?:gun|pistol|knife|dagger|blade|sword),
+    (?:eyes|cheeks|face) (?:was |were )?(?:wet|red|streaming), couldn't (?:breathe|finish|look at), shook, angry, anger, rage, panic\\w*, afraid
 `,
     'g',
 );
@@ -62,7 +63,7 @@ const CALLS = anyPhrase(
 const FALSE_CHEER =
     /\b(?:cold|cruel|thin|bitter|humou?rless|mirthless|vicious|savage|sinister)\w* (?:smil|laugh|grin)\w*|\b(?:smil|laugh|grin)\w* (?:\w+ )?(?:cold|cruel|bitter|vanish|fad|died|dropp|gone|slipp)\w*/g;
 const NOT_A_VOICE =
-    /\b(?:wind|fire|engines?|thunder|guns?|cannons?|kettle|brakes|tires|tyres|leaves|river|stream|sea|muscles|stomach|twig|branch|door|rain|steam|dog|wol(?:f|ves)|metal|storm) \w+|\b(?:snapp?|breath|mouth|grat|chok|spit|bark|demand|curs|swor|rag|fum|gasp|boom|thunder|beg)\w* (?:his|her|my|their|a|an|the|in|open|shut|up|deeply|of|was|off|on)\b|\b(?:his|her|my|the|a|its) (?:mouth|curse|demand|bark|grate|thunder|breathing)\b/g;
+    /\b(?:breathe|breathing|mouth|grate|rage|curse|demand|bark)\b|\bbreathed (?:and|hard|\w+ly)|\b(?:wind|fire|engines?|thunder|guns?|cannons?|kettle|brakes|tires|tyres|leaves|river|stream|sea|muscles|stomach|twig|branch|door|rain|steam|dog|wol(?:f|ves)|metal|storm) \w+|\b(?:snapp?|breath|mouth|grat|chok|spit|bark|demand|curs|swor|rag|fum|gasp|boom|thunder|beg)\w* (?:his|her|my|their|a|an|the|in|open|shut|up|deeply|of|was|off|on)\b|\b(?:the|of) thunder\b/g;
 
 /** `narration` is in lower case. Verbs count in full only in the tag itself, since elsewhere anyone may be screaming. */
 export function readCues(narration: string, isTag: boolean): Cues {

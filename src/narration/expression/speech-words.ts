@@ -25,7 +25,8 @@ const FIERCE = anyPhrase(
     (?:don't|do not) (?:want to )?(?:die|leave me|hurt (?:me|her|him|them)|kill), (?:we're|i'm|he's|she's) (?:all )?(?:going to|gonna) die, (?:i'm )?begging you, i beg you, spare (?:me|him|her|them|my),
     (?:he|she|they)(?:'s|'re| is| are) (?:all )?(?:dead|dying|not breathing), stay with me, no\\W+no\\W+no, please\\W+(?:please|no|don't|stop|god), let (?:me|her|him) go, let go of, you're hurting,
     (?:i'm|i am) (?:so )?(?:scared|terrified|frightened), can't (?:breathe|lose (?:you|her|him)), last (?:warning|chance), (?:one more|another) (?:step|word), (?:touch|hurt) (?:her|him|them|me|my \\w+) (?:again|and),
-    i trusted you, how could you, what have you done, you (?:have|had) no right, over my dead body, (?:couldn't|could not) save, should have been me, never (?:speak|come|touch|see)(?: \\w+){1,3} again, or (?:i swear|so help me|i(?:'ll| will))
+    i trusted you, how could you, what have you done, you (?:have|had) no right, over my dead body, (?:couldn't|could not) save, should have been me, never (?:speak|come|touch|see)(?: \\w+){1,3} again, or (?:i swear|so help me|i(?:'ll| will)? (?:\\w+ )?(?:${HARM}|put a)),
+    make it stop, oh god\\W+oh god, (?:you're|you are) (?:killing|murdering|sentencing) (?:them|him|her|us), i (?:killed|failed) (?:him|her|them), (?:no|nowhere) (?:\\w+ ){0,4}(?:hide|save) you
 `,
     'g',
 );
@@ -35,7 +36,9 @@ const DARK = anyPhrase(
     `
     kill\\w*, die[ds]?, dying, dead, death, murder\\w*, blood, bleeding, buried, grave, damn\\w*, hell, fuck\\w*, shit, bastards?, idiots?, fools?, liar, lying, traitors?, coward, pathetic, disgusting, worthless, insolent,
     hate, i swear, you (?:knew|promised|swore|did this|never|always), (?:don't|do not) (?:lie|move|you|make me|say|come|ever), (?:oh|dear|my) gods?, please, enough, never, mercy, revenge, i (?:can't|cannot), (?:so|i'm) sorry,
-    (?:he|she)(?:'s| is) gone, wake up, look at me, listen to me, answer me, stay (?:back|away), where is (?:he|she|my), what did you do, give (?:him|her|it) back, stop it, leave me alone, kneel, something's (?:in|out|down), scream\\w*
+    (?:he|she)(?:'s| is) gone, wake up, look at me, listen to me, answer me, stay (?:back|away), where is (?:he|she|my), what did you do, give (?:him|her|it) back, stop it, leave me alone, kneel, something's (?:in|out|down), scream\\w*,
+    you (?:\\w+ed|sold|took|stole|read|broke|left|let|sent|made|told) (?:me|my|us|our), you (?:couldn't|didn't|wouldn't) even, why (?:didn't|couldn't|wasn't) (?:i|you), i (?:should have|should've|didn't mean|let (?:go|him|her|them)),
+    how (?:long have you|am i (?:meant|supposed)), (?:all|the only \\w+) i (?:had|have), (?:this|the) whole time, all (?:these|those) years, so stupid, god, christ, funeral, hands where, do it
 `,
     'g',
 );
@@ -43,7 +46,7 @@ const DARK = anyPhrase(
 /** Calls that are made at full voice. Each stands at the start of a sentence or after a name. */
 const ALARM = new RegExp(
     `(?:^\\W*|[.!?,—] )(?:${`run, move, go, now, duck, jump, fire, charge, attack, retreat, halt, stop, freeze, help, no+, wait, hey, oi, hurry, faster, loose, shoot, incoming, grenade, ambush, medic, guards?, archers?, shields?, thief,
-    die, silence, enough, brace, pull, heave, push, row, down, back, out, forward, hold, scatter, careful, contact, clear, kill, seize, catch, grab, drop, cut, open, close, bring, cover, protect, abandon, surrender, form, stand, everyone, everybody, somebody, someone,
+    die, silence, enough, brace, pull, heave, push, row, down, back, out, inside, forward, hold, scatter, careful, contact, clear, kill, seize, catch, grab, drop, cut, open, close, bring, cover, protect, abandon, surrender, form, stand, everyone, everybody, somebody, someone,
     (?:look|watch) out, get (?:down|back|out|up|off|in|inside|away|over|to|clear|him|her|them|the), (?:fall|stay|come|keep) (?:back|down|out|moving|going|away), take cover, behind (?:you|us), to (?:arms|me|the \\w+), on (?:your|the) (?:left|right|feet|knees|ground),
     over here, this way, let go, hang on, man overboard, all hands, they're (?:coming|here|through), it's (?:coming|going to), after (?:him|her|them), don't (?:let|move|shoot|stop)`
         .split(/,\s+/)
@@ -74,9 +77,14 @@ export function readWording(written: string, plain: string): Wording {
     const dark = new Set(plain.replace(FIERCE, '').match(DARK)).size;
     const length = plain.split(' ').length;
     const isFaltering = /\b([a-z])-\1/.test(plain) || /\?!|!\?/.test(plain);
+    // People who are upset say things twice.
+    const repeats = /(?:^\W*|[.!?] )([a-z']+ [a-z']+)\b[^.!?]{0,60}[.!?] (?:[^.!?]{0,60}[.!?] )?\1\b/.test(plain);
     const isClipped = /(?:\b\w+\. ){2}\w+\.\W*$/.test(plain) && length <= 5;
     return {
-        heat: (fierce + Math.min(3, dark) * 0.3) * Math.min(1, 35 / length) + (isFaltering || isClipped ? 0.3 : 0),
+        heat:
+            (fierce + Math.min(3, dark) * 0.3) * Math.min(1, 35 / length) +
+            (isFaltering || isClipped ? 0.3 : 0) +
+            (repeats ? 0.3 : 0),
         alarm: (ALARM.test(plain) ? 1 : 0) + (/!!|！！|([a-z])\1\1\w*!/.test(plain) ? 0.6 : 0),
         hush: HUSH.test(plain) ? 1 : 0,
         cheer: FRIENDLY.test(plain) || /[~♪♡♥]/.test(plain) ? 1 : 0,

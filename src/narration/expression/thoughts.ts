@@ -10,7 +10,7 @@ const SAYS_INWARDLY = String.raw`(?:(?:[a-z]+ed|said|swore) ${INWARDLY}|(?:inwar
 const HELPERS = String.raw`(?:[a-z]+ly |couldn['’]t help but |could not help but |found ${SELF} |kept |had )?`;
 
 /** "she thought", "Lin Feng cursed inwardly", "thought Orla". */
-const TAG = String.raw`(?:(?:${PRONOUN}|${NAME}) ${HELPERS}(?:${TELLS_SELF}|${SAYS_INWARDLY}|${THINKS}|thinking)|(?:thought|wondered|mused) ${NAME})`;
+const TAG = String.raw`(?:(?:${PRONOUN}|${NAME}) ${HELPERS}(?:${TELLS_SELF}|${SAYS_INWARDLY}|${THINKS}|thinking)|(?:thought|wondered|mused) (?:poor |old |young |little )?${NAME})`;
 /** What may follow a tag. Anything else makes it a report: "she thought he was late". */
 const TAG_END = String.raw`(?= ?(?:[,.:;!…—]|$)| (?:[a-z]+ly|${INWARDLY}|as|while|with|when|again|for the|at last|before|after)\b)`;
 
@@ -52,7 +52,7 @@ function thoughtsAroundTag(sentence: string): TextRange[] {
         const rest = tag.index + tag[0].length;
         const goesOn =
             rest < sentence.length - 1 &&
-            !/^(?:[a-z]+ing|as|and (?:then |he |she |[a-z]+ed|went|took)|then|before|while|his|her|though|[a-z]+ed)\b/.test(
+            !/^(?:[a-z]+ing|as|and (?!I\b|you|it|that|there|now|what|this|if|we\b)\w+|then|before|while|his|her|though|[a-z]+ed)\b/.test(
                 sentence.slice(rest),
             );
         if (isRetold) {

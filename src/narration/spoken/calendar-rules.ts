@@ -6,7 +6,7 @@ const MONTHS = 'January February March April May June July August September Octo
 const MONTH = `(?:${MONTHS.join('|')}|(?:Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec)\\.?)`;
 const AFTER_MONTH = new RegExp(`\\b${MONTH} $`);
 const BEFORE_YEAR = new RegExp(
-    String.raw`(?:\b${MONTH}(?: \d+\w{0,2})?,?|\b(?:[Ii]n|[Ss]ince|[Yy]ear|[Uu]ntil|till|circa|[Bb]efore|[Aa]fter|early|late|mid|AD|(?:spring|summer|autumn|fall|winter|class|war|flood|fire) of))[ -]$`,
+    String.raw`(?:\b${MONTH}(?: \d+\w{0,2})?,?|\b(?:[Ii]n|[Ss]ince|[Yy]ear|[Uu]ntil|till|circa|[Bb]efore|[Aa]fter|early|late|mid|AD|A\.D\.|Anno|(?:spring|summer|autumn|fall|winter|class|war|flood|fire) of))[ -]$`,
 );
 const COUNTED_THING = /^[ -](?:[a-z]+[^s ]s|gold|silver|copper|men|people|feet|li|yuan|yen|damage|more|of)\b/;
 const HALF_OF_DAY = String.raw`(?: ?([AaPp])(?:\.[Mm]\.?|[Mm](?![A-Za-z])))`;

@@ -72,7 +72,7 @@ export function readCapitals(word: string, sentence: Sentence, index: number): C
         return word.length <= 5 && soundsLikeItsLetters(word, sentence) ? 'letters' : 'loud';
     }
     const isPronounceable =
-        /^(?:[^AEIOU]?|[BCFGKPS]L|[BCDFGKPT]R|[CSTWZP]H|S[CKMNPTW])[AEIOUY]+(?:[^AEIOU]?|[^AEIOU][AEIOUY]|N[GKDT]|[RLS][A-Z]|CK|[CGST]H)$/.test(
+        /^(?:[^AEIOU]?|[BCFGKPS]L|[BCDFGKPT]R|[CSTWZP]H|S[CKMNPTW])[AEIOUY]+(?:[^AEIOU]?|[^AEIOU][AEIOUY][^AEIOU]?|N[GKDT]|[RLS][A-Z]|CK|[CGST]H)$/.test(
             word,
         );
     const isName = isPronounceable && (word.length > 3 || isShouting || after === '!');

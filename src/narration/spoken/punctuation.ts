@@ -40,6 +40,7 @@ function englishJoint(gap: string, wordBefore: string, isLast: boolean): Joint {
 /** Another language keeps its own punctuation and signs, and loses only quotation marks and decoration. */
 export function foreignMarks(gap: string): string {
     return gap
+        .replace(/(?<![。！？、…])[」』]/g, ' ')
         .replace(/[^ .,;:!?¡¿…—–'’/%‰$€£¥₩₽°+=&§()（）。、，！？：；・،؛؟।-]/g, '')
         .replace(/([!?！？,-])\1+/g, '$1')
         .replace(/ {2,}/g, ' ');

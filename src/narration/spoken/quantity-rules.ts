@@ -89,7 +89,10 @@ export const QUANTITY_RULES: Rule[] = [
     ),
     rule(String.raw`(\d+)\/(\d+)(?:th|rd)s?${END}`, ([, above = '', below = '']) => fraction(above, below)),
     rule(String.raw`(${NUMBER}) ?\/ ?(${NUMBER})${END}`, ratio),
-    rule(String.raw`(\d*) ?(${VULGAR_FRACTIONS})`, ([, whole, part = '']) => {
+    rule(String.raw`(\d*) ?(${VULGAR_FRACTIONS})`, ([, whole, part = ''], { after }) => {
+        if (!whole && part === '½' && /^ an?\b/.test(after)) {
+            return 'half';
+        }
         const [above = '', below = ''] = part.normalize('NFKD').split('⁄');
         return whole ? `${cardinal(whole)} and ${fraction(above, below).replace(/^one/, 'a')}` : fraction(above, below);
     }),

@@ -69,11 +69,13 @@ function sayCapitals(stem: string, ending: string, sentence: Sentence, index: nu
 function sayClipped(word: string, { text, tokens, pronouncer }: Sentence, index: number): Said | null {
     const { start = 0, end = 0, key = '' } = tokens[index] ?? {};
     if (/['’]/.test(text[end] ?? '')) {
-        if (/..in$/.test(key) && pronouncer.isKnown(`${key}g`)) {
+        if (/(?:.[^aeiou]|do|go|be|ee)in$/.test(key) && pronouncer.isKnown(`${key}g`)) {
             return { spelling: `${word}’`, phonemes: pronouncer.phonemesOf(`${key}g`).replace(/NG$/, 'N') };
         }
         const full = CLIPPED_ENDS.get(key);
-        return full && !/['‘]/.test(text[start - 1] ?? '') ? { spelling: full } : null;
+        if (full && !/['‘]/.test(text[start - 1] ?? '')) {
+            return { spelling: full };
+        }
     }
     const phonemes = /['’‘]/.test(text[start - 1] ?? '') && word === key ? CLIPPED_STARTS.get(key) : undefined;
     return phonemes ? { spelling: `’${word}`, phonemes } : null;

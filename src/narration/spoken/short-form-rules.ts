@@ -54,12 +54,12 @@ function romanNumeral([, numeral = '', possessive = '']: string[], { before, aft
         return null;
     }
     if (name && (RULER_TITLE.test(before) || RULERS.has(name))) {
-        const isPronoun =
-            numeral === 'I' &&
-            !(RULER_TITLE.test(before)
-                ? endsHere || possessive || /^ (?:ruled|reigned|died)/.test(after)
-                : /^(?:[.,]| of)/.test(after));
-        return isPronoun ? null : `the ${ordinal(value)}${possessive}`;
+        // "I told Henry I was late."
+        const isSubject = RULER_TITLE.test(before) || /(?:^|\b(?:of|under|when) )\S+ $/.test(before);
+        const isFirst =
+            /^(?:[.,]| of)/.test(after) ||
+            (isSubject && (!!possessive || /^ (?:was|had|ruled|reigned|died|and|in)\b/.test(after)));
+        return numeral === 'I' && !isFirst ? null : `the ${ordinal(value)}${possessive}`;
     }
     if (numeral.length === 1) {
         const isSkillRank =

@@ -11,11 +11,11 @@ const isBetweenWords = ({ before, after }: Place) =>
 
 function dash(_: string[], { before, after, sentence }: Place): string | null {
     if (!AMOUNT_FOLLOWS.test(after)) {
-        return AFTER_GRADE.test(before) &&
-            /^(?:[,)\]]|\.?$| rank| grade)/.test(after) &&
-            (sentence.isSystem || / .$/.test(before))
-            ? 'minus'
-            : null;
+        if (/\d $/.test(before) && /^ \d/.test(after) && !sentence.isHeading) {
+            return after.includes('=') ? 'minus' : 'to';
+        }
+        const isGrade = sentence.isSystem || /\b(?:an?|rank|grade|class|to|from) [A-Z]+$/i.test(before);
+        return isGrade && AFTER_GRADE.test(before) && /^(?:[ ,.)\]]|$)/.test(after) ? 'minus' : null;
     }
     if (/\d(?:%|[a-z]{1,2})?$/.test(before)) {
         return sentence.isHeading ||

@@ -106,3 +106,59 @@ export const LABELLED_PASSAGES = [
 {n}The grass was wet. A lark had started up somewhere. He found that he was hungry.
 {w}“The constables,” {n}his second said in an undertone. {w}“By the gate. Walk, don’t run.”`,
 ];
+
+/** Written after the rules were tuned on the passages above, and not tuned on. */
+export const UNSEEN_PASSAGES = [
+    `{n}Rain had closed the pass, so the caravan wintered at Dunmarrow. There was one inn and it had one song.
+{s}“Is there anything that isn’t turnip?” {n}Sefa asked.
+{s}“There’s swede!” {n}the girl offered.
+{a}The shutters exploded. A wolf as tall as a pony landed on the long table and skidded down it through the bowls. Sefa tipped her bench over, snatched up the poker and swung for its eyes.
+{S}“Bar the door! There’s more of them!”
+{i}“Don’t you die on me, Corin. Don’t you dare. You promised her.”
+{t}*Too much blood,* {n}she thought.
+{n}It was nearly noon before anyone thought of the horses.`,
+    `{y}【Tutorial complete. Please select a class.】
+{n}Min-jun scrolled through the list. Most of it was greyed out.
+{t}‘Porter? Seriously?’
+{s}“Hyung, what did you get? I got Archer!”
+{s}“Something practical,” {n}he said.
+{w}“Don’t look now,” {n}Hana said, lowering her voice, {w}“but the man by the pillar has a red name.”
+{a}The man blurred. A dagger sliced the air where Min-jun’s neck had been. He stumbled back, tripped over his pack, and kicked out blindly with both feet.
+{y}[You have taken 12 damage.]
+{i}“Hand over the key,” {n}the man said coldly, {i}“and I’ll make it quick.”
+{S}“Over here! Guards!”`,
+    `{n}Aunt Philippa received us in the conservatory, among the ferns. She had buried two husbands and was said to be considering a third.
+{s}‘How thin you’ve got! Have a scone.’
+{s}‘We’ve come about the will,’ {n}said Gerald.
+{i}‘You will get nothing,’ {n}she said, and her voice shook. {i}‘You left him lying on those stairs all night. I heard him calling.’
+{w}‘She can’t know that,’ {n}Gerald muttered.
+{t}But she does, {n}I thought, {t}and now so do I.
+{n}The clock struck four. A maid came in and cut the cake.
+{S}‘GET OUT OF MY HOUSE!’`,
+    `{n}The simulator smelled of other people's nerves. Tamsin had crashed it eleven times that term.
+{s}"Today's the day!" {n}Bex said cheerfully. {s}"I can feel it!"
+{y}> PROXIMITY ALERT
+{a}The canyon wall filled the screen. Tamsin hauled on the stick and the ship slewed sideways, clipping a spire. A wing sheared off. They spun, and the harness bit into her shoulders.
+{S}"Pull up, pull up!" {n}Bex screamed.
+{n}The lights came on. The instructor wrote something down, and then underlined it.
+{w}"Is he smiling?" {n}Bex whispered.
+{w}"That's just his face."
+{t}*Twelve,* {n}Tamsin thought gloomily.`,
+    `{n}Lady Su poured the tea herself, which meant that someone was in disgrace.
+{s}“The plum trees are early this year.”
+{i}“You poisoned my son.” {n}The general’s fist closed on the cup until it cracked. {i}“I will see your whole clan kneel at the execution ground.”
+{t}He has no proof, {n}she told herself. {t}He is guessing.
+{a}He overturned the table and lunged. Her maid threw herself between them, and a hairpin flashed. The general staggered, clutching his neck, and toppled through the paper screen.
+{S}“Assassin! Protect the general!”
+{w}“The back gate, my lady. Quickly,” {n}the maid hissed in her ear.
+{n}Snow had begun to fall on the courtyard.`,
+    `{n}I got to the diner at six and took the booth with the good spring.
+{s}“Well, look who’s alive!” {n}Dot said. {s}“The usual?”
+{n}My brother came in at ten past. He had shaved, which worried me.
+{i}“They’ve got Annie. They took her right out of the yard, Ray. I don’t know what to do, I don’t know what to do.”
+{s}“Sit down and start at the beginning,” {n}I said gently.
+{a}The window came in. I dragged him to the floor as bullets chewed through the counter and the pie case burst over us. Tires shrieked outside.
+{S}“Everybody stay down!”
+{t}*Two shooters, one car.*
+{y}[Perception has increased to 9]`,
+];

@@ -118,6 +118,9 @@ function isMention(text: string, { start, end, isOpen }: Quotation): boolean {
         const runsOn = /^ [a-z]/.test(after) && isLetter(inside.slice(-1)) && openingTagVerb(after.slice(1)) === null;
         return runsOn && inside.split(' ').length <= 4;
     }
+    if (/^\p{Ll}+$/u.test(inside) && /^ \p{L}/u.test(after)) {
+        return true;
+    }
     const isIntroduced = (isSpeechVerb(before) || THINKING_VERBS.has(before)) && !/^(?:call|read|note)/.test(before);
     return !isIntroduced && !(/^\p{Lu}/u.test(inside) && /[.…—]$/.test(inside) && inside.split(' ').length > 3);
 }

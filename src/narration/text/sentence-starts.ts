@@ -95,6 +95,13 @@ function isSentenceEnd(ending: Ending, language: string): boolean {
             opening !== '' || !isEnglish(language) || openingTagVerb(rest, stop !== '.' && !isStarter(next)) === null
         );
     }
+    if (
+        opening === '' &&
+        /^(?:[A-Z][\w’'-]+ ){1,2}(?:thought|wondered)(?: to \w+self| \w+ly)?[.,]/.test(rest) &&
+        !isStarter(next)
+    ) {
+        return false;
+    }
     return /[!?‼⁇⁈⁉！？؟।\]】]/.test(stop) || word === '' || endsAtEllipsis(ending);
 }
 
