@@ -13,10 +13,16 @@ export function SkipButton({ direction }: { direction: 'Back' | 'Forward' }) {
             onPress={() => player.skip(sign * SKIP_SECONDS)}
             className="size-[48px] items-center justify-center rounded-full active:bg-pressed"
         >
-            <View style={{ transform: [{ scaleX: sign }, { translateY: -2.5 }] }}>
-                <Icon name="refresh-outline" size={40} />
+            <View className="items-center" style={{ transform: [{ scaleX: sign }] }}>
+                <View
+                    className="size-[30px] rounded-full border-2 border-fg"
+                    style={{ borderTopColor: 'transparent', transform: [{ rotate: '45deg' }] }}
+                />
+                <View className="absolute -top-[6px] left-[10px]">
+                    <Icon name="caret-forward" size={14} />
+                </View>
             </View>
-            <Text allowFontScaling={false} className="absolute text-[11px] font-bold text-fg">
+            <Text allowFontScaling={false} className="absolute text-caption font-bold text-fg">
                 {SKIP_SECONDS}
             </Text>
         </Pressable>
