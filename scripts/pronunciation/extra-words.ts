@@ -25,6 +25,9 @@ export const INTERJECTIONS = `
     'twere=twur 'twill=twil 'twould=twuud mr=MIS-tur dr=DOK-tur st=saynt mt=mownt`;
 
 export const WORDS = `
+    abstracted=ab-STRAK-tid animating=AN-uh-may-ting compacting=kum-PAK-ting conscripting=kun-SKRIP-ting
+    contenting=kun-TEN-ting contracted=kun-TRAK-tid contracting=kun-TRAK-ting deserting=dih-ZUR-ting
+    entrancing=en-TRAN-sing escorting=es-KOR-ting incensed=in-SENST overthrowing=oh-vur-THROH-ing
     was=wuz jagged=JAG-id dogged=DAW-gid scythe=sighdh scythes=sighdhz dais=DAY-is houses=HOW-ziz wont=wawnt bade=bad
     forbade=fur-BAD cleanly=KLEEN-lee sorta=SOR-tuh kinda=KIGHN-duh outta=OW-tuh lemme=LEM-ee dunno=duh-NOH ya=yuh
     imma=EYE-muh gotcha=GOCH-uh whatcha=WUCH-uh doth=duth saith=seth prithee=PRIDH-ee milord=mih-LORD milady=mih-LAY-dee

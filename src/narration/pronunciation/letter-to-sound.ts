@@ -13,8 +13,8 @@ export const COST_PER_NAT = 6;
 /** A row keyed by one letter lists that letter's sounds, parted by this. */
 export const SOUND_SEPARATOR = '}';
 
-const BEAM_SIZE = 8;
-const BEAM_WIDTH = 7 * COST_PER_NAT;
+const BEAM_SIZE = 12;
+const BEAM_WIDTH = 9 * COST_PER_NAT;
 const UNSTRESSED_COST = 8 * COST_PER_NAT;
 
 type Guess = { history: string; cost: number; phonemes: string; isStressed: boolean };
@@ -41,6 +41,18 @@ function forEachNext(
         }
         backOff += digitAt(row, 0);
     }
+}
+
+/** Guesses that end alike will go on alike, so only the cheapest of them is worth a place in the beam. */
+function bestDistinct(guesses: Guess[]): Guess[] {
+    const byEnding = new Map<string, Guess>();
+    for (const guess of guesses.sort((a, b) => a.cost - b.cost)) {
+        const ending = guess.history.slice(2 - 2 * HISTORY_PAIRS) + guess.isStressed;
+        if (!byEnding.has(ending) && byEnding.set(ending, guess).size === BEAM_SIZE) {
+            break;
+        }
+    }
+    return [...byEnding.values()];
 }
 
 /** Guesses the phonemes of a spelling of the letters a to z, with at most one main stress. */
@@ -74,7 +86,7 @@ export function createLetterToSound(table: string): (spelling: string) => string
                 longer.push({ history: kept + pair, cost, phonemes, isStressed: stresses || guess.isStressed });
             });
         }
-        return longer.sort((a, b) => a.cost - b.cost).slice(0, BEAM_SIZE);
+        return bestDistinct(longer);
     }
 
     return (spelling) => {

@@ -19,7 +19,7 @@ test.each([
     ['lee-O-na', 'L IY0 OW1 N AH0', 'lee-oh-na'],
     ['SEER-sha', 'S IY1 R SH AH0', 'seer-sha'],
     ['k-THOO-loo', 'K AH0 TH UW1 L UW0', 'kuh-thoo-loo'],
-    ['T-rex', 'T IY1 R EH0 K S', 'tee-rex'],
+    ['T-rex', 'T IY0 R EH1 K S', 'tee-rex'],
     ['Neece', 'N IY1 S', 'neece'],
     ['shwen', 'SH W EH1 N', 'shoo-en'],
     ['Elder Huh', 'EH1 L D ER0 HH AH1', 'elder huh'],

@@ -44,15 +44,6 @@ export function createWordSounds(lexicon: Lexicon, letterToSound: (spelling: str
         return isCommonWord(entry) && entry.phonemes.endsWith('IH0 NG') ? entry.phonemes.slice(0, -1) : undefined;
     }
 
-    /** "Nooooo" is "no", and "goooood" is "good". */
-    function unstretched(word: string): WordSound | undefined {
-        const [single, double] = [word.replace(/(.)\1{2,}/g, '$1'), word.replace(/(.)\1{2,}/g, '$1$1')];
-        if (single === word) {
-            return undefined;
-        }
-        return isCommonWord(lexicon(double)) || !lexicon(single) ? soundOfLetters(double) : listed(single);
-    }
-
     function foreign(word: string): string | undefined {
         const romaji = isLikelyRomaji(word) ? readRomaji(word) : undefined;
         const pinyin = isLikelyPinyin(word) ? readPinyin(word) : undefined;
@@ -63,7 +54,6 @@ export function createWordSounds(lexicon: Lexicon, letterToSound: (spelling: str
     function soundOfLetters(word: string): WordSound {
         return (
             listed(word) ??
-            unstretched(word) ??
             from('lexicon', withDroppedG(word) ?? derive(word)) ??
             from('guess', compound(word)) ??
             from('foreign', foreign(word)) ?? {
@@ -77,10 +67,6 @@ export function createWordSounds(lexicon: Lexicon, letterToSound: (spelling: str
         const whole = piece.includes("'") ? listed(piece) : undefined;
         if (whole) {
             return whole;
-        }
-        if (/.{2}in'$/.test(piece)) {
-            const { phonemes, source } = soundOfPiece(`${piece.slice(0, -1)}g`);
-            return { phonemes: phonemes.replace(/NG$/, 'N'), source };
         }
         const word = piece.replace(/^'+|'+$/g, '');
         const [, stem, after = ''] = /^(.+)'(.+)$/.exec(word) ?? [];
