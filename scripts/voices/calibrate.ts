@@ -11,20 +11,20 @@ import { normalNumbers } from '@/voices/neural/noise';
 import { phrasesOf } from '@/voices/neural/phrases';
 import { speakSentence } from '@/voices/neural/speak-sentence';
 import { ALL_VOICE_IDS, type ModelId, NEURAL_VOICES, recipeOf } from '@/voices/neural/voice-catalog';
-import { createTurns, type Encoding, openVoiceModel, type VoiceModel } from '@/voices/neural/voice-model';
+import { createTurns, type Encoding, frameCountOf, openVoiceModel, type VoiceModel } from '@/voices/neural/voice-model';
 import { type ModelCalibration, RHYTHM_NOISE, type VoiceTuning } from '@/voices/neural/voice-tuning';
 import { SAMPLE_RATE } from '@/voices/voice';
 
 import { median } from '../../bench/timing';
 import { PROJECT_ROOT } from '../paths';
-import { findDirections, frameCountOf, renderSteered } from './calibration/find-directions';
+import { findDirections, renderSteered } from './calibration/find-directions';
 import { frameChanges, levelOf } from './calibration/measure-sound';
 import { CALIBRATION_PASSAGE } from './calibration/passage';
 import { nodeModels } from './node-models';
 import { prepareVoice } from './prepare-voice';
 
-/** With pauses. Dialogue has more of them, and comes out about ten words a minute slower. */
-const WORDS_PER_MINUTE = 180;
+/** With pauses. The passage has short words and no dialogue: at this pace, mixed fiction comes out at 165 to 175. */
+const WORDS_PER_MINUTE = 188;
 /** The mean level of a sentence. It leaves room for a shout. */
 const LEVEL_DB = -23;
 const TRIAL_STEERING = { up: 4, down: -2.5, bright: 3 };

@@ -1,7 +1,7 @@
 import { withDecoderContext } from '@/voices/neural/latent-reader';
 import { CHANNELS, CONTROLS, NOISE_SCALE } from '@/voices/neural/model-shape';
 import { normalNumbers } from '@/voices/neural/noise';
-import type { Encoding, VoiceModel } from '@/voices/neural/voice-model';
+import { type Encoding, frameCountOf, type VoiceModel } from '@/voices/neural/voice-model';
 
 import { frameChanges } from './measure-sound';
 
@@ -17,10 +17,6 @@ function cross([a, b, c]: Vector, [x, y, z]: Vector): Vector {
 
 function dot([a, b, c]: Vector, [x, y, z]: Vector): number {
     return a * x + b * y + c * z;
-}
-
-export function frameCountOf({ frames }: Encoding): number {
-    return frames.reduce((sum, length) => sum + Math.ceil(length), 0);
 }
 
 /** The model's own rendering of a phrase, in one piece, with every frame steered alike. */

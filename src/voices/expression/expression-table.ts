@@ -9,24 +9,24 @@ export const MOODS: Record<Mood, Delivery> = {
     narration: { pitch:  0,   level:  0,   brightness:  0,   length:  0 },
     speech:    { pitch:  1.5, level:  0.7, brightness:  0.5, length:  0 },
     action:    { pitch:  1.1, level:  1.9, brightness:  1.5, length:  0 },
-    intense:   { pitch:  2.2, level:  2.6, brightness:  2.5, length:  0.08 },
-    shout:     { pitch:  4.8, level:  3.8, brightness:  4,   length:  0.1 },
+    intense:   { pitch:  2.2, level:  2.6, brightness:  2.5, length:  0.09 },
+    shout:     { pitch:  4.4, level:  3.6, brightness:  4,   length:  0.1 },
     whisper:   { pitch: -0.5, level: -6,   brightness: -1,   length:  0.05 },
     thought:   { pitch: -1.7, level: -2.6, brightness: -0.5, length:  0.04 },
-    system:    { pitch: -1.8, level:  0,   brightness:  2,   length:  0.03 },
+    system:    { pitch: -2.1, level:  0,   brightness:  2,   length:  0.03 },
 };
 
 /** Added to the mood. */
 // prettier-ignore
 export const ACCENTS = {
-    emphasis:    { pitch: 3,   level: 2.8, brightness: 1.5, length:  0.24 },
+    emphasis:    { pitch: 2.7, level: 2.8, brightness: 1.5, length:  0.24 },
     /** Every word of a phrase that ends in "!". */
-    exclamation: { pitch: 0.5, level: 0.7, brightness: 0.5, length:  0.07 },
+    exclamation: { pitch: 0.3, level: 0.7, brightness: 0.5, length:  0.07 },
     /** A short action sentence lands like a blow, and a long one presses on. */
     shortAction: { pitch: 0.2, level: 0.7, brightness: 0.5, length:  0.12 },
     longAction:  { pitch: 0,   level: 0,   brightness: 0,   length: -0.05 },
     /** At the height of a scene, for action, intense and shouted words. It is small, so a long fight is no long shout. */
-    climax:      { pitch: 0.8, level: 0.8, brightness: 1,   length:  0 },
+    climax:      { pitch: 0.6, level: 0.8, brightness: 1,   length:  0 },
 } satisfies Record<string, Delivery>;
 
 /** Where the voice has got to by the end of a phrase's last word. */
@@ -38,14 +38,14 @@ export const ENDINGS = {
 } satisfies Record<string, Delivery>;
 
 /** No sum of the rows above goes past these, where the voices begin to strain. */
-export const CEILING: Delivery = { pitch: 7, level: 5.5, brightness: 5, length: 0.4 };
+export const CEILING: Delivery = { pitch: 6, level: 5.5, brightness: 5, length: 0.4 };
 
 export const SHORT_ACTION_WORDS = 7;
 
 export const STRENGTH: Record<ExpressionLevel, number> = { off: 0, subtle: 0.5, full: 1 };
 
 /** Seconds of silence after a sentence. */
-export const PAUSES: Record<Pause, number> = { sentence: 0.38, paragraph: 0.68, beat: 1.05, heading: 1.1, scene: 1.7 };
+export const PAUSES: Record<Pause, number> = { sentence: 0.36, paragraph: 0.62, beat: 1.05, heading: 1.1, scene: 1.7 };
 
 /** Seconds of silence where a sentence has to be spoken in several breaths. */
 export const BREATHS: Partial<Record<PhraseEnd, number>> & { other: number } = { '': 0.04, ',': 0.2, other: 0.32 };

@@ -4,7 +4,7 @@ import { CONTROLS } from './model-shape';
 import { mix } from './noise';
 import type { Phrase, PlacedPiece } from './phrases';
 import { idPosition } from './symbols';
-import type { Encoding } from './voice-model';
+import { type Encoding, frameCountOf } from './voice-model';
 import type { VoiceTuning } from './voice-tuning';
 
 /** Frames, from the start of the phrase. */
@@ -25,6 +25,11 @@ const RELEASE_FRAMES = 4;
 /** The model now and then holds a pause or a sound for seconds. */
 const LONGEST_SYMBOL_FRAMES = 28;
 const LAST_SYMBOL_FRAMES = 4;
+/** The model hurries a line of one short word. It is stretched towards half a second, but by no more than this. */
+const SHORTEST_PHRASE_FRAMES = 46;
+const MOST_STRETCH = 1.4;
+/** Semitones. A high character's shout, or a shouted question, would otherwise crack. */
+const HIGHEST_PITCH = 8;
 const SMOOTHING_REACH = 2;
 /** An ending is complete by this share of its way, because the last sounds of a word often have no pitch. */
 const ENDING_PEAK = 0.8;
@@ -88,12 +93,13 @@ function contourOf(key: keyof Delivery, stretches: Stretch[], starts: Int32Array
 }
 
 function spansOf(pieces: PlacedPiece[], stretches: Stretch[], starts: Int32Array): FrameSpan[] {
-    return stretches.map(({ first, limit }, index) => {
-        const next = stretches[index + 1];
-        const nextFrom = starts[next?.first ?? starts.length - 1]!;
-        const isBeforeBreak = !next || pieces[index]!.phraseEnd !== '';
+    // Inside a phrase, the blank before a word is as much the end of the word before it.
+    const froms = stretches.map(({ first }, index) => starts[index === 0 ? first : first + 1]!);
+    return stretches.map(({ limit }, index) => {
+        const nextFrom = froms[index + 1] ?? starts[starts.length - 1]!;
+        const isBeforeBreak = index === pieces.length - 1 || pieces[index]!.phraseEnd !== '';
         return {
-            from: starts[first]!,
+            from: froms[index]!,
             to: isBeforeBreak ? Math.min(nextFrom, starts[limit]! + RELEASE_FRAMES) : nextFrom,
         };
     });
@@ -106,8 +112,14 @@ export function planFrames(
     { recipe, model, level }: VoiceTuning,
 ): FramePlan {
     const stretches = stretchesOf(pieces, deliveries);
+    const unhurried = Math.min(MOST_STRETCH, Math.max(1, SHORTEST_PHRASE_FRAMES / frameCountOf(encoding)));
     // Resampling to the speaker's size will stretch time too, so that much is taken off here.
-    const starts = startFrames(pieces, stretches, encoding.frames, (model.length * recipe.length) / recipe.size);
+    const starts = startFrames(
+        pieces,
+        stretches,
+        encoding.frames,
+        (unhurried * model.length * recipe.length) / recipe.size,
+    );
     const pitches = contourOf('pitch', stretches, starts);
     const brightnesses = contourOf('brightness', stretches, starts);
     const levels = contourOf('level', stretches, starts);
@@ -123,7 +135,7 @@ export function planFrames(
     };
     for (let position = 0, frame = 0; frame < count; frame++) {
         position += Number(frame === starts[position + 1]);
-        const pitch = pitches[frame]! + recipe.pitch;
+        const pitch = Math.min(HIGHEST_PITCH, pitches[frame]! + recipe.pitch);
         const brightness = brightnesses[frame]! + recipe.brightness;
         const sideLevel = Math.abs(pitch) * (pitch > 0 ? perSemitoneUp : perSemitoneDown) + brightness * perBrightness;
         plan.symbolOfFrame[frame] = position;

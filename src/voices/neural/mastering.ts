@@ -3,7 +3,7 @@ import { FRAME_SAMPLES } from './model-shape';
 
 /** Peaks above the knee are bent towards the ceiling, which they never reach. */
 const KNEE = 0.7;
-const CEILING = 0.98;
+export const CEILING = 0.98;
 const HEADROOM = CEILING - KNEE;
 
 /** A frame that never passes this, about -38 dB, is breath or room noise. */
@@ -39,35 +39,4 @@ export function fadeEdge(samples: Float32Array, edge: 'start' | 'end'): void {
     for (let step = 0; step < Math.min(FADE_SAMPLES, samples.length); step++) {
         samples[edge === 'start' ? step : samples.length - 1 - step]! *= step / FADE_SAMPLES;
     }
-}
-
-/** Returns a function that makes a stream of chunks `ratio` times as long, by cubic interpolation across the joins. */
-export function createResampler(ratio: number): (chunk: Float32Array, isLast: boolean) => Float32Array {
-    const step = 1 / ratio;
-    let carried = new Float32Array(1);
-    let position = 1;
-
-    return (chunk, isLast) => {
-        // Silence after the last chunk lets its final samples through.
-        const input = new Float32Array(carried.length + chunk.length + (isLast ? 5 : 0));
-        input.set(carried);
-        input.set(chunk, carried.length);
-        const output = new Float32Array(Math.max(0, Math.floor((input.length - 3 - position) * ratio)));
-        let place = position;
-        for (let index = 0, count = output.length; index < count; index++, place += step) {
-            const at = place | 0;
-            const share = place - at;
-            const a = input[at - 1]!;
-            const b = input[at]!;
-            const c = input[at + 1]!;
-            const d = input[at + 2]!;
-            const sample =
-                b + 0.5 * share * (c - a + share * (2 * a - 5 * b + 4 * c - d + share * (3 * (b - c) + d - a)));
-            output[index] = sample > CEILING ? CEILING : sample < -CEILING ? -CEILING : sample;
-        }
-        const firstNeeded = Math.floor(place) - 1;
-        carried = input.slice(firstNeeded);
-        position = place - firstNeeded;
-        return output;
-    };
 }

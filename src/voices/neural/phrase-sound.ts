@@ -20,9 +20,10 @@ export type PhraseChunk = { samples: Float32Array; from: number; isLast: boolean
 /**
  * Each chunk lasts long enough for the next to be made while it plays. The cuts are the same whether or not anyone
  * is waiting, because the decoder's rounding depends on them and a sentence must always give the same samples.
+ * Three more than a multiple of nine fills its tiles exactly.
  */
-const FIRST_CHUNKS = [24, 48];
-const CHUNK_FRAMES = 112;
+const FIRST_CHUNKS = [21, 48];
+const CHUNK_FRAMES = 102;
 const SHORTEST_LAST_CHUNK = 24;
 
 function* chunksOf(frameCount: number): Generator<FrameSpan> {

@@ -7,7 +7,7 @@ export type VoiceRecipe = {
     model: ModelId;
     /** Semitones, with the model's own timbre. */
     pitch: number;
-    /** Above 1 is a larger speaker: every resonance drops by this ratio, and the pitch with them. */
+    /** Above 1 is a larger speaker: every resonance drops by this ratio, and the pitch with them. In hundredths. */
     size: number;
     /** Decibels. */
     brightness: number;

@@ -30,6 +30,11 @@ export function createTurns(): Turns {
     };
 }
 
+/** The phrase's length at the model's own pace. */
+export function frameCountOf({ frames }: Encoding): number {
+    return frames.reduce((sum, length) => sum + Math.ceil(length), 0);
+}
+
 function rows(data: Float32Array, width: number): Feeds[string] {
     return { data, dims: [data.length / width, width] };
 }
