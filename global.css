@@ -17,13 +17,13 @@
     --text-label: 15px;
     --text-label--line-height: 1.35;
     --text-story: 16px;
-    --text-story--line-height: 1.35;
+    --text-story--line-height: 1.4;
     --text-title: 17px;
     --text-title--line-height: 1.3;
     --text-heading: 20px;
-    --text-heading--line-height: 1.3;
+    --text-heading--line-height: 1.4;
     --text-display: 36px;
-    --text-display--line-height: 1.25;
+    --text-display--line-height: 1.4;
 
     /* The names are those that src/styles/fonts.ts loads. A weight is a family of its own, so add no font-bold. */
     --font-title: Literata_600SemiBold, Georgia, serif;

@@ -1,10 +1,9 @@
 import '../../global.css';
 
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect } from 'react';
-import { Platform } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,6 +12,8 @@ import { FailureScreen } from '@/components/shell/FailureScreen';
 import { Navigator } from '@/components/shell/Navigator';
 import { Notices } from '@/components/shell/Notices';
 import { StartFailure } from '@/components/shell/StartFailure';
+import { Spinner } from '@/components/ui/Spinner';
+import { ChoicesProvider } from '@/context/choices-context';
 import { useAppStart } from '@/hooks/use-app-start';
 import { useTheme } from '@/hooks/use-theme';
 import { applyThemeChoice } from '@/platform/color-scheme';
@@ -40,16 +41,20 @@ export default function RootLayout() {
     }, [isReady]);
 
     if (!isReady) {
-        return null;
+        return (
+            <View className="flex-1 justify-center bg-background">
+                <Spinner />
+            </View>
+        );
     }
     return (
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
             <SafeAreaProvider>
                 <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
                 <KeyboardProvider>
-                    <ActionSheetProvider useNativeDriver={Platform.OS !== 'web'}>
+                    <ChoicesProvider>
                         {failure === null ? <Navigator /> : <StartFailure reason={failure} />}
-                    </ActionSheetProvider>
+                    </ChoicesProvider>
                 </KeyboardProvider>
                 <Notices />
             </SafeAreaProvider>

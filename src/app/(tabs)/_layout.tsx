@@ -1,6 +1,6 @@
 import { BottomTabBar, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { router, Tabs } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MiniPlayer } from '@/components/player/MiniPlayer';
@@ -38,6 +38,7 @@ function SearchAction() {
 
 export default function TabLayout() {
     const { colors } = useTheme();
+    const { fontScale } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     return (
         <Tabs
@@ -48,7 +49,7 @@ export default function TabLayout() {
                 tabBarInactiveTintColor: colors.muted,
                 tabBarLabelPosition: 'below-icon',
                 tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
-                tabBarStyle: { height: 58 + insets.bottom, paddingTop: 2 },
+                tabBarStyle: { height: 42 + 16 * fontScale + insets.bottom, paddingTop: 2 },
             }}
         >
             <Tabs.Screen

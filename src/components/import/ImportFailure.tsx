@@ -2,8 +2,15 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { Failure } from '@/utils/describe-failure';
 
-const WORTH_RETRYING: Failure['kind'][] = ['unreachable', 'offline', 'other'];
-const READABLE_IN_A_BROWSER: Failure['kind'][] = ['unreachable', 'no-text', 'challenge', 'login', 'paywall'];
+const WORTH_RETRYING: Failure['kind'][] = ['unreachable', 'offline', 'not-found', 'other'];
+const READABLE_IN_A_BROWSER: Failure['kind'][] = [
+    'unreachable',
+    'no-text',
+    'not-found',
+    'challenge',
+    'login',
+    'paywall',
+];
 
 type Props = {
     failure: Failure;

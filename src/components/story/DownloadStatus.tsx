@@ -10,13 +10,13 @@ import { countOf, formatNumber } from '@/utils/count-of';
 
 function Activity({ storyId, downloads }: { storyId: string; downloads: StoryDownloads }) {
     const { activity, ready, failed, total, isTotalFinal, problem } = downloads;
-    const tally = `${formatNumber(ready)} of ${countOf(total, 'chapter')}${isTotalFinal ? '' : ' so far'}`;
+    const tally = `${formatNumber(ready)} of ${formatNumber(total)}${isTotalFinal ? '' : ' so far'}`;
     const retry = () => importer.retry(storyId).catch(showFailure);
 
     if (activity === 'discovering' || activity === 'downloading') {
         const cancel = { label: 'Cancel', onPress: () => importer.cancel(storyId).catch(showFailure) };
         return (
-            <Banner icon="arrow-down-circle" title={tally} action={cancel}>
+            <Banner icon="arrow-down-circle" title={`Downloading ${tally}`} action={cancel}>
                 <ProgressBar label="Chapters downloaded" value={ready / total} />
             </Banner>
         );
