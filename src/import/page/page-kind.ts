@@ -29,11 +29,11 @@ export function isContentsPage(page: Page, list: FoundList, neighbours: Neighbou
         return chapters.length > 1 || words < LONGEST_BLURB_WORDS;
     }
     const leadsOn = neighbours.some(({ unit, score }) => unit !== 'page' && score >= 4);
-    if (source === 'links' && (chapters.length < 2 || (leadsOn && words > 50 && list.isInMenu))) {
+    if (source === 'links' && (chapters.length < 2 || (leadsOn && words > 50 && list.isAside))) {
         return false;
     }
     return (
-        words < (list.isInMenu ? 100 : LONGEST_BLURB_WORDS) ||
-        (!list.isInMenu && !leadsOn && chapters.length * 30 > words)
+        words < (list.isAside ? 100 : LONGEST_BLURB_WORDS) ||
+        (!list.isAside && !leadsOn && chapters.length * 30 > words)
     );
 }

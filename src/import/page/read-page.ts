@@ -1,7 +1,7 @@
 import type { CleanText } from '../text/clean-paragraphs';
 import { countWords } from '../text/count-words';
 import { detectLanguage } from '../text/detect-language';
-import { toContent } from '../text/paragraph';
+import { type Paragraph, toContent } from '../text/paragraph';
 import { LONGEST_UNSPLIT_WORDS, splitStory } from '../text/split-story';
 import { findAuthor } from './about/author';
 import { findBlock, findProceedUrl } from './about/blocked';
@@ -25,6 +25,11 @@ import type { Stretch } from './story/stretch';
 
 /** Markup with less text than this may be a shell that a script fills. */
 const LONGEST_SHELL = 600;
+const SHORTEST_BOOK = 80_000;
+
+function lengthOf(paragraphs: Paragraph[]): number {
+    return paragraphs.reduce((length, { text }) => length + text.length, 0);
+}
 
 function findStretches(page: Page): Stretch[] {
     if (page.hinted.length > 0) {
@@ -36,7 +41,7 @@ function findStretches(page: Page): Stretch[] {
 
 function readText(page: Page, stretches: Stretch[], titles: Titles): CleanText {
     const shown = readStory(page.layout, stretches, titles);
-    const isShell = shown.paragraphs.reduce((length, { text }) => length + text.length, 0) < LONGEST_SHELL;
+    const isShell = lengthOf(shown.paragraphs) < LONGEST_SHELL;
     const embedded = isShell && page.hinted.length === 0 ? findEmbeddedStory(page) : null;
     return embedded ? readBody(embedded, titles) : shown;
 }
@@ -56,12 +61,14 @@ export function readPage(parsed: ParsedPage, hints: PageHints = {}): PageReading
     const serialTitle = findStoryTitle(page, 'chapter');
     const chapterTitle =
         hintedText(page, 'chapterTitle') ?? findChapterTitle(page, story, serialTitle, list.current?.title);
-    const clean = readText(page, stretches, { chapterTitle, storyTitle: serialTitle });
+    const neighbours = findNeighbours(page, story);
+    const around = [...neighbours.next, ...neighbours.previous];
+    // In a whole book, the first heading is no repeated title: it opens chapter 1.
+    const mayBeBook = around.length === 0 && !list.current && lengthOf(page.layout.lines) > SHORTEST_BOOK;
+    const clean = readText(page, stretches, { chapterTitle: mayBeBook ? null : chapterTitle, storyTitle: serialTitle });
     const content = toContent(clean.paragraphs, clean.supportLinks);
     const words = countWords(content.text);
 
-    const neighbours = findNeighbours(page, story);
-    const around = [...neighbours.next, ...neighbours.previous];
     const isContents = isContentsPage(page, list, around, words);
     const isInSerial =
         page.hinted.length > 0 || list.current !== undefined || around.some(({ unit }) => unit === 'chapter');

@@ -29,12 +29,16 @@ const CREDIT =
 const ASIDE = /^\((?=.*\b(?:the author|the translator|hiatus)\b).*\)$/i;
 /** What writers talk about and characters seldom do. */
 const SHOP_TALK =
-    /\b(?:chapters?|(?:this|the|my) (?:story|fic|novel|series|arc)|fanfic\w*|read(?:ers|ing)|review\w*|updat\w+|writing|post(?:ed|ing)|upload\w*|comments?|kudos|feedback|beta|translat\w+|patreon|discord|hiatus|thank(?:s| you)|enjoy|you (?:guys|all)|see you|next (?:week|time)|p+\.?s|chapitres?|cap[ií]tulos?|kapitel|merci|gracias)\b|глав[аыуе]|спасибо|更新|[读讀]者|收藏|月票|推荐票|感[谢謝]|評価|ブックマーク/i;
+    /\b(?:chapters?|(?:this|the|my) (?:story|fic|novel|series|arc)|fanfic\w*|readers|review\w*|updat\w+|(?:been|for|was|of) writing|post(?:ed|ing)|upload\w*|comments?|kudos|feedback|beta|translat\w+|patreon|discord|hiatus|thank(?:s| you)|enjoy|you (?:guys|all)|see you|next (?:week|time)|p+\.?s|chapitres?|cap[ií]tulos?|kapitel|merci|gracias)\b|глав[аыуе]|спасибо|更新|[读讀]者|收藏|月票|推荐票|感[谢謝]|評価|ブックマーク/i;
 const LONGEST_NOTE = 30;
 const EDGE = 4;
 
 function hasLabel(text: string): boolean {
     return LABEL.test(text) || CAPITAL_LABEL.test(text);
+}
+
+function readsAsStory({ text }: Paragraph): boolean {
+    return startsWithSpeech(text) || /^(?:He|She|His|Her) /.test(text);
 }
 
 function isDivider({ role }: Paragraph): boolean {
@@ -54,10 +58,10 @@ function noteEnd(paragraphs: Paragraph[], start: number): number {
     }
 
     const isBareLabel = text.length < 40 && !/[0-9A-Za-z\u00c0-\u1fff\u3040-\ud7af]/.test(text.replace(LABEL, ''));
-    const isChatter = (next: Paragraph) => SHOP_TALK.test(next.text) && !startsWithSpeech(next.text);
+    const isChatter = (next: Paragraph) => SHOP_TALK.test(next.text) && !readsAsStory(next);
     const prose = following.filter((next) => !isDivider(next));
     const closesChapter = following.length < LONGEST_NOTE && start > following.length;
-    if (closesChapter && !prose.some((next) => startsWithSpeech(next.text))) {
+    if (closesChapter && !prose.some(readsAsStory)) {
         const chatter = prose.filter(isChatter).length;
         if (chatter * 3 >= prose.length || (isBareLabel && (prose.length <= 6 || chatter > 0))) {
             return paragraphs.length;

@@ -35,7 +35,7 @@ const PLACES = Object.entries(SERVICES).flatMap(([kind, places]) =>
 const ANY_HOST = PLACES.map(({ host }) => host.replace(/\./g, '\\.')).join('|');
 const NAMES_A_SERVICE = new RegExp(ANY_HOST, 'i');
 const BARE_ADDRESS = new RegExp(
-    `(?<![\\w@./=-])(?:https?://)?(?:[\\w-]{1,63}\\.){0,2}(?:${ANY_HOST})(?![\\w@-]|\\.\\w)(?:/[\\w%/?=&#@+~.$-]*[\\w/=])?`,
+    `(?<![\\w@./=?#&-])(?:https?://)?(?:[\\w-]{1,63}\\.){0,2}(?:${ANY_HOST})(?![\\w@-]|\\.\\w)(?:/[\\w%/?=&#@+~.$-]*[\\w/=])?`,
     'gi',
 );
 

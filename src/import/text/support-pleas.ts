@@ -5,12 +5,19 @@ import { cutRanges, type Paragraph } from './paragraph';
 import { sentenceRanges, startsWithSpeech } from './sentence-ends';
 
 const SERVICE_NAME = /p[a@]tr[e3]on\b|\bko-?fi\b|paypal|buy me a coffee|subscribestar|liberapay|gumroad|tipeee/i;
+const MAY_NAME_SERVICE = /tr[e3]on|TRE|o-?[fF]i|ay[pP]al|offee|ribe[sS]|rapay|umroad|peee/;
 const PLEA =
     /\b(?:support(?:ing)? (?:me|us|my|our|th(?:e|is) (?:author|story|novel|series|translat\w+|work|serial))|donat\w+|tip jar|(?:leave|drop) (?:me )?a tip|buy (?:me|us) a|patrons?|pledge|(?:advanced?|early|bonus|extra|more) (?:chapters?|access)|chapters? (?:ahead|early|in advance)|read (?:\w+ ){0,3}ahead|(?:join|check out|visit|subscribe to) (?:my|our)|if you (?:\w+ ){0,2}(?:enjoy|like|want)\w*|thanks? (?:you )?for (?:reading|your support)|enjoy(?:ed|ing) (?:the|this) (?:story|chapter)|sout(?:enir|enez|iens)|ap[oó][yi]\w+|unterstütz\w+)\b|поддерж|支援|赞助|打赏/i;
 const LONGEST_PLEA = 400;
 
 function isUnlinkedPlea(text: string): boolean {
-    return text.length < LONGEST_PLEA && SERVICE_NAME.test(text) && PLEA.test(text) && !startsWithSpeech(text);
+    return (
+        text.length < LONGEST_PLEA &&
+        MAY_NAME_SERVICE.test(text) &&
+        SERVICE_NAME.test(text) &&
+        PLEA.test(text) &&
+        !startsWithSpeech(text)
+    );
 }
 
 /** Removes the support links in `linked`, and the sentences that only lead up to them. Story sentences stay. */

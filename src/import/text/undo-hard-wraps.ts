@@ -55,13 +55,15 @@ export function undoHardWraps(text: string): string[] {
     }
     const gaps = lines.filter((line, index) => !line.text && lines[index - 1]?.text && lines[index + 1]?.text).length;
     const hasBlankLines = gaps * 40 >= lines.length;
+    const hasIndents =
+        lines.filter((line, index) => line.indent > (lines[index + 1]?.indent ?? Infinity)).length * 20 > lines.length;
 
     const runsOn = (line: TypedLine, next: TypedLine): boolean => {
         const reach = widthWithNextWord(line, next);
         if (hasBlankLines || breaksMidSentence(line, next)) {
             return reach > width * 0.7;
         }
-        const startsSpeech = endsSentence(line.text) && /^["“‘「—]/.test(next.text);
+        const startsSpeech = !hasIndents && endsSentence(line.text) && /^["“‘「—]/.test(next.text);
         return reach > width && next.indent <= line.indent && !startsSpeech;
     };
 

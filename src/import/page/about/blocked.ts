@@ -72,7 +72,8 @@ export function findBlock(page: Page, { story, words, isInSerial, isList }: Find
     const isBrief = words < LONGEST_NOTICE_WORDS && !isList;
     if (
         isBrief &&
-        (CHALLENGE_MARKUP.test(page.html) || (CHALLENGE_TITLE.test(page.title) && page.layout.links.length < 8))
+        (CHALLENGE_MARKUP.test(page.html) ||
+            (!isInSerial && CHALLENGE_TITLE.test(page.title) && page.layout.links.length < 8))
     ) {
         return 'challenge';
     }
@@ -101,7 +102,7 @@ export function findBlock(page: Page, { story, words, isInSerial, isList }: Find
     const isLoginPage =
         asksPassword &&
         /\b(?:log|sign)[ _-]?in\b|登[录錄入]|ログイン|connexion/i.test(`${page.title} ${pathOf(page.url)}`);
-    return worded ?? (NOT_FOUND_TITLE.test(page.title) ? 'not-found' : isLoginPage ? 'login' : null);
+    return worded ?? (!isInSerial && NOT_FOUND_TITLE.test(page.title) ? 'not-found' : isLoginPage ? 'login' : null);
 }
 
 /** The link that passes an adult gate. */

@@ -24,6 +24,8 @@ for (const [kind, names] of Object.entries({
     names.split(' ').forEach((name) => TAGS.set(name, kind as TagKind));
 }
 
+const LONGEST_INLINE = 400;
+
 /** `boxed` elements become boxes whatever their tag, and `dropped` ones are never story. */
 type Chosen = { boxed?: Element[]; dropped?: Element[] };
 
@@ -36,8 +38,12 @@ function stylesOf(html: string): string {
     return sheets.flatMap((sheet) => (isInUse(sheet) ? [sheet[2]] : [])).join('\n');
 }
 
-function holdsBlocks(element: Element): boolean {
-    return element.children.some((child) => TAGS.get((child as Element).name) === 'block');
+/** An inline element that holds whole passages is judged as a box, since it may turn out to be the story. */
+function holdsPassages(element: Element): boolean {
+    return (
+        element.children.some((child) => TAGS.get((child as Element).name) === 'block') ||
+        textOf(element).length > LONGEST_INLINE
+    );
 }
 
 export function layOut(document: Document, html: string, chosen: Chosen = {}): Layout {
@@ -101,7 +107,8 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
     function visitChildren(parent: ParentNode): void {
         for (let node: ChildNode | null | undefined = parent.children[0]; node; node = node.next) {
             if (isText(node)) {
-                if (!isMuted) {
+                // Most text nodes are the white space between blocks.
+                if (!isMuted && (writer.text || node.data.trim())) {
                     writeText(node.data, parent);
                 }
             } else if ((node as Element).attribs) {
@@ -160,7 +167,10 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
     function visitLink(element: Element, href: string): void {
         const text = textOf(element);
         links.push({ element, href, text, box, line: writer.lines.length });
-        if (text.length > 5 || !isFootnoteLink(href, text)) {
+        if (text.length > LONGEST_INLINE * 3) {
+            // A link that was never closed.
+            visitChildren(element);
+        } else if (text.length > 5 || !isFootnoteLink(href, text)) {
             writer.openSpan('link', href);
             visitChildren(element);
             writer.closeSpan();
@@ -211,7 +221,7 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
         const zone = dropped.has(element) ? 'dropped' : look.hidden ? 'hidden' : zoneOf(element);
         const isJunk = zone !== null && zone !== 'system';
         const isBlock =
-            kind === 'block' || kind === 'heading' || boxed.has(element) || (isJunk && holdsBlocks(element));
+            kind === 'block' || kind === 'heading' || boxed.has(element) || (isJunk && holdsPassages(element));
         if (isBlock && !isInRow && !isMuted) {
             visitBox(element, kind, zone, look);
         } else if (isJunk || isMuted) {

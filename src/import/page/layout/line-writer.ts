@@ -4,6 +4,8 @@ import type { LinkRange } from '../../text/paragraph';
 import { tidyText } from '../../text/tidy-text';
 import type { Box, Line } from './layout';
 
+const LONGEST_HEADING = 200;
+
 type Span = { kind: Mark['kind'] | 'link'; href: string; start: number };
 
 /** Gathers inline text into lines. A span that is open at a line's end carries on in the next. */
@@ -56,7 +58,8 @@ export class LineWriter {
             this.record(span);
             span.start = -1;
         }
-        this.lines.push({ text: this.text, role, marks: this.marks, links: this.links, box });
+        const isProse = role === 'heading' && this.text.length > LONGEST_HEADING;
+        this.lines.push({ text: this.text, role: isProse ? null : role, marks: this.marks, links: this.links, box });
         this.text = '';
         this.marks = [];
         this.links = [];

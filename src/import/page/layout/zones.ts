@@ -8,11 +8,11 @@ function anyWord(words: string): RegExp {
 }
 
 const BY_NAME: [Zone, RegExp][] = [
-    ['footnotes', anyWord('foot ?notes?|fn|footnote\\w+')],
+    ['footnotes', anyWord('foot ?notes?|footnote\\w+|references')],
     [
         'note',
         anyWord(
-            '(?:authors?|auth|translators?|tl|editors?|end|chapter|head) ?(?:s )?(?:notes?|thoughts?|says?|comments?|words?)|notes|announcements?|preface|afterword|foreword|wi news(?! body)|disclaimer|novel [ap]|maegaki|atogaki',
+            '(?:authors?|creators?|translators?|tl|editors?) ?(?:s )?(?:notes?|thoughts?|says?|comments?|words?)|(?:end|chapter|head) ?notes?|notes|m thou|announcements?|preface|afterword|foreword|wi news(?! body)|disclaimer|novel [ap](?= $)|maegaki|atogaki',
         ),
     ],
     [
@@ -26,9 +26,9 @@ const BY_NAME: [Zone, RegExp][] = [
                 'nav|navi|navbar|navigation|navlinks?|menu|breadcrumbs?|crumbs?|pager|pagination|toolbar|sidebar|footer|masthead|topbar',
                 'ads?|advert\\w*|adsbygoogle|adsense|adbox|ezoic|wordads|wpcnt|sponsor\\w*|promo\\w*|banner|code block',
                 'share|shares|sharing|sharedaddy|social|addtoany|likes|ratings?|reactions?|vote|related\\w*|recommend\\w*',
-                'subscribe|subscription|newsletter|cookies?|consent|modal|popup|tooltip|dropdown|btn|buttons?|actions',
-                'meta|metadata|byline|tags|posted on|author (?:box|bio|info)|signature|copyright|donate|donation|patreon|support author',
-                'watermark|landmark|sr only|screen reader\\w*|visually ?hidden|assistive|skip link|pagenum|wp caption|boilerplate|schedule',
+                'subscribe|subscription|newsletter|cookies?|consent|modal|popup|tooltip ?(?:text|content|body|inner)|dropdown|btn|buttons?|actions',
+                'meta|metadata|byline|tags|posted on|author (?:box|bio|info)|(?:message|post) signature|copyright|donate|donation|patreon|support author',
+                'watermark|landmark|sr only|screen reader\\w*|visually ?hidden|assistive|skip link|pagenum|wp caption|thumbcaption|editsection|(?:expand|shrink) link|boilerplate|schedule',
             ].join('|'),
         ),
     ],
@@ -58,6 +58,9 @@ const BY_ROLE = new Map<string | undefined, Zone>([
 /** Names that describe a state or a blog post's tags, such as "has-sidebar" and "tag-system". */
 const NOT_A_ROLE = /(?:^|\s)(?:has|no|not|with|is|js|tag|category|format|status|type)-\S+|\S*[:[]\S*/g;
 
+/** A very long name, or a run of two-letter ones, comes from a build tool and its letters mean nothing. */
+const GENERATED = /[A-Za-z0-9]{30,}|(?:(?:^| )[a-z]{1,2}(?![^ ])){3,}/g;
+
 /** Class and id as lower-case words with a space each side: `chapterNav top_bar` gives " chapter nav top bar ". */
 export function nameWords(names: string): string {
     const words = names.replace(NOT_A_ROLE, ' ').replace(/([a-z])(?=[A-Z][a-z])/g, '$1 ');
@@ -71,8 +74,7 @@ export function createZoneReader(): (element: Element) => Zone | null {
     function zoneOfNames(names: string): Zone | null {
         let zone = known.get(names);
         if (zone === undefined) {
-            // Long unbroken names are generated, and their letters mean nothing.
-            const words = nameWords(names.replace(/[A-Za-z0-9]{30,}/g, ''));
+            const words = nameWords(names.replace(GENERATED, ''));
             zone = BY_NAME.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
             known.set(names, zone);
         }
@@ -84,7 +86,7 @@ export function createZoneReader(): (element: Element) => Zone | null {
         if (name === 'body' || name === 'html' || name === 'main') {
             return null;
         }
-        const names = (attribs.class ?? attribs.id) ? namesOf(element).replace(/\d+/g, '0') : '';
+        const names = attribs.id ? namesOf(element).replace(/\d+/g, '0') : attribs.class;
         const byTag = Object.hasOwn(BY_TAG, name) ? BY_TAG[name] : null;
         return (names && zoneOfNames(names)) || byTag || BY_ROLE.get(attribs.role) || null;
     };

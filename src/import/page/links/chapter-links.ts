@@ -6,7 +6,7 @@ import { selectFirstOf } from '../select';
 import type { FoundList } from './chapter-list';
 import { clickTarget } from './clickables';
 import type { Direction, Neighbour } from './neighbours';
-import { continuesChapter, numberedNextPage } from './paging';
+import { continuesChapter, numberedNextPage, pagerNextPage } from './paging';
 
 type ChapterLinks = Pick<PageReading, 'nextUrl' | 'previousUrl' | 'continuationUrl'>;
 
@@ -47,7 +47,8 @@ export function chapterLinks(
     const ahead = [...hintedNext(page), ...neighbours.next].filter(isChapter);
     const numbered = isPost ? null : numberedNextPage(page);
     const pages: Neighbour[] = numbered ? [...ahead, { url: numbered, score: 0, unit: 'page' }] : ahead;
-    const continuation = pages.find((neighbour) => continuesChapter(neighbour, page.url));
+    const continuationUrl =
+        pages.find((neighbour) => continuesChapter(neighbour, page.url))?.url ?? (isPost ? null : pagerNextPage(page));
 
     const place = list.current ? list.chapters.indexOf(list.current) : NaN;
     const number = findChapterLabel(title ?? '')?.number;
@@ -59,10 +60,10 @@ export function chapterLinks(
     };
     return {
         nextUrl: choose(
-            ahead.filter(({ url }) => url !== continuation?.url),
+            ahead.filter(({ url }) => url !== continuationUrl),
             1,
         ),
         previousUrl: choose(neighbours.previous.filter(isChapter), -1),
-        continuationUrl: continuation?.url ?? null,
+        continuationUrl,
     };
 }

@@ -5,14 +5,14 @@ import type { ListedChapter } from '../page-reading';
 import { selectFirstOf } from '../select';
 import { findJsonList } from './json-list';
 import { findLinkList } from './link-list';
-import { type ChapterList, inReadingOrder } from './list-order';
+import { type ChapterList, inReadingOrder, listedOnce } from './list-order';
 import { listedChapter } from './listed-link';
 import { findMenuList, menuOf, readMenu } from './menu-list';
 
 /** `source` says how sure the list is, since plain links may only look like one. `current` is the entry for the page itself. */
 export type FoundList = ChapterList & {
     source: 'rule' | 'data' | 'links';
-    isInMenu: boolean;
+    isAside: boolean;
     current: ListedChapter | undefined;
 };
 
@@ -21,21 +21,18 @@ function hintedList(page: Page): { listed: ListedChapter[]; current?: ListedChap
     if (elements[0]?.name === 'option') {
         return readMenu(page, menuOf(elements[0]));
     }
-    const byPlace = new Map<string, ListedChapter>();
-    for (const element of elements) {
+    const listed = elements.flatMap((element) => {
         const url = resolveUrl(element.attribs.href, page.base);
-        if (url && !byPlace.has(placeOf(url))) {
-            byPlace.set(placeOf(url), listedChapter(element, textOf(element), url));
-        }
-    }
-    return { listed: [...byPlace.values()] };
+        return url ? [listedChapter(element, textOf(element), url)] : [];
+    });
+    return { listed: listedOnce(listed) };
 }
 
 export function findChapterList(page: Page): FoundList {
     const found = (listed: ListedChapter[], more: Partial<FoundList> = {}): FoundList => ({
         ...inReadingOrder(listed),
         source: 'data',
-        isInMenu: false,
+        isAside: false,
         ...more,
         current: more.current ?? listed.find(({ url }) => placeOf(url) === placeOf(page.url)),
     });
@@ -51,7 +48,7 @@ export function findChapterList(page: Page): FoundList {
     const links = findLinkList(page);
     const [longest = []] = [findJsonList(page), menu?.listed ?? []].sort((a, b) => b.length - a.length);
     if (links && links.listed.length > longest.length) {
-        return found(links.listed, { source: 'links', isInMenu: links.isInMenu });
+        return found(links.listed, { source: 'links', isAside: links.isAside });
     }
     return found(longest);
 }

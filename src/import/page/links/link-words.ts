@@ -28,6 +28,7 @@ export const LINK_WORDS = {
     previousTitled: new RegExp(`^(?:${PREVIOUS_PHRASE}) `),
     contents: exactly(CONTENTS),
     first: exactly(FIRST),
+    last: exactly(`read (?:last|latest)|continue reading|(?:last|latest|newest) (?:${UNIT})`),
     chapterUnit: /chap|episode|épisode|threadmark|cap[ií]t|kapitel|глава|chương|bab|章|話|화/,
     pageUnit: /page|página|seite|страница|trang|[页頁]|ページ/,
     /** Neighbours that are not chapters. */

@@ -1,5 +1,5 @@
 import { findChapterLabel } from '../../text/chapter-number';
-import { pathOf } from '../addresses';
+import { pathOf, placeOf } from '../addresses';
 import { checkChapterCount } from '../limits';
 import type { ListedChapter } from '../page-reading';
 
@@ -41,6 +41,44 @@ function latestCount(numbers: number[]): number {
     return isBox && rest.every((number) => !(number >= numbers[count - 1]!)) ? count : 0;
 }
 
+/** Turns round volumes that are listed newest first although each one's chapters run forwards. */
+function withVolumesInOrder(chapters: ListedChapter[]): ListedChapter[] {
+    const volumes: { low: number; high: number; chapters: ListedChapter[] }[] = [];
+    for (const chapter of chapters) {
+        const [number, volume] = [titleNumber(chapter), volumes.at(-1)];
+        if (!volume || number < volume.high) {
+            volumes.push({ low: number, high: number, chapters: [chapter] });
+        } else {
+            volume.chapters.push(chapter);
+            volume.high = Number.isNaN(number) ? volume.high : number;
+        }
+    }
+    const runsBackwards = volumes.every(({ high }, index) => index === 0 || high + 1 === volumes[index - 1]!.low);
+    return runsBackwards ? volumes.reverse().flatMap((volume) => volume.chapters) : chapters;
+}
+
+/**
+ * Keeps each chapter once. Within a row the first link has the title. A box of the latest chapters may stand above or
+ * below the list, so whichever of the first and last mentions leave the steadier order are kept.
+ */
+export function listedOnce(listed: ListedChapter[]): ListedChapter[] {
+    const rows = listed
+        .map((chapter) => ({ chapter, place: placeOf(chapter.url) }))
+        .filter(({ place }, index, all) => place !== all[index - 1]?.place);
+    const firstMentions = (order: typeof rows) => {
+        const seen = new Set<string>();
+        return order.filter(({ place }) => !seen.has(place) && seen.add(place)).map(({ chapter }) => chapter);
+    };
+    const early = firstMentions(rows);
+    if (early.length === rows.length) {
+        return early;
+    }
+    const late = firstMentions([...rows].reverse()).reverse();
+    const steadiness = (chapters: ListedChapter[]) =>
+        Math.abs(trend(chapters.map(titleNumber))) + Math.abs(trend(chapters.map(addressNumber)));
+    return steadiness(early) > steadiness(late) ? early : late;
+}
+
 export function inReadingOrder(listed: ListedChapter[]): ChapterList {
     checkChapterCount(listed.length);
     const numbers = listed.map(titleNumber);
@@ -53,5 +91,5 @@ export function inReadingOrder(listed: ListedChapter[]): ChapterList {
         : trend(chapters.map(addressNumber)) || byTitle || trend(chapters.map(lastNumber));
     // Ids need not grow with the story, so only a clear fall turns a list round.
     const listedNewestFirst = direction < 0 && (isClear || -direction * 2 >= chapters.length - 1);
-    return { chapters: listedNewestFirst ? chapters.reverse() : chapters, listedNewestFirst };
+    return { chapters: withVolumesInOrder(listedNewestFirst ? chapters.reverse() : chapters), listedNewestFirst };
 }

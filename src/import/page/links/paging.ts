@@ -51,3 +51,12 @@ export function continuesChapter({ url, unit }: Neighbour, pageUrl: string): boo
     const isUnderChapter = unit === 'page' && /chap|\d(?:\.\w+)?$/.test(stem.split('/').at(-1)!);
     return (isPaged || isUnderChapter) && number > 2 && stem === current.replace(PAGE_SUFFIX, '');
 }
+
+/** The next page of a post that ends in "Pages: 1 2 3". */
+export function pagerNextPage({ url, base, layout }: Page): string | null {
+    const wanted = `${Number(/\/(\d{1,2})$/.exec(pathOf(url))?.[1] ?? 1) + 1}`;
+    const link = layout.links.find(
+        ({ text, line }) => text === wanted && /^pages? ?:/i.test(layout.lines[line]?.text ?? ''),
+    );
+    return resolveUrl(link?.href, base);
+}

@@ -12,7 +12,11 @@ function wordsOf({ element }: Box): string {
 }
 
 export function isNamedAsStory(box: Box): boolean {
-    return STORY_NAME.test(wordsOf(box));
+    const { class: classes, id, itemprop } = box.element?.attribs ?? {};
+    return (
+        /cont|text|body|inner|raw|[-_]c\b|stuff|honbun|wrapper/i.test(`${classes} ${id} ${itemprop}`) &&
+        STORY_NAME.test(wordsOf(box))
+    );
 }
 
 export function isNamedAsBlurb(box: Box): boolean {

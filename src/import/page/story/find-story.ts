@@ -48,7 +48,10 @@ function pickSeed(ownWeights: Map<Box, number>): Box | undefined {
 export function findStory(layout: Layout, url: string): Stretch | undefined {
     const { lines } = layout;
     const scope = anchoredBox(layout, url) ?? layout.root;
-    const trustOf = inherited(1, ({ zone }, outer) => outer * (zone ? TRUST[zone] : 1));
+    const trustOf = inherited(
+        1,
+        ({ zone, element }, outer) => outer * (zone ? TRUST[zone] : element?.name === 'aside' ? TRUST.furniture : 1),
+    );
     const weights = lines.map((line) => proseWeight(line) * trustOf(line.box));
 
     const ownWeights = new Map<Box, number>();

@@ -4,22 +4,40 @@ import { toSupportLink } from '../../text/support-links';
 import { type Box, inherited, isInside, type Layout, type Line, rangeSums, type Zone } from '../layout/layout';
 import type { Stretch } from './stretch';
 
-/** The lines of a stretch that are story, and those that markup sets apart as the author's notes. */
+const NEARLY_ALL = 0.95;
+const LONGEST_STATUS_BOX = 60;
+
+/** The lines of a stretch that are story, with the roles that their boxes give them. */
 export function storyLines(layout: Layout, { box: container, firstLine, endLine }: Stretch): Line[] {
     const lines = layout.lines.slice(firstLine, endLine);
     const lengthOf = rangeSums(lines.map(({ text }) => text.length));
     const clamp = (index: number) => Math.min(Math.max(index - firstLine, 0), lines.length);
-    const shareOf = (box: Box) => lengthOf(clamp(box.firstLine), clamp(box.endLine)) / lengthOf(0, lines.length);
+    const shareOf = (first: number, end: number) => lengthOf(clamp(first), clamp(end)) / lengthOf(0, lines.length);
+    const isParagraph = (box: Box) => box.parent === container && box.endLine - box.firstLine === 1;
+    const paragraphShares = new Map<Zone | null, number>();
+    for (const box of container.children.filter(isParagraph)) {
+        paragraphShares.set(box.zone, (paragraphShares.get(box.zone) ?? 0) + shareOf(box.firstLine, box.endLine));
+    }
 
-    const zoneOf = inherited<Zone | null>(null, (box, outer) => {
-        if (box === container || !box.zone || (outer && outer !== 'system')) {
-            return box === container ? null : outer;
+    // A name that covers most of the text is wrong about it, and losing a story is worse than keeping junk.
+    function isMisnamed(box: Box): boolean {
+        const { zone, firstLine: first, endLine: end } = box;
+        const share = isParagraph(box) ? paragraphShares.get(zone)! : shareOf(first, end);
+        if (zone === 'dropped' || (zone === 'system' && end - first <= LONGEST_STATUS_BOX)) {
+            return false;
         }
-        // A name that covers nearly all the text is wrong about it, and losing a story is worse than keeping junk.
-        const isDoubted = box.zone === 'furniture' || box.zone === 'comments' || box.zone === 'hidden';
-        const isFrame = box.zone === 'system' && box.endLine - box.firstLine > 60;
-        const holdsTheText = shareOf(box) > (isDoubted && box.endLine - box.firstLine > 2 ? 0.5 : 0.95);
-        return box.zone !== 'dropped' && (box.zone !== 'system' || isFrame) && holdsTheText ? outer : box.zone;
+        if (zone === 'system' || zone === 'note' || zone === 'footnotes' || (end - first < 3 && lines.length < 9)) {
+            return share > NEARLY_ALL;
+        }
+        // Comments with story on both sides of them are the characters' own.
+        const isMidStory = end - first > 1 && shareOf(firstLine, first) > 0.1 && shareOf(end, endLine) > 0.1;
+        return share > 0.5 || (zone === 'comments' && isMidStory);
+    }
+    const zoneOf = inherited<Zone | null>(null, (box, outer) => {
+        if (box === container) {
+            return null;
+        }
+        return !box.zone || (outer && outer !== 'system') || isMisnamed(box) ? outer : box.zone;
     });
 
     return lines.flatMap((line): Line[] => {

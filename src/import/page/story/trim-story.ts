@@ -11,7 +11,8 @@ const LARGEST_TRIM = { share: 0.15, least: 120, most: 1000 };
  */
 export function trimStory(story: Stretch, { lines, weightOf }: Scale): Stretch {
     const { box, firstLine, endLine } = story;
-    const makeOf = (line: Line) => (line.box === box ? '' : `${line.box.parent === box} ${line.box.element?.name}`);
+    const makeOf = (line: Line) =>
+        line.box === box ? '' : line.box.parent === box ? line.box.element!.name : 'nested';
     const weights = new Map<string, number>();
     const makes = lines.slice(firstLine, endLine).map((line, offset) => {
         const [make, weight] = [makeOf(line), weightOf(firstLine + offset, firstLine + offset + 1)];

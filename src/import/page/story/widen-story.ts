@@ -1,6 +1,6 @@
 import type { Box } from '../layout/layout';
 import { isNamedAsBlurb, isNamedAsStory, signatureOf } from './box-shapes';
-import type { Scale, Stretch } from './stretch';
+import { type Scale, type Stretch, wholeBox } from './stretch';
 
 /** Between two parts of one story there may be a stray link. Between two forum posts there are many. */
 const MOST_LINK_LINES_BETWEEN = 1;
@@ -16,6 +16,7 @@ const GRID_NAME = /^\w+ (?:row|col|container|wrap|clear)/;
 export function widenStory(seed: Stretch, scope: Box, { lines, weightOf, linkLinesIn, trustOf }: Scale): Stretch {
     const story = { ...seed };
     let isNamed = false;
+    let isBareSoFar = true;
 
     function continuesStory(neighbour: Box, inner: Box): boolean {
         const { firstLine, endLine } = neighbour;
@@ -69,11 +70,17 @@ export function widenStory(seed: Stretch, scope: Box, { lines, weightOf, linkLin
     }
 
     for (let inner = seed.box; inner !== scope && inner.parent; inner = inner.parent) {
+        const isPlainInside = !isNamed && inner !== seed.box && isBareSoFar;
         isNamed ||= isNamedAsStory(inner);
+        isBareSoFar &&= !signatureOf(inner).includes(' ');
         const holdsOtherProse =
             weightOf(inner.firstLine, inner.endLine) > weightOf(story.firstLine, story.endLine) * 1.25;
         if (holdsOtherProse) {
             break;
+        }
+        if (isNamed && isPlainInside) {
+            // The seed was only a wrapper inside the story's own box.
+            Object.assign(story, wholeBox(inner));
         }
         extend(inner, inner.parent, -1);
         extend(inner, inner.parent, 1);

@@ -1,0 +1,63 @@
+import { looksLikeChapter } from '../../text/chapter-number';
+import { folderOf, isSameSite, pathOf, placeOf, resolveUrl } from '../addresses';
+import { namesOf } from '../dom';
+import { inherited, type PageLink } from '../layout/layout';
+import { nameWords } from '../layout/zones';
+import type { Page } from '../page';
+import { LINK_WORDS, linkWords } from './link-words';
+
+/** A link that could be a chapter's. `signs` counts the reasons to think so, and `isBelow` is one of them. */
+export type Candidate = { link: PageLink; url: string; place: string; signs: number; isBelow: boolean };
+
+const LIST_NAME =
+    / (?:toc|chapters?|chapter ?list|list ?chapter|episodes?|eplist\w*|threadmarks?|catalog\w*|volume|mulu|sublist) /;
+const CHAPTER_PATH = /(?:chapters?|chapitre|capitulo|chuong|episodes?|glava|\bch|\bc)[-_/=]?\d/i;
+const NOT_A_CHAPTER = new RegExp(
+    [
+        '^(?:#|javascript:|mailto:)|#(?:comment|respond|more)',
+        '/(?:tags?|category|genres?|authors?|users?|members?|profile|search|login|register|feed|reviews?|comments?|bookmarks|kudos|wp-admin|wp-content)(?:[/?]|$)',
+        '[?&](?:(?:page|p|toc|sort|order|reviews|comments?)=\\d{0,3}(?:\\D|$)|share=|replytocom=)|/page[-/]\\d+/?$',
+        '\\.[a-z]+/20\\d\\d(?:/\\d\\d)?/?$|\\.(?:jpe?g|png|gif|webp|pdf|epub|mobi|zip|rss|xml)$',
+    ].join('|'),
+    'i',
+);
+const BUTTONS = [LINK_WORDS.next, LINK_WORDS.previous, LINK_WORDS.first, LINK_WORDS.last, LINK_WORDS.contents];
+
+export const isInMenu = inherited(
+    false,
+    ({ zone, element }, outer) => outer || zone === 'furniture' || element?.name === 'aside',
+);
+const isAside = inherited(false, ({ zone }, outer) => outer || zone === 'comments' || zone === 'note');
+const isInList = inherited(false, ({ element }, outer) => {
+    const names = element?.name === 'body' ? '' : namesOf(element!);
+    return outer || (names !== '' && LIST_NAME.test(nameWords(names)) && !/content\b|text|body|nav/i.test(names));
+});
+
+/** One entry for each of the page's links, null where it cannot be a chapter's. */
+export function findCandidates(page: Page): (Candidate | null)[] {
+    const { lines, links } = page.layout;
+    const folder = folderOf(page.url);
+    const origin = /^[^/]*\/\/[^/]*/.exec(page.base)?.[0] ?? '';
+    const titleSaysContents = page.title.split(/ [|–—-] /).some((part) => LINK_WORDS.contents.test(linkWords(part)));
+
+    return links.map((link) => {
+        const { href, text, box, line } = link;
+        if (!text || text.length > 200 || isAside(box) || NOT_A_CHAPTER.test(href)) {
+            return null;
+        }
+        // Most links are plain paths, and parsing thousands of addresses is slow on a phone.
+        const url = /^\/[\w-][\w/#-]*$/.test(href) ? origin + href : resolveUrl(href, page.base);
+        if (!url || !isSameSite(url, page.url)) {
+            return null;
+        }
+        const path = pathOf(url);
+        const isBelow = folder !== '/' && path.startsWith(folder);
+        const isNumbered = looksLikeChapter(text) && !/^\d+ (?:comments?|reviews?|\w+ ago)/i.test(text);
+        const isListed = isInList(box) || (titleSaysContents && !isInMenu(box) && lines[line]?.links.length === 1);
+        const depthSign = isBelow ? (/\d/.test(path.slice(folder.length)) ? 1 : 0.5) : 0;
+        const signs = Number(isNumbered) + Number(CHAPTER_PATH.test(path)) + Number(isListed) + depthSign;
+        const words = signs > 0 && !isNumbered && text.length < 30 ? linkWords(text) : '';
+        const isButton = words !== '' && BUTTONS.some((button) => button.test(words));
+        return isButton || path === '' ? null : { link, url, place: placeOf(url), signs, isBelow };
+    });
+}
