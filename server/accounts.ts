@@ -30,20 +30,13 @@ export function createAccounts(store: Store, now: () => number, cost: ScryptCost
         .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
         .prepare('');
 
-    async function register({ email, password }: Credentials): Promise<Account> {
+    async function register({ email, password }: Credentials): Promise<Account | undefined> {
         const passwordHash = await hashPassword(password, cost);
-        const [account] = await store
-            .insert(accounts)
-            .values({ email, passwordHash })
-            .onConflictDoNothing()
-            .returning();
-        if (!account) {
-            throw refusal(409, 'This email already has an account. Sign in instead.');
-        }
-        return account;
+        const added = await store.insert(accounts).values({ email, passwordHash }).onConflictDoNothing().returning();
+        return added[0];
     }
 
-    async function verify({ email, password }: Credentials): Promise<Account> {
+    async function verify({ email, password, create }: Credentials): Promise<Account> {
         await countAttempt(store, 'email', email, now());
         const [account] = await store.select().from(accounts).where(eq(accounts.email, email));
         if (!account) {
@@ -51,7 +44,9 @@ export function createAccounts(store: Store, now: () => number, cost: ScryptCost
             await hashPassword(password, cost);
         }
         if (!account || !(await matchesPassword(password, account.passwordHash))) {
-            throw refusal(401, 'The email or password is wrong.');
+            throw create
+                ? refusal(409, 'This email already has an account, with another password.')
+                : refusal(401, 'The email or password is wrong.');
         }
         await forgetAttempts(store, 'email', email);
         return account;
@@ -59,7 +54,9 @@ export function createAccounts(store: Store, now: () => number, cost: ScryptCost
 
     async function signIn(credentials: Credentials, address: string): Promise<SignInReply> {
         await countAttempt(store, 'address', address, now());
-        const { id: accountId, email } = await (credentials.create ? register(credentials) : verify(credentials));
+        // Creating an account that is there signs in to it, so that a lost reply can be retried.
+        const created = credentials.create ? await register(credentials) : undefined;
+        const { id: accountId, email } = created ?? (await verify(credentials));
         const token = randomBytes(32).toString('base64url');
         await store
             .delete(sessions)

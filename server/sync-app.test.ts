@@ -35,7 +35,8 @@ describe.each(TEST_STORES)('on $name', ({ open }) => {
         test('are made only on request, and once', async () => {
             expect(await signIn()).toEqual({ status: 401, error: 'The email or password is wrong.' });
             const { accountId } = await signIn({ create: true });
-            expect(await signIn({ create: true })).toMatchObject({ status: 409 });
+            expect(await signIn({ create: true })).toMatchObject({ status: 200, accountId });
+            expect(await signIn({ password: 'wrong horse', create: true })).toMatchObject({ status: 409 });
             expect(await signIn({ email: ` ${email.toUpperCase()} ` })).toMatchObject({
                 status: 200,
                 accountId,

@@ -5,6 +5,8 @@ import type { Credentials } from './credentials';
 import { pullReplySchema, pushReplySchema, signInReplySchema } from './protocol';
 
 const FIRST_TIMEOUT_MS = 20_000;
+/** Nothing retries a sign-in, and it may be the call that wakes the server. */
+const SIGN_IN_TIMEOUT_MS = 90_000;
 const LONGEST_TIMEOUT_MS = 10 * 60_000;
 
 const refusalSchema = z.object({ error: z.string().max(300) });
@@ -62,7 +64,8 @@ export function connectToBackend({ address, token, signal, http }: BackendOption
     }
 
     return {
-        signIn: (credentials: Credentials) => call(signInReplySchema, { url: '/auth/signin', data: credentials }),
+        signIn: (credentials: Credentials) =>
+            call(signInReplySchema, { url: '/auth/signin', data: credentials, timeout: SIGN_IN_TIMEOUT_MS }),
         signOut: () => call(z.literal(''), { url: '/auth/signout' }),
         deleteAccount: (password: string) => call(z.literal(''), { url: '/auth/delete', data: { password } }),
         pull: (since: number) => call(pullReplySchema, { method: 'GET', url: '/sync', params: { since } }),

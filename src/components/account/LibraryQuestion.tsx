@@ -17,7 +17,7 @@ export function LibraryQuestion({ email, pendingCount, answer }: LibraryQuestion
             <Text className="text-label text-secondary">
                 {pendingCount > 0
                     ? `Removing it loses ${countOf(pendingCount, 'change')} that never synced.`
-                    : 'Either way, the other account keeps its copy.'}
+                    : 'That account has its own copy, unless it has been deleted.'}
             </Text>
             <Button label="Copy it into this account" onPress={() => answer('merge')} />
             <Button label="Remove it from this device" variant="danger" onPress={() => answer('replace')} />
