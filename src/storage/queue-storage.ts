@@ -51,7 +51,7 @@ export async function addChapters(
 ): Promise<void> {
     const ids = chapters.map(({ sourceKey }) => chapterIdOf(storyId, sourceKey));
     const rows = chapters.map(({ index, title, url, sourceKey, deleted }, at) => {
-        return [ids[at], index, title, url, sourceKey, deleted ? 1 : 0];
+        return [ids[at], index, title || `Chapter ${index + 1}`, url, sourceKey, deleted ? 1 : 0];
     });
     await tx.run(
         `INSERT INTO chapters (id, "index", title, url, sourceKey, deleted, storyId, contentUpdatedAt)

@@ -1,4 +1,5 @@
-import { parentFolderOf, isSamePage, sourceKeyOf } from '../links/source-key';
+import { parentFolderOf } from '../links/folders';
+import { isSamePage, sourceKeyOf } from '../links/source-key';
 import { differingNumber, likelyFirstPage } from './address-numbers';
 import { type Entry, numberInTitle, toEntry } from './entry';
 import { linksOf, type ReadChapter, readChapter, type Visit } from './read-chapter';
@@ -32,10 +33,10 @@ function wrapsAround(earlier: string, later: string): boolean {
 }
 
 /** Whether a chapter that the list leaves out is plainly the one after `before`, and not a sequel or a blog post. */
-export function carriesOn(before: ChapterLinks, after: ChapterLinks, byNumberOnly = false): boolean {
+export function carriesOn(before: ChapterLinks, after: ChapterLinks): boolean {
     const [from, to] = [numberInTitle(before.title), numberInTitle(after.title)];
     const isSameFolder = parentFolderOf(after.url) === parentFolderOf(before.url) && parentFolderOf(after.url) !== '/';
-    return (isSameFolder && !byNumberOnly) || (from !== null && to !== null && to > from);
+    return isSameFolder || (from !== null && to !== null && to > from);
 }
 
 /** A previous link may lead to the last page of a chapter that has several. */

@@ -47,6 +47,7 @@ export async function openChain(
         count: chapters.length + (index === null ? 1 : 0),
         isCountFinal: isAlone && index !== null,
         nextStep: 'chain',
+        neighbourUrls: [links.previous, links.next, linksOf(here).previous].filter((url) => url !== null),
         sample: here,
     });
 

@@ -1,10 +1,12 @@
 import { ImportError } from '../import-error';
-import { isBeneath, isSamePage } from '../links/source-key';
+import { isBeneath, parentFolderOf } from '../links/folders';
+import { isSamePage } from '../links/source-key';
 import type { RuledPage } from '../sites/read-with-rules';
+import { identifyChapter } from '../sites/site-rules';
 import { type Entry, findEntry, numberInTitle, toEntry } from './entry';
 import { entryOfPage, type FoundChapters, openChain } from './open-chain';
 import { excerptOf } from './opening';
-import { holdsText, linksOf, openChapter, type Visit, wholeTextOf } from './read-chapter';
+import { holdsText, linksOf, mayBeBlurb, openChapter, type Visit, wholeTextOf } from './read-chapter';
 import { type ChapterList, readList } from './read-list';
 import { isSiteFailure } from './refusal';
 
@@ -17,8 +19,8 @@ function findLinked(start: RuledPage, list: ChapterList): { chapter: Entry; inde
     if (index >= 0) {
         return { chapter: { ...list.entries[index]!, text: holdsText(start) ? here.text : undefined }, index };
     }
-    const { next, previous } = linksOf(start);
-    const looksLikeChapter = next || previous || numberInTitle(here.title) !== null;
+    const isOnUnreadPage = !list.isComplete && parentFolderOf(start.url) === parentFolderOf(list.entries[0]!.url);
+    const looksLikeChapter = !mayBeBlurb(start) || isOnUnreadPage || identifyChapter(start.page.url) !== null;
     const isAbove = isBeneath(list.entries[0]!.url, start.url) || start.rule?.storyUrl?.(start.page) === start.url;
     return holdsText(start) && looksLikeChapter && !isAbove && !list.isWhole ? { chapter: here, index } : null;
 }
@@ -113,6 +115,7 @@ export async function openList(
         count: entries.length + (isUnlisted ? 1 : 0),
         isCountFinal: isAllListed && !isUnlisted,
         nextStep: isAllListed ? (list.isWhole ? 'done' : 'tail') : 'list',
+        neighbourUrls: [],
         sample,
     };
 }

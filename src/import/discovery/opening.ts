@@ -19,6 +19,8 @@ export type Opening = {
     count: number;
     isCountFinal: boolean;
     nextStep: ImportPlan['step'];
+    /** Chapters around the linked one that are not in `chapters`. */
+    neighbourUrls: string[];
 };
 
 const EXCERPT_LENGTH = 300;

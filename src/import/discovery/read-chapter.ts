@@ -2,6 +2,7 @@ import type { ChapterText } from '@/storage/queue-storage';
 
 import type { Errand } from '../fetch/page-fetcher';
 import { ImportError } from '../import-error';
+import { isBeneath } from '../links/folders';
 import { isSamePage, partIndexOf, sourceKeyOf, withoutFragment } from '../links/source-key';
 import type { RuledPage } from '../sites/read-with-rules';
 import { joinContents } from '../text/join-contents';
@@ -10,6 +11,8 @@ import { RefusedPage } from './refusal';
 import type { ChapterLinks, SiteReader } from './site-reader';
 
 const MOST_PAGES = 200;
+const LONGEST_BLURB_WORDS = 600;
+const LONGEST_ASIDE_WORDS = 1000;
 
 export type Visit = { reader: SiteReader; errand: Errand };
 
@@ -34,6 +37,12 @@ export function linksOf({ url, reading }: RuledPage): ChapterLinks {
     };
 }
 
+/** A landing page's description reads like a short chapter with no neighbours. */
+export function mayBeBlurb(opened: RuledPage): boolean {
+    const { title, next, previous } = linksOf(opened);
+    return !next && !previous && numberInTitle(title) === null && opened.reading.wordCount < LONGEST_BLURB_WORDS;
+}
+
 /** The text of a page that is a whole chapter by itself. */
 export function wholeTextOf(opened: RuledPage): ChapterText | undefined {
     const { content, wordCount, continuationUrl } = opened.reading;
@@ -51,6 +60,9 @@ export async function openChapter(url: string, { reader, errand }: Visit): Promi
     if (!opened) {
         opened = await reader.open({ url }, errand);
         opened = (await openText(opened.rule)) ?? opened;
+    }
+    if (isBeneath(url, opened.url)) {
+        throw new ImportError('not-found', `${opened.page.url.host} no longer has this chapter.`);
     }
     if (!holdsText(opened)) {
         throw new RefusedPage('no-text', `The page at ${opened.page.url.host} holds no story text.`, opened);
@@ -93,6 +105,6 @@ export async function readChapter(url: string, visit: Visit): Promise<ReadChapte
     const content =
         readings.length > 1 ? joinContents(readings.map((reading) => reading.content)) : first.reading.content;
     const wordCount = readings.reduce((sum, reading) => sum + reading.wordCount, 0);
-    const isAside = first.rule?.asideTitle?.test(links.title) === true && wordCount < 1000;
+    const isAside = first.rule?.asideTitle?.test(links.title) === true && wordCount < LONGEST_ASIDE_WORDS;
     return { ...links, text: { ...content, wordCount }, pageKeys, isAside };
 }

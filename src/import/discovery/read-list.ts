@@ -1,14 +1,15 @@
 import { ImportError } from '../import-error';
 import { partUrl, sourceKeyOf } from '../links/source-key';
 import { checkChapterCount } from '../page/limits';
+import type { ListedChapter } from '../page/page-reading';
 import type { RuledPage } from '../sites/read-with-rules';
 import { type Entry, numberInTitle, toEntry } from './entry';
-import { entriesOf, lastListPage, type ListedEntry, nextListPage } from './list-page';
+import { entriesOf, lastListPage, nextListPage } from './list-page';
 import type { Visit } from './read-chapter';
 import { hasKind, isSiteFailure, orNull } from './refusal';
+import { markNumberingGaps, unfold, withoutRepeats } from './tidy-list';
 
-// More jumps than this, and the numbers in the titles do not count chapters.
-const MOST_NUMBERING_GAPS = 10;
+const VOLUME_TITLE = /^(?:vol(?:ume)?|book|arc|season|tome|libro|band)\b|^(?:том |第.{1,6}[卷巻])/i;
 
 export type ChapterList = {
     /** In reading order, without the locked ones. */
@@ -20,56 +21,52 @@ export type ChapterList = {
     failure: ImportError | null;
 };
 
-/** A link that is on several pages is in a box: "start reading" if it comes first, and otherwise "latest chapters". */
-function withoutRepeats(entries: ListedEntry[]): ListedEntry[] {
-    const places = new Map(entries.map(({ sourceKey }, index) => [sourceKey, index]));
-    places.set(entries[0]?.sourceKey ?? '', 0);
-    return entries.filter(({ sourceKey }, index) => places.get(sourceKey) === index);
-}
-
-function markNumberingGaps(entries: Entry[]): void {
-    const numbers = entries.map(({ title }) => numberInTitle(title) ?? NaN);
-    const afterJumps = entries.filter((_, index) => Math.floor(numbers[index]!) - Math.floor(numbers[index - 1]!) > 1);
-    for (const entry of afterJumps.length <= MOST_NUMBERING_GAPS ? afterJumps : []) {
-        entry.followsGap ??= 'numbering';
-    }
-}
-
-async function unfold(
-    entries: ListedEntry[],
-    open: (url: string) => Promise<RuledPage | null>,
-): Promise<ListedEntry[]> {
-    const at = entries.findIndex(({ foldUrl }) => foldUrl);
-    const below = entries[at];
-    if (!below) {
-        return entries;
-    }
-    const opened = await open(below.foldUrl!);
-    const known = new Set(entries.map(({ sourceKey }) => sourceKey));
-    const hidden = (opened ? entriesOf(opened) : []).filter(({ sourceKey }) => !known.has(sourceKey));
-    checkChapterCount(entries.length + hidden.length);
-    const unfolded = { ...below, foldUrl: undefined, followsGap: hidden.length > 0 ? undefined : below.followsGap };
-    return unfold([...entries.slice(0, at), ...hidden, unfolded, ...entries.slice(at + 1)], open);
-}
-
 function listParts({ url, reading }: RuledPage): ChapterList {
     checkChapterCount(reading.parts.length);
     const entries = reading.parts.map((part, index) => ({ ...toEntry(part.title, partUrl(url, index)), text: part }));
     return { entries, isComplete: true, isWhole: true, failure: null };
 }
 
+/** Some contents pages list only volumes, and each volume's page lists its chapters. Null for any other list. */
+async function readVolumes({ reading }: RuledPage, visit: Visit, budget: number): Promise<ChapterList | null> {
+    const isVolume = ({ title }: ListedChapter) => VOLUME_TITLE.test(title) && numberInTitle(title) === null;
+    const lists: ChapterList[] = [];
+    for (const { url } of reading.chapters.every(isVolume) ? reading.chapters.slice(0, Math.max(1, budget)) : []) {
+        const opened = await orNull(visit.reader.open({ url }, visit.errand), visit.errand.signal);
+        if (opened?.reading.kind !== 'contents' || opened.reading.chapters.every(isVolume)) {
+            break;
+        }
+        lists.push(await readList(opened, visit, budget === Infinity ? budget : 0));
+        if (!lists.at(-1)!.isComplete) {
+            break;
+        }
+    }
+    if (lists.length === 0) {
+        return null;
+    }
+    const isComplete = lists.length === reading.chapters.length && lists.at(-1)!.isComplete;
+    const failure = isComplete ? null : new ImportError('unreachable', 'The list of one volume could not be read.');
+    return { entries: withoutRepeats(lists.flatMap(({ entries }) => entries)), isComplete, isWhole: false, failure };
+}
+
 /**
  * Reads a list from its first page, in at most `budget` more requests. Where those cannot cover a newest-first list,
  * they go to its last page, which holds chapter 1.
  */
-export async function readList(first: RuledPage, { reader, errand }: Visit, budget = Infinity): Promise<ChapterList> {
+export async function readList(first: RuledPage, visit: Visit, budget = Infinity): Promise<ChapterList> {
     if (first.reading.kind === 'single-page') {
         return listParts(first);
     }
+    const volumes = await readVolumes(first, visit, budget);
+    if (volumes) {
+        return volumes;
+    }
+    const { reader, errand } = visit;
     const { listedNewestFirst } = first.reading;
     const last = lastListPage(first);
     const skipsToLast = listedNewestFirst && last !== null && last.distance > budget;
     const pages = [entriesOf(first)];
+    checkChapterCount((last?.distance ?? 0) * pages[0]!.length);
     const seen = new Set([sourceKeyOf(first.url), ...pages[0]!.map(({ sourceKey }) => sourceKey)]);
     let next = skipsToLast ? last.url : nextListPage(first);
     let failure: ImportError | null = null;
@@ -112,5 +109,7 @@ export async function readList(first: RuledPage, { reader, errand }: Visit, budg
     if (listedNewestFirst && next !== null && entries[0]) {
         entries[0].followsGap = 'unread-pages';
     }
-    return { entries, isComplete, isWhole: isComplete && (isTrusted || listed.at(-1)?.isLocked === true), failure };
+    const isWhole =
+        isComplete && !entries.some(({ followsGap }) => followsGap) && (isTrusted || listed.at(-1)?.isLocked === true);
+    return { entries, isComplete, isWhole, failure };
 }

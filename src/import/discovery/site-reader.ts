@@ -16,7 +16,8 @@ export function createSiteReader(network: Network, homeUrl: string | null, allow
     const fetchPage = createPageFetcher(network);
     const isHomePrivate = homeUrl !== null && isPrivateHost(new URL(homeUrl).hostname);
     const rulesSeen = new Map<string, SiteRule>();
-    let gateParameters: [string, string][] = [];
+    // What passed one page's adult gate is sent with the rest, since no cookie is kept.
+    const gateParameters = new Map<string, string>();
 
     function ruleFor(url: URL): SiteRule | undefined {
         return ruleForHost(url) ?? rulesSeen.get(url.host);
@@ -27,13 +28,13 @@ export function createSiteReader(network: Network, homeUrl: string | null, allow
             return request;
         }
         const url = new URL(request.url);
-        gateParameters.forEach(([name, value]) => url.searchParams.set(name, value));
+        gateParameters.forEach((value, name) => url.searchParams.set(name, value));
         return { ...request, url: url.href, headers: ruleFor(url)?.adultHeaders };
     }
 
     function read(reply: PageReply, asked: URL, rule?: SiteRule): RuledPage {
         // A redirect may drop the fragment that names one post of a page.
-        const lostItsId = identifyChapter(asked)?.id.startsWith('post-') && !identifyChapter(new URL(reply.url));
+        const lostItsId = identifyChapter(asked)?.rule.isIdInFragment && !identifyChapter(new URL(reply.url));
         const opened = applyRules(lostItsId ? { ...reply, url: asked.href } : reply, { rule, allowAdult });
         if (opened.rule) {
             rulesSeen.set(asked.host, opened.rule);
@@ -63,9 +64,8 @@ export function createSiteReader(network: Network, homeUrl: string | null, allow
             }
             const proceed = new URL(gate.reading.proceedUrl);
             if (proceed.pathname === gate.page.url.pathname) {
-                gateParameters = [...proceed.searchParams].filter(
-                    ([name]) => !asked.searchParams.has(name) || gateParameters.some(([known]) => known === name),
-                );
+                const added = [...proceed.searchParams].filter(([name]) => !asked.searchParams.has(name));
+                added.forEach(([name, value]) => gateParameters.set(name, value));
             }
             return open({ url: proceed.href }, errand, rule, gates + 1);
         }

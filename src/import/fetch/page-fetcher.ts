@@ -11,10 +11,11 @@ export type Network = { transport: PageTransport; clock: Clock; pacer: Pacer; is
 /** Who is waiting for a request. The player's requests must work with timers frozen, so they never sleep by choice. */
 export type Errand = { waiter: 'queue' | 'listener' | 'player'; signal?: AbortSignal };
 
+// `silentRetries` are for a site that gives no reply at all, where each try may take a whole timeout.
 const MANNERS = {
-    queue: { isPaced: true, patienceMs: 120_000, retryWaitsMs: [2000, 4000, 8000], silentRetries: 2 },
-    listener: { isPaced: false, patienceMs: 15_000, retryWaitsMs: [500, 1000, 2000], silentRetries: 1 },
-    player: { isPaced: false, patienceMs: 15_000, retryWaitsMs: [0], silentRetries: 1 },
+    queue: { unpacedRequests: 0, patienceMs: 120_000, retryWaitsMs: [2000, 4000, 8000], silentRetries: 2 },
+    listener: { unpacedRequests: 6, patienceMs: 15_000, retryWaitsMs: [500, 1000, 2000], silentRetries: 1 },
+    player: { unpacedRequests: Infinity, patienceMs: 15_000, retryWaitsMs: [0], silentRetries: 1 },
 };
 const LOOPBACK_WAIT_SHARE = 0.1;
 const REMEMBERED_REPLIES = 12;
@@ -42,6 +43,7 @@ function retryAfterMs({ retryAfter }: PageReply, now: number): number {
 /** Polite requests for one piece of work. It remembers its last few replies, so no page is asked for twice. */
 export function createPageFetcher({ transport, clock, pacer, isOnline }: Network) {
     const replies = new Map<string, Promise<PageReply>>();
+    let sent = 0;
 
     async function send(key: string, request: PageRequest, { waiter, signal }: Errand): Promise<PageReply> {
         const url = new URL(request.url);
@@ -49,7 +51,8 @@ export function createPageFetcher({ transport, clock, pacer, isOnline }: Network
             if (!(await isOnline())) {
                 throw offlineError();
             }
-            await pacer.takeTurn(url, MANNERS[waiter], signal);
+            const { unpacedRequests, patienceMs } = MANNERS[waiter];
+            await pacer.takeTurn(url, { isPaced: sent++ >= unpacedRequests, patienceMs }, signal);
         }
         throwIfStopped(signal);
         // A request is shared only once it is under way, so the player never waits out the queue's pace.

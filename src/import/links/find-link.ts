@@ -8,19 +8,16 @@ const BARE = new RegExp(
     `^(?:localhost|\\d+(?:\\.\\d+){3}|(?:[a-z0-9\\u00c0-\\uffff-]+\\.)+[a-z][a-z0-9-]+)(?::\\d+)?(?:[/?#]${REST}*)?$`,
     'i',
 );
+// The short names may be a site's own, if they hold a number.
 const TRACKING_PARAMETER =
-    /^(?:utm_.*|wp_(?:page|uname|originator)|(?:fb|g|d|ms|tw|tt|y)clid|mc_[ce]id|igsh(?:id)?|_gl?a?|ref(?:_src|errer)?|si|share|spm|__cf_chl.*)$/i;
+    /^(?:utm_\w*|wp_(?:page|uname|originator)|(?:fb|g|d|ms|tw|tt|y)clid|mc_[ce]id|igsh(?:id)?|_g[al]|ref(?:_src|errer)|__cf_chl\w*)(?:=|$)|^(?:ref|si|share|spm)=(?!\d+$)/i;
 
-export function isTrackingParameter(name: string): boolean {
-    return TRACKING_PARAMETER.test(name);
-}
-
-/** Keeps the other parameters as they were spelled, which `URLSearchParams` would not. */
-export function withoutParameters(url: URL, isUnwanted: (name: string) => boolean): URL {
-    const kept = url.search.slice(1).split('&');
-    const result = new URL(url.href);
-    result.search = kept.filter((pair) => !isUnwanted(pair.split('=')[0]!)).join('&');
-    return result;
+/** The query's `name=value` pairs, as they were spelled, without those that only track the visitor. */
+export function ownParameters({ search }: URL): string[] {
+    return search
+        .slice(1)
+        .split('&')
+        .filter((pair) => pair !== '' && !TRACKING_PARAMETER.test(pair));
 }
 
 function withoutSentenceMarks(link: string): string {
@@ -49,7 +46,8 @@ export function findLink(input: string): string {
     try {
         const url = new URL((written ? withoutSentenceMarks(written) : findBareLink(text)) ?? '');
         url.username = url.password = '';
-        return withoutParameters(url, isTrackingParameter).href;
+        url.search = ownParameters(url).join('&');
+        return url.href;
     } catch {
         throw new ImportError('invalid-url', 'Enter a web address, such as https://example.com/story/chapter-1.');
     }

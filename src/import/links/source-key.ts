@@ -1,9 +1,8 @@
-import { folderOf, pathOf } from '../page/addresses';
 import { identifyChapter } from '../sites/site-rules';
-import { isTrackingParameter } from './find-link';
+import { ownParameters } from './find-link';
 
 const PART_FRAGMENT = /^#split-(\d+)$/;
-const VIEW_PARAMETER = /^(?:view_adult|m|amp|phpsessid|jsessionid)$/i;
+const VIEW_PARAMETER = /^(?:view_adult|phpsessid|jsessionid)=|^(?:m|amp)=[01]$/i;
 
 /** The address of one part of a story that fills a single page. */
 export function partUrl(pageUrl: string, index: number): string {
@@ -33,13 +32,7 @@ export function sourceKeyOf(address: string): string {
     const path = url.pathname
         .replace(/\/(?:index\.(?:html?|php))?$/, '')
         .replace(/%[0-9a-f]{2}/gi, (code) => code.toUpperCase());
-    const parameters = url.search
-        .slice(1)
-        .split('&')
-        .filter((pair) => {
-            const name = pair.split('=')[0]!;
-            return name !== '' && !isTrackingParameter(name) && !VIEW_PARAMETER.test(name);
-        });
+    const parameters = ownParameters(url).filter((pair) => !VIEW_PARAMETER.test(pair));
     const query = parameters.length > 0 ? `?${parameters.sort().join('&')}` : '';
     return `${host}/${path.slice(1)}${query}${PART_FRAGMENT.test(url.hash) ? url.hash : ''}`;
 }
@@ -51,17 +44,4 @@ export function withoutHost(sourceKey: string): string {
 
 export function isSamePage(one: string, other: string): boolean {
     return withoutHost(sourceKeyOf(one)) === withoutHost(sourceKeyOf(other));
-}
-
-/** Whether `url` lies under `folderUrl`, as a chapter often does under its story. */
-export function isBeneath(url: string, folderUrl: string): boolean {
-    return !folderUrl.includes('?') && pathOf(url).startsWith(folderOf(folderUrl));
-}
-
-/** The folder that a page is in, with any date left out, since a blog files each post under its own. */
-export function parentFolderOf(url: string): string {
-    return pathOf(url)
-        .replace(/\?.*/, '')
-        .replace(/\/(?:19|20)\d\d(?:\/\d\d){1,2}(?=\/)/, '')
-        .replace(/[^/]*\/?$/, '');
 }

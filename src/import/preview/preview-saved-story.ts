@@ -1,8 +1,8 @@
 import type { StorySummary } from '@/models/story';
 import { getChapter, listChapters, resumeChapterId } from '@/storage/chapter-storage';
 import { editPlan, getPlan } from '@/storage/import-plan-storage';
-import { type NewChapter, requeueFailedChapters } from '@/storage/queue-storage';
-import { setCurrentChapter } from '@/storage/story-storage';
+import { findChapterBySource, type NewChapter, requeueFailedChapters } from '@/storage/queue-storage';
+import { editStory, setCurrentChapter } from '@/storage/story-storage';
 
 import { createKnownAddresses } from '../discovery/known-addresses';
 import { excerptOf } from '../discovery/opening';
@@ -10,13 +10,15 @@ import { orNull } from '../discovery/refusal';
 import type { SiteReader } from '../discovery/site-reader';
 import type { Engine } from '../engine';
 import type { ImportPreview } from '../importer';
+import { sourceKeyOf } from '../links/source-key';
 import { StoryDeleted, writeToStory } from '../queue/job';
 
-type Link = { chapter?: NewChapter; reader?: SiteReader; allowAdult?: boolean };
+/** `listUrl` is the chapter list that the link led to, if any. */
+type Link = { chapter?: NewChapter; listUrl?: string; reader?: SiteReader; allowAdult?: boolean };
 
 /** The preview of a story that is in the library already. Confirming opens it at the linked chapter. */
 export async function previewSavedStory(
-    { db, jobs }: Engine,
+    { db, jobs, chapterLimit }: Engine,
     story: StorySummary,
     link: Link = {},
 ): Promise<ImportPreview> {
@@ -47,6 +49,14 @@ export async function previewSavedStory(
                     await editPlan(tx, storyId, { allowAdult: true });
                     await requeueFailedChapters(tx, storyId);
                 });
+                jobs.start(storyId, link.reader);
+            }
+            const hadNoList = story.sourceUrl && (await findChapterBySource(db, sourceKeyOf(story.sourceUrl)));
+            if (hadNoList && link.listUrl && link.listUrl !== story.sourceUrl) {
+                await editStory(db, storyId, { sourceUrl: link.listUrl });
+                await writeToStory(db, storyId, ['imports'], (tx) =>
+                    editPlan(tx, storyId, { step: 'list', chapterLimit: chapterLimit() }),
+                );
                 jobs.start(storyId, link.reader);
             }
             if (isLinkedMissing && step === 'done' && (await getPlan(db, storyId)).leftOut === 0) {

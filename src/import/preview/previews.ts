@@ -1,4 +1,3 @@
-import type { Reader } from '@/storage/database';
 import { findChapterBySource } from '@/storage/queue-storage';
 import { getStory } from '@/storage/story-storage';
 import { hashText } from '@/utils/hash';
@@ -11,25 +10,12 @@ import type { ImportPreview, LinkOptions } from '../importer';
 import { findLink } from '../links/find-link';
 import { sourceKeyOf } from '../links/source-key';
 import { readPastedText } from '../text/read-pasted-text';
+import { findSavedStory } from './find-saved-story';
 import { previewNewStory } from './preview-new-story';
 import { previewSavedStory } from './preview-saved-story';
 
 function storyIdOf(sourceUrl: string): string {
     return hashText('url', sourceKeyOf(sourceUrl));
-}
-
-/** Two links into one story may find different lists, or none, so its chapters also identify it. */
-async function findSavedStory(db: Reader, storyId: string, { linked, chapters }: Opening) {
-    let story = await getStory(db, storyId);
-    for (const chapter of [
-        linked?.chapter,
-        chapters[chapters.length >> 1],
-        chapters.length < 4 ? chapters[0] : undefined,
-    ]) {
-        const saved = !story && chapter && (await findChapterBySource(db, chapter.sourceKey));
-        story = saved ? await getStory(db, saved.storyId) : story;
-    }
-    return story;
 }
 
 export async function previewLink(engine: Engine, input: string, options: LinkOptions = {}): Promise<ImportPreview> {
@@ -49,8 +35,11 @@ export async function previewLink(engine: Engine, input: string, options: LinkOp
     const storyId = storyIdOf(opening.sourceUrl!);
     const saved = await findSavedStory(db, storyId, opening);
     if (saved) {
+        const { linked, nextStep, sourceUrl } = opening;
+        const listUrl = nextStep === 'chain' ? undefined : sourceUrl!;
         return previewSavedStory(engine, saved, {
-            chapter: opening.linked?.isAsked ? opening.linked.chapter : undefined,
+            chapter: linked?.isAsked ? linked.chapter : undefined,
+            listUrl,
             reader,
             allowAdult,
         });
@@ -82,6 +71,7 @@ export async function previewText(engine: Engine, typedTitle: string, text: stri
         count: drafts.length,
         isCountFinal: true,
         nextStep: 'done',
+        neighbourUrls: [],
     };
     return previewNewStory(engine, { storyId, opening, allowAdult: false });
 }

@@ -14,11 +14,12 @@ export async function advanceStory(job: Job, sourceUrl: string | null): Promise<
     if (plan.isCancelled) {
         return;
     }
-    const noteProblem = async (error: unknown) => {
+    const failures: unknown[] = [];
+    const goOn = (error: unknown) => {
         if (!isSiteFailure(error, job.visit.errand.signal)) {
             throw error;
         }
-        await saveProgress(job, (tx) => editPlan(tx, storyId, { problem: error.message }));
+        failures.push(error);
     };
 
     if (plan.step === 'list' && !sourceUrl) {
@@ -28,15 +29,14 @@ export async function advanceStory(job: Job, sourceUrl: string | null): Promise<
         });
     }
     if (plan.step === 'list' && sourceUrl) {
-        await refreshList(job, sourceUrl, plan.chapterLimit).catch(noteProblem);
+        await refreshList(job, sourceUrl, plan.chapterLimit).catch(goOn);
     }
-    try {
+    await downloadPending(job);
+    if (['tail', 'chain'].includes((await getPlan(db, storyId)).step)) {
+        await walkStory(job).catch(goOn);
         await downloadPending(job);
-        if (['tail', 'chain'].includes((await getPlan(db, storyId)).step)) {
-            await walkStory(job).catch(noteProblem);
-            await downloadPending(job);
-        }
-    } catch (error) {
-        await noteProblem(error);
+    }
+    if (failures.length > 0) {
+        throw failures[0];
     }
 }

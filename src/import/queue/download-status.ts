@@ -10,7 +10,7 @@ import type { StoryDownloads } from '../importer';
 
 const PROGRESS_INTERVAL_MS = 200;
 
-/** What only a running app knows of a story. `fault` is a failure that could not itself be saved, such as a full disk. */
+/** What only a running app knows of a story. `fault` is why its last job stopped early. */
 export type WorkState = { phase: 'working' | 'offline' | 'resting'; fault?: string };
 
 async function readStatus(db: Reader, storyId: string, { phase, fault }: WorkState): Promise<StoryDownloads> {

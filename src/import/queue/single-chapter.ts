@@ -8,7 +8,7 @@ import { isSiteFailure } from '../discovery/refusal';
 import { createSiteReader } from '../discovery/site-reader';
 import type { Engine } from '../engine';
 import { ImportError } from '../import-error';
-import { identifyChapter } from '../sites/site-rules';
+import { isPositional } from '../sites/site-rules';
 import { fingerprintOf, isRevisionOf, isStubOf } from '../updates/fingerprint';
 import { addressOf, saveFirstText } from './download-pending';
 import { StoryDeleted, writeToStory } from './job';
@@ -63,7 +63,7 @@ export async function downloadAgain(engine: Engine, chapterId: string, hasChecke
             'The site now has only a few lines of this chapter, so the saved text was kept.',
         );
     }
-    if (!isRevisionOf(online, saved) && identifyChapter(new URL(url))?.rule.isPositional && !hasChecked) {
+    if (!isRevisionOf(online, saved) && isPositional(url) && !hasChecked) {
         // The chapters may have moved up or down, and a check finds where this one is now.
         await jobs.check(chapter.storyId, { isAsked: true });
         return downloadAgain(engine, chapterId, true);

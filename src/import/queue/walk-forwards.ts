@@ -1,11 +1,13 @@
 import type { ChapterSummary } from '@/models/chapter';
+import { getChapter } from '@/storage/chapter-storage';
 import { editPlan } from '@/storage/import-plan-storage';
 import { chapterIdOf, getChapterSummary, insertChapters } from '@/storage/queue-storage';
 
 import { carriesOn, entryOf, followLink, linksAt } from '../discovery/follow-link';
 import type { KnownAddresses } from '../discovery/known-addresses';
-import { hasKind } from '../discovery/refusal';
+import { hasKind, isSiteFailure } from '../discovery/refusal';
 import type { ChapterLinks } from '../discovery/site-reader';
+import { isSamePage } from '../links/source-key';
 import { checkChapterCount } from '../page/limits';
 import { type Job, saveProgress, StoryDeleted } from './job';
 
@@ -14,13 +16,16 @@ const MOST_REMOVED_AT_END = 5;
 export type Walk = { job: Job; known: KnownAddresses; limit: number; hasList: boolean };
 
 /** The author may have removed the last chapters, and linked an earlier one to what replaces them. */
-async function lastLinks(chapters: ChapterSummary[], { job }: Walk): Promise<ChapterLinks | null> {
+async function lastLinks(chapters: ChapterSummary[], { job, hasList }: Walk): Promise<ChapterLinks | null> {
     for (const { url } of chapters.slice(-MOST_REMOVED_AT_END).reverse()) {
         try {
             if (url) {
                 return await linksAt(url, job.visit);
             }
         } catch (error) {
+            if (hasList && isSiteFailure(error, job.visit.errand.signal)) {
+                return null;
+            }
             if (!hasKind(error, 'not-found', 'no-text', 'paywall')) {
                 throw error;
             }
@@ -38,7 +43,7 @@ export async function walkForwards(chapters: ChapterSummary[], walk: Walk, most 
     let links = await lastLinks(chapters, walk);
     let anchorId = chapters.at(-1)!.id;
     let count = chapters.length;
-    let lastText = '';
+    let lastText = (await getChapter(job.db, anchorId))?.text;
     while (links?.next && count - chapters.length < most) {
         if (count >= limit && !known.find(links.next)) {
             await saveProgress(job, (tx) => editPlan(tx, job.storyId, { leftOut: 1, isLeftOutFinal: false }));
@@ -48,9 +53,9 @@ export async function walkForwards(chapters: ChapterSummary[], walk: Walk, most 
         const chapter = step?.chapter;
         // Past the end, some sites serve their last chapter under any number.
         const isRepeat = chapter?.title === links.title && chapter.text.text === lastText;
-        // A chapter with no previous link, after one that has one, is the start of this story or of another.
-        const isStart = links.previous !== null && chapter?.previous === null && !carriesOn(links, chapter, true);
-        if (!step || (chapter && (isRepeat || isStart || (hasList && !carriesOn(links, chapter))))) {
+        // Until the earlier chapters are known, a link that loops back to one of them would not be noticed.
+        const mayLoop = most < Infinity && chapter && !(chapter.previous && isSamePage(chapter.previous, links.url));
+        if (!step || (chapter && (isRepeat || mayLoop || (hasList && !carriesOn(links, chapter))))) {
             return null;
         }
         if (!chapter) {

@@ -1,11 +1,12 @@
 import { listChapters } from '@/storage/chapter-storage';
 import { countHeldChapters } from '@/storage/held-chapter-storage';
-import { editPlan, getPlan } from '@/storage/import-plan-storage';
+import { editPlan, getPlan, type ImportPlan } from '@/storage/import-plan-storage';
 import { listKnownChapters } from '@/storage/queue-storage';
 import { errorMessage } from '@/utils/error-message';
 
 import { createKnownAddresses } from '../discovery/known-addresses';
-import { hasKind, orNull } from '../discovery/refusal';
+import { hasKind, isSiteFailure, orNull } from '../discovery/refusal';
+import { findChapterLabel } from '../text/chapter-number';
 import { type Job, saveProgress } from './job';
 import { walkBackwards } from './walk-backwards';
 import { type Walk, walkForwards } from './walk-forwards';
@@ -28,23 +29,44 @@ async function placeChapter(unplacedKey: string, walk: Walk): Promise<boolean> {
     const canWalkUpTo = at > 0 && (await countHeldChapters(db, storyId)) === 0;
     const reached = canWalkUpTo ? await walkForwards(chapters.slice(0, at), walk) : null;
     if (reached === null && !walk.hasList) {
-        await walkBackwards(chapters[at]!, walk);
+        await walkBackwards(chapters[at]!, walk).catch(async (error: unknown) => {
+            // The later chapters may still be there to be had.
+            if (walk.limit === Infinity && isSiteFailure(error, visit.errand.signal)) {
+                await walkForwards(await listChapters(db, storyId), walk);
+            }
+            throw error;
+        });
     }
     return (await getPlan(db, storyId)).leftOut === 0;
+}
+
+/** Links make up for a list that failed if they led anywhere, and may themselves stop short of chapter 1. */
+async function problemAfter({ job, hasList }: Walk, plan: ImportPlan, countBefore: number): Promise<string | null> {
+    const chapters = await listKnownChapters(job.db, job.storyId);
+    if (hasList) {
+        return chapters.length > countBefore ? null : plan.problem;
+    }
+    const title = chapters[0]?.title ?? '';
+    const lacksStart = !job.news && (findChapterLabel(title)?.number ?? 0) >= 2;
+    return lacksStart
+        ? `No link leads to the chapters before “${title}”. Import the story’s contents page to get them.`
+        : null;
 }
 
 /** Finds the chapters that no list names, by the links between them. */
 export async function walkStory(job: Job): Promise<void> {
     const { db, storyId } = job;
     const plan = await getPlan(db, storyId);
-    const known = createKnownAddresses(await listKnownChapters(db, storyId));
+    const before = await listKnownChapters(db, storyId);
+    const known = createKnownAddresses(before);
     const walk = { job, known, limit: plan.chapterLimit ?? Infinity, hasList: plan.step === 'tail' };
-    let problem: string | undefined;
+    let problem: string | null;
     try {
         if (!plan.unplacedKey || (await placeChapter(plan.unplacedKey, walk))) {
             await saveProgress(job, (tx) => editPlan(tx, storyId, { unplacedKey: null }));
             await walkForwards(await listChapters(db, storyId), walk);
         }
+        problem = await problemAfter(walk, plan, before.length);
     } catch (error) {
         // These end the story for now, and asking again at each launch would not help.
         if (!hasKind(error, 'paywall', 'login', 'too-large')) {

@@ -20,6 +20,8 @@ export type SiteRule = {
     chapterId?(url: URL): string | undefined;
     /** An address names a place in the story, so removing a chapter moves the later ones. */
     isPositional?: boolean;
+    /** Several chapters share a page, and the fragment says which is meant. */
+    isIdInFragment?: boolean;
     /** The story's own page. */
     storyUrl?(page: SitePage): string | undefined;
     /** Where the chapter list is, likeliest first. It is asked again of each reply that leads to no list. */

@@ -52,3 +52,7 @@ export function hasLastingId(address: string): boolean {
     const identity = identifyChapter(new URL(address));
     return identity !== null && !identity.rule.isPositional;
 }
+
+export function isPositional(address: string): boolean {
+    return identifyChapter(new URL(address))?.rule.isPositional === true;
+}

@@ -73,7 +73,7 @@ export async function refreshList(job: Job, sourceUrl: string, limit: number | n
             leftOut,
             isLeftOutFinal: list.isComplete && !isCut,
             unplacedKey: isPlaced ? null : unplacedKey,
-            problem: (list.failure ?? failure)?.message ?? null,
+            problem: leftOut > 0 ? null : ((list.failure ?? failure)?.message ?? null),
         });
         return mergeList(tx, storyId, { entries, chapters, matches, repeats, limit: limit ?? Infinity, unplacedKey });
     });

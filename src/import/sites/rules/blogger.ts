@@ -19,6 +19,8 @@ export const blogger: SiteRule = {
             nextUrl: page.link('a.blog-pager-newer-link') ?? reading.nextUrl,
             previousUrl: page.link('a.blog-pager-older-link') ?? reading.previousUrl,
         };
-        return preferWrittenLinks(page, '.post-body') ?? byDate;
+        // The archive widget lists every post.
+        const chapters = reading.chapters.filter(({ title }) => !BLOG_NOTICE.test(title));
+        return { chapters, ...(preferWrittenLinks(page, '.post-body') ?? byDate) };
     },
 };

@@ -1,8 +1,16 @@
+import { isBeneath } from '../../links/folders';
+import { pathOf } from '../../page/addresses';
 import type { SitePage } from '../site-page';
 import type { SiteRule } from '../site-rule';
 
+// Each install chooses its own folders, so the story's page is known by its markup or by the trail that leads to it.
 function storyUrl(page: SitePage) {
-    return page.resolve(page.fromPath(/^(\/(?!wp-admin)[^/]+\/[^/]+)/)?.concat('/'));
+    if (!page.has('.reading-content')) {
+        return page.resolve(page.fromPath(/^(?!\/wp-admin)(\/.+?)\/?(?:ajax\/chapters\/?)?$/)?.concat('/'));
+    }
+    const trail = page.all('.breadcrumb a').map(({ attribs }) => page.resolve(attribs.href) ?? '');
+    const above = trail.filter((url) => pathOf(url).length > 1 && isBeneath(page.url.href, url)).at(-1);
+    return page.resolve((above ? pathOf(above) : page.fromPath(/^(\/[^/]+(?:\/[^/]+)?)\/[^/]/))?.concat('/'));
 }
 
 export const madara: SiteRule = {

@@ -10,7 +10,7 @@ export const novelFull: SiteRule = {
         storyTitle: ['a.novel-title', 'a.truyen-title', '.desc h3.title'],
         author: ['.info a[href*="/author/"]'],
         chapterTitle: ['a.chr-title', 'a.chapter-title'],
-        next: ['a#next_chap'],
+        next: ['a#next_chap:not([disabled])'],
         chapterLinks: ['ul.list-chapter a'],
     },
     storyUrl: (page) =>

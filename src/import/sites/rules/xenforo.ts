@@ -33,12 +33,13 @@ export const xenForo: SiteRule = {
             text: [`${post} .message-body .bbWrapper`],
             drop: ['.bbCodeBlock-expandLink', '.bbCodeBlock-shrinkLink', '.bbCodeSpoiler-button', '.bbCodeBlock-title'],
             storyTitle: ['h1.p-title-value'],
-            author: ['.p-description .username', `${post} .message-name`],
+            author: ['.p-description .username', 'article.hasThreadmark .message-name', `${post} .message-name`],
             chapterTitle: [`${post} .threadmarkLabel`],
             chapterLinks: ['.structItem--threadmark a[data-tp-primary]', '.structItem--threadmark .structItem-title a'],
         };
     },
     chapterId: (url) => postId(url)?.replace(/^/, 'post-'),
+    isIdInFragment: true,
     storyUrl,
     listRequests: (page) => [page.request(storyUrl(page)?.concat('threadmarks?threadmark_category=1&per_page=200'))],
     isListWhole: true,
@@ -50,14 +51,10 @@ export const xenForo: SiteRule = {
         if (!page.has(post)) {
             return { kind: 'blocked', blockReason: 'not-found' };
         }
+        const isReply = !page.has(`${post}.hasThreadmark`) && page.has('a[href*="/threads/"][href*="/threadmarks"]');
         // The page's own next link turns the thread's page, and its other posts are other chapters.
         return {
-            kind:
-                postId(page.url) &&
-                !page.has(`${post}.hasThreadmark`) &&
-                page.has('a[href*="/threads/"][href*="/threadmarks"]')
-                    ? 'empty'
-                    : reading.kind,
+            kind: isReply ? 'empty' : reading.kind,
             nextUrl: page.link(`${post} .threadmark-control--next`) ?? null,
             previousUrl: page.link(`${post} .threadmark-control--previous`) ?? null,
             continuationUrl: null,
