@@ -15,7 +15,7 @@ import { rememberRecent } from './text/recent';
 import { tokenize } from './text/tokens';
 
 /** A block, with what has been worked out for it so far. */
-type Page = BlockReading & { drafts: (Draft | null)[]; moods?: MoodRange[] };
+type Page = BlockReading & { drafts: (Draft | null)[]; moods: MoodRange[][] };
 
 const PAUSES: Pause[] = ['sentence', 'paragraph', 'beat', 'heading', 'scene'];
 const BLOCKS_KEPT = 24;
@@ -27,7 +27,7 @@ export function createScript(source: ScriptSource, dictionary: Dictionary, prono
     const blockAt = createBlockFinder(source.text, source.language);
     const pageFrom = rememberRecent(BLOCKS_KEPT, (start: number): Page | null => {
         const block = blockAt(start);
-        return block && { ...readBlock(outlineBlock(source, block), inEnglish), drafts: [] };
+        return block && { ...readBlock(outlineBlock(source, block), inEnglish), drafts: [], moods: [] };
     });
     const pageAt = (offset: number) => pageFrom(blockAt(offset)?.start ?? -1);
     const beside = ({ outline: { block } }: Page, step: -1 | 1) =>
@@ -66,6 +66,17 @@ export function createScript(source: ScriptSource, dictionary: Dictionary, prono
         return step < 0 ? found.reverse() : found;
     }
 
+    /** A sentence deep inside a long block is out of its neighbours' reach, and does not wait for them. */
+    function moodsFor(page: Page, { range }: Draft): MoodRange[] {
+        const hearsBefore = (page.passages[REACH - 1]?.end ?? Infinity) > range.start;
+        const hearsAfter = (page.passages[page.passages.length - REACH]?.start ?? -1) < range.end;
+        return (page.moods[Number(hearsBefore) * 2 + Number(hearsAfter)] ??= decideMoods(
+            page,
+            hearsBefore ? neighbours(page, -1) : [],
+            hearsAfter ? neighbours(page, 1) : [],
+        ));
+    }
+
     /** Everything silent between this sentence and the next adds its pause, and the longest wins. */
     function pauseAfter(page: Page, index: number): Pause {
         let pause: Pause = 'sentence';
@@ -94,8 +105,7 @@ export function createScript(source: ScriptSource, dictionary: Dictionary, prono
             ) {
                 const draft = clean.toSource(range).end > offset === step > 0 ? draftOf(page, at) : null;
                 if (draft) {
-                    page.moods ??= decideMoods(page, neighbours(page, -1), neighbours(page, 1));
-                    return composeSentence(draft, page.moods, pauseAfter(page, at), inEnglish);
+                    return composeSentence(draft, moodsFor(page, draft), pauseAfter(page, at), inEnglish);
                 }
             }
         }

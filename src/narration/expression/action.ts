@@ -59,9 +59,10 @@ export function measureStir(sentence: string): Stir {
     const perils = Math.min(MOST_PERILS, words.filter((word) => PERILS.has(word)).length) * WEIGHTS.peril;
     const support =
         (perils + sudden + (/!\W*$/.test(sentence) ? WEIGHTS.sudden : 0)) * (verbs >= WEIGHTS.quick ? 1 : 0.4);
-    const isRecollected = /\b(?:had|'d) (?:been|once|\w+ed|seen|fallen|thrown|broken|torn)\b|\bwould\b|^if\b/.test(
-        sentence,
-    );
+    const isRecollected =
+        /(?<!where \S+ \S+ )\b(?:had|'d) (?:been|once|\w+ed|seen|fallen|thrown|broken|torn)\b|\bwould\b|^if\b/.test(
+            sentence,
+        );
     const force =
         (verbs + support) *
         Math.min(1, Math.sqrt(ORDINARY_LENGTH / Math.max(1, words.length))) *

@@ -101,6 +101,11 @@ export function decideMoods(block: BlockReading, before: BlockReading[], after: 
         }
         return { passage, at, past, coming, around };
     });
+    for (let at = 0; at < first; at++) {
+        if (scene[at]?.passage.kind === 'speech') {
+            decided[at] ??= settleSpeech(scene, at, decided, QUIET_SURROUNDINGS);
+        }
+    }
     return own.map(({ passage, at, past, coming, around }) => {
         let mood: Mood = passage.kind;
         if (passage.kind === 'speech') {

@@ -20,7 +20,7 @@ const FIERCE = anyPhrase(
     `
     ${WILL} (?:\\w+ )?${HARM}, you(?:'ll| will| shall|'re going to| are going to) (?:all )?(?:die|pay|regret|suffer|burn|hang|beg|rot), how dare, you dare, (?:don't|do not) you (?:dare|ever),
     court(?:ing)? death, (?:i )?hate you, never forgive, (?:damn|curse|fuck|screw) you, go to hell, shut (?:up|your), get (?:out|away from|your hands off|off me), (?:don't|do not) touch (?:me|her|him),
-    you (?:\\w+ )?(?:killed|murdered|betrayed|lied|abandoned|butchered|ruined|destroyed|used me|left (?:me|us|him|her)|let (?:him|her|them) die),
+    you (?:\\w+ )?(?:killed|murdered|poisoned|stabbed|cheated|deceived|framed|betrayed|lied|abandoned|butchered|ruined|destroyed|used me|left (?:me|us|him|her)|let (?:him|her|them) die),
     you (?:\\w+ ){0,2}(?:bastard|bitch|coward|traitor|monster|murderer|liar|scum|filth|trash|wretch|worm|swine|snake)s?, (?:all )?(?:your|my) fault,
     (?:don't|do not) (?:want to )?(?:die|leave me|hurt (?:me|her|him|them)|kill), (?:we're|i'm|he's|she's) (?:all )?(?:going to|gonna) die, (?:i'm )?begging you, i beg you, spare (?:me|him|her|them|my),
     (?:he|she|they)(?:'s|'re| is| are) (?:all )?(?:dead|dying|not breathing), stay with me, no\\W+no\\W+no, please\\W+(?:please|no|don't|stop|god), let (?:me|her|him) go, let go of, you're hurting,
@@ -38,7 +38,7 @@ const DARK = anyPhrase(
     hate, i swear, you (?:knew|promised|swore|did this|never|always), (?:don't|do not) (?:lie|move|you|make me|say|come|ever), (?:oh|dear|my) gods?, please, enough, never, mercy, revenge, i (?:can't|cannot), (?:so|i'm) sorry,
     (?:he|she)(?:'s| is) gone, wake up, look at me, listen to me, answer me, stay (?:back|away), where is (?:he|she|my), what did you do, give (?:him|her|it) back, stop it, leave me alone, kneel, something's (?:in|out|down), scream\\w*,
     you (?:\\w+ed|sold|took|stole|read|broke|left|let|sent|made|told) (?:me|my|us|our), you (?:couldn't|didn't|wouldn't) even, why (?:didn't|couldn't|wasn't) (?:i|you), i (?:should have|should've|didn't mean|let (?:go|him|her|them)),
-    how (?:long have you|am i (?:meant|supposed)), (?:all|the only \\w+) i (?:had|have), (?:this|the) whole time, all (?:these|those) years, so stupid, god, christ, funeral, hands where, do it
+    how (?:long have you|am i (?:meant|supposed)), (?:all|the only \\w+) i (?:had|have), (?:this|the) whole time, all (?:these|those) years, so stupid, god, christ, funeral, hands where, do it, execution, took (?:her|him|them), don't know what to do
 `,
     'g',
 );

@@ -1,3 +1,4 @@
+import { readNotation } from '../pronunciation/phonetic-notations';
 import { type Token, UNSPACED_SCRIPT } from '../text/tokens';
 import { CALENDAR_RULES } from './calendar-rules';
 import { isInCapitals } from './capitals';
@@ -18,7 +19,7 @@ const NON_LATIN_WORD = /^[^\0-ɏḀ-ỿ]/;
 function rulesFor({ text }: Sentence, token: Token): Rule[] {
     const following = text.slice(token.end, token.end + 2);
     if (!token.isWord) {
-        return /^[,"“”‘’';!—]$|^\.$/.test(token.text) && !/^[\dDP]/.test(following) ? [] : OTHER_RULES;
+        return /^[,"“”‘’';!—]$|^\.$/.test(token.text) && !/^[\dDP)]/.test(following) ? [] : OTHER_RULES;
     }
     if (/^\d/.test(token.text)) {
         return NUMBER_RULES;
@@ -55,7 +56,8 @@ function sayByRule(sentence: Sentence, index: number, token: Token): Saying | nu
 function sayTerm(match: TermMatch, written: Token[], sentence: Sentence, isEnglish: boolean): Saying[] {
     const field = match.phonetic.trim();
     // IPA and ARPAbet have spaces inside a word.
-    const typed = /^[/[]|[ˈˌɐ-ʯ]|\b[A-Z]{2}[012]\b/.test(field) ? [field] : field.split(/\s+/);
+    const isNotation = readNotation(field) !== undefined;
+    const typed = isNotation ? [field] : field.split(/\s+/);
     const words = typed.map((word, at): Said => {
         const ending = at === typed.length - 1 ? match.ending : '';
         const elision = at === 0 ? match.elision : '';
@@ -64,7 +66,7 @@ function sayTerm(match: TermMatch, written: Token[], sentence: Sentence, isEngli
             : { phonemes: '', respelling: word.toLowerCase() };
         const suffix = ending.replace("'", '’');
         return {
-            spelling: elision + word + suffix,
+            spelling: elision + (isNotation ? respelling : word) + suffix,
             respelling: elision + respelling + suffix,
             phonemes: withEnding(phonemes, ending),
         };

@@ -41,7 +41,7 @@ function arrow(_: string[], place: Place): string | null {
 
 export const SYMBOL_RULES: Rule[] = [
     // Faces come first, because they are made of the symbols below.
-    rule(/<\/?3+(?![\d%]| [a-z]+s\b)|[:;=][-']?[DPpOo3](?![A-Za-z\d])/, (_, { before, after }) =>
+    rule(/<\/?3+(?![\d%]| [a-z]+s\b)|[:;=][-']?[DPpOo3()/](?![A-Za-z\d])/, (_, { before, after }) =>
         /(?:^|[ .!?])$/.test(before) && !/^[.,]\d/.test(after) ? '' : null,
     ),
     rule(/[-=—–]{1,3}>{1,2}|[→⇒➔➜➝➞⟶➡⇨]/, arrow),

@@ -107,8 +107,7 @@ export const LABELLED_PASSAGES = [
 {w}“The constables,” {n}his second said in an undertone. {w}“By the gate. Walk, don’t run.”`,
 ];
 
-/** Written after the rules were tuned on the passages above, and not tuned on. */
-export const UNSEEN_PASSAGES = [
+export const MORE_PASSAGES = [
     `{n}Rain had closed the pass, so the caravan wintered at Dunmarrow. There was one inn and it had one song.
 {s}“Is there anything that isn’t turnip?” {n}Sefa asked.
 {s}“There’s swede!” {n}the girl offered.

@@ -98,7 +98,7 @@ function dashDialogue(text: string): Quotation[] {
         const isTag = /^(?:\p{Ll}+-(?:t-)?(?:il|elle|je)s?|dit|demanda|répondit|dijo|preguntó|disse)\b/u.test(rest);
         const verb = mark === '. ' ? null : openingTagVerb(rest);
         if (isTag || (verb && !/^(?:I|you|we) /.test(rest)) || (hasDash && /^[,.!?…]| —$/.test(mark))) {
-            quotations.push(spoken(start, index + 1));
+            quotations.push(spoken(start, mark.startsWith(' ') ? index : index + 1));
             start = null;
             resumesAtStop = !hasDash;
         }

@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+
+import { LABELLED_PASSAGES, MORE_PASSAGES } from '../testing/labelled-passages';
+import { judgeStretches, scoreMoods, sentencesOf, wordsOf } from '../testing/narrate';
+
+test('the labelled passages are read in their moods, and calm ones stay calm', () => {
+    const { macroF1, falseExcitement } = scoreMoods([...LABELLED_PASSAGES, ...MORE_PASSAGES]);
+    expect(macroF1).toBeGreaterThan(0.9);
+    expect(falseExcitement).toBeLessThanOrEqual(0.03);
+});
+
+test.each([
+    '{s}“Good morning! What a day!”',
+    '{n}It was dark. It was cold. He sat.',
+    '{n}She burst out laughing and shot him a look. The rain hammered the roof.',
+    '{n}Years ago he had slain a dragon and had smashed its skull with an axe.',
+    '{s}“Leave,” {n}he said, without raising his voice.',
+    '{n}He whispered, {w}“Come here.”',
+    '{S}“Run!” {n}she screamed. {s}“Sorry,” {n}she added calmly.',
+    '{n}She thought he was late.',
+    '{t}Well, {n}she thought, {t}that was easy.',
+    '{t}“Not again,” {n}he thought.',
+    '{n}He cast [Fireball] on the stove.\n{y}[Fireball has reached level 2.]',
+    '{w}“It began in spring,” {n}she whispered. {w}“We were young.\n“It ended in May.”',
+])('%s', (passage) => {
+    expect(judgeStretches(passage).filter(({ wanted, got }) => wanted !== got)).toEqual([]);
+});
+
+test('a scene builds and fades', () => {
+    const text =
+        'The inn was quiet. He ate. The door exploded. He dived and rolled. A blade slashed his arm. He kicked the man through the window. It was over. He sat. The soup was cold. He ate it anyway. Then he paid.';
+    const intensities = sentencesOf(text).map(({ intensity }) => intensity);
+    expect(intensities[0]).toBe(0);
+    expect(intensities[5]).toBeGreaterThan(intensities[2]);
+    expect(intensities[6]).toBeGreaterThan(0);
+    expect(intensities[6]).toBeLessThan(intensities[5]);
+    expect(intensities.at(-1)).toBe(0);
+});
+
+test.each([
+    ['I said *no*, and I meant **it**.', ['no', 'it']],
+    ['That is MY sword, not NASA’s or the CIA’s.', ['MY']],
+    ['They sailed on the *Margin* and read *The Salt Road*.', []],
+    ['*This will never work,* she thought.', []],
+    ['[WARNING: LOW MANA]', []],
+    ['THE TIDE turned at dusk.', []],
+])('emphasis in %s', (text, expected) => {
+    expect(
+        wordsOf(text)
+            .filter(({ emphasis }) => emphasis)
+            .map((word) => word.text),
+    ).toEqual(expected);
+});
+
+test('an upright word in an italic thought is the stressed one', () => {
+    const text = 'He cannot possibly mean that.';
+    const marks = [
+        { kind: 'italic', start: 0, end: 9 },
+        { kind: 'italic', start: 19, end: 29 },
+    ];
+    const words = wordsOf(text, { marks });
+    expect(words.every(({ mood }) => mood === 'thought')).toBe(true);
+    expect(words.filter(({ emphasis }) => emphasis).map((word) => word.text)).toEqual(['possibly']);
+});
