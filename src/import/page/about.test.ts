@@ -79,10 +79,13 @@ describe('a notice is never a chapter', () => {
         expect(reading).toMatchObject({ blockReason: 'paywall', nextUrl: `${SITE}/salt-road/chapter-13` });
     });
 
-    test('a page with no text is empty', () => {
-        expect(read('<title>Inkwell</title><div id="app"></div><noscript>Turn scripts on.</noscript>').kind).toBe(
-            'empty',
-        );
+    test.each([
+        '<title>Inkwell</title><div id="app"></div><noscript>Turn scripts on.</noscript>',
+        html('<div id="app">Loading your library.</div><script src="/app.js"></script>'),
+        html(`<div id="app"></div><div class="cookie-banner">${tags(prose(2))}</div>`),
+        bare('502 Bad Gateway', '<p>The server got an invalid reply.</p>'),
+    ])('a page with only the site’s own words is empty (%#)', (page) => {
+        expect(read(page).kind).toBe('empty');
     });
 });
 

@@ -35,6 +35,12 @@ export function folderOf(url: string): string {
     return `${pathOf(url).replace(/\?.*|\.\w{3,5}(?=\?|$).*/, '')}/`;
 }
 
+/** Whether `url` is a folder above `pageUrl`, as a story's page is above its chapters. */
+export function leadsUp(url: string, pageUrl: string): boolean {
+    const [folder, pageFolder] = [folderOf(url), folderOf(pageUrl)];
+    return !/[?#]/.test(url) && folder !== pageFolder && pageFolder.startsWith(folder);
+}
+
 /** The site's name without its ending, which survives a move to a mirror or away from a blog host. */
 export function siteNameOf(url: string): string {
     const labels = hostOf(url).replace(/:\d+$/, '').split('.');

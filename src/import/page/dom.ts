@@ -15,9 +15,12 @@ export function parentOf({ parent }: AnyNode): Element | null {
     return parent && isPlainElement(parent) ? parent : null;
 }
 
+const LONGEST_NAMES = 400;
+
 /** The element's class and id, where a page's author says what it is for. */
 export function namesOf({ attribs }: Element): string {
-    return attribs.id ? `${attribs.class ?? ''} ${attribs.id}` : (attribs.class ?? '');
+    const names = attribs.id ? `${attribs.class ?? ''} ${attribs.id}` : (attribs.class ?? '');
+    return names.length > LONGEST_NAMES ? names.slice(0, LONGEST_NAMES) : names;
 }
 
 const STANDS_APART = /^(?:br|p|div|li|td|h\d|time|small)$/;

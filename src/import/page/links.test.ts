@@ -176,3 +176,22 @@ test('a list marks its locked chapters and leaves dates out of titles', () => {
 test('a list of over 20,000 chapters is refused', () => {
     expect(() => landing(`<ul>${rows(1, 20_001)}</ul>`)).toThrow('more than 20,000 chapters');
 });
+
+test.each(['<a href="/salt-road/chapter-1">Read First</a>', '<a href="/salt-road/chapters">All chapters</a>'])(
+    'a landing page with no list but %s is no chapter',
+    (link) => expect(landing(link)).toMatchObject({ kind: 'contents', chapters: [], paragraphs: [] }),
+);
+
+test('a short chapter above a few related chapters is a chapter', () => {
+    const page = html(`<div>${tags(prose(6))}</div><a href="/mud/">Next</a><ul>${rows(3, 5)}</ul>`, {
+        title: 'The Toll',
+    });
+    expect(read(page, '/the-toll/')).toMatchObject({ kind: 'chapter', nextUrl: `${SITE}/mud/` });
+});
+
+test('reads a site whose addresses are all queries', () => {
+    const menu = `<select name="chapter" onchange="location='view.php?sid=7&chapter='+document.jump.chapter.value"><option value=1 selected>1. Mud<option value=2>2. Salt</select>`;
+    expect(read(html(menu + TEXT), '/view.php?sid=7').nextUrl).toBe(`${SITE}/view.php?sid=7&chapter=2`);
+    const list = repeat(4, (n) => `<li><a href="/?p=${n * 11}">Chapter ${n}</a></li>`);
+    expect(landing(`<ul>${list}</ul>`, '/?page_id=2').paths).toEqual(['/?p=11', '/?p=22', '/?p=33', '/?p=44']);
+});

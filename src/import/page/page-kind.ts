@@ -2,38 +2,87 @@ import { findChapterLabel } from '../text/chapter-number';
 import { folderOf, pathOf } from './addresses';
 import type { FoundList } from './links/chapter-list';
 import type { Neighbour } from './links/neighbours';
+import type { StoryLinks } from './links/story-links';
 import type { Page } from './page';
+import { isNamedAsBlurb, isNamedAsStory, withAncestors } from './story/box-shapes';
+import type { Stretch } from './story/stretch';
+
+/** What was found on a page: its likeliest text, that text's length in words, and where the page leads. */
+export type Findings = {
+    story: Stretch | undefined;
+    words: number;
+    list: FoundList;
+    around: Neighbour[];
+    storyLinks: StoryLinks;
+};
 
 /** A blurb or a review is seldom longer than this, and a chapter seldom shorter. */
 const LONGEST_BLURB_WORDS = 600;
+/** A caption, a footer or "Loading" has no more words than this. */
+const STRAY_WORDS = 20;
+const SERVER_ERROR = /^(?:error )?50\d [a-z -]*(?:error|gateway|unavailable|time-?out)$/i;
 
-/** Whether the page is there to list chapters. A chapter's page may list them too, in a menu or a sidebar. */
-export function isContentsPage(page: Page, list: FoundList, neighbours: Neighbour[], words: number): boolean {
-    const { chapters, source, current } = list;
-    if (chapters.length === 0 || (current && words > 20) || (page.hinted.length > 0 && words > 0)) {
+function isTitledAsChapter({ title }: Page): boolean {
+    return findChapterLabel(title) !== null && !/latest|最新|\d ?- ?\d/i.test(title);
+}
+
+/** Whether the page is a chapter among others: it links to one, is in its own list, or a site rule knows its text. */
+export function isInSerial(page: Page, { list, around }: Findings): boolean {
+    return page.hinted.length > 0 || list.current !== undefined || around.some(({ unit }) => unit === 'chapter');
+}
+
+/** A story's own page, whose list comes from elsewhere. Its blurb must not be taken for a chapter. */
+function isLandingPage(page: Page, { story, words, around, storyLinks }: Findings): boolean {
+    if (around.length > 0 || words > LONGEST_BLURB_WORDS || isTitledAsChapter(page)) {
         return false;
     }
-    if (words > 20 && neighbours.some(({ unit, score }) => unit === 'chapter' && score >= 7)) {
+    const { firstChapterUrl, contentsUrls } = storyLinks;
+    const isBelow = (url: string) => pathOf(url).startsWith(folderOf(page.url));
+    const isBlurb = story !== undefined && withAncestors(story.box).slice(0, 3).some(isNamedAsBlurb);
+    return isBlurb || contentsUrls.some(isBelow) || (firstChapterUrl !== null && isBelow(firstChapterUrl));
+}
+
+/** Whether the page is there to lead to chapters. A chapter's page may list them too, in a menu or a sidebar. */
+export function isContentsPage(page: Page, findings: Findings): boolean {
+    const { list, around, words } = findings;
+    const { chapters, isAside } = list;
+    const leadsToChapter = around.some(({ unit, score }) => unit === 'chapter' && score >= 7);
+    if ((page.hinted.length > 0 && words > 0) || (words > STRAY_WORDS && (list.current || leadsToChapter))) {
         return false;
     }
     const folder = folderOf(page.url);
-    const below = chapters.filter(
-        ({ url }) =>
-            folder !== '/' && pathOf(url).startsWith(folder) && !/^\d{1,2}$/.test(pathOf(url).slice(folder.length)),
-    );
-    const isTitledAsChapter = findChapterLabel(page.title) !== null && !/latest|最新|\d ?- ?\d/i.test(page.title);
-    if (isTitledAsChapter && words > 100) {
+    const below = chapters.map(({ url }) => pathOf(url)).filter((path) => folder !== '/' && path.startsWith(folder));
+    // `/the-toll/2` is as likely the second page of this chapter.
+    const isAbove = below.filter((path) => !/^\d$/.test(path.slice(folder.length))).length * 2 > chapters.length;
+    if (isAbove && chapters.length > 2) {
+        return true;
+    }
+    if (isTitledAsChapter(page) && words > STRAY_WORDS * 5) {
         return false;
     }
-    if (below.length * 2 > chapters.length) {
-        return chapters.length > 1 || words < LONGEST_BLURB_WORDS;
+    const leadsOn = around.some(({ unit, score }) => unit !== 'page' && score >= 4);
+    const isIncidental =
+        list.source === 'links' &&
+        !isAbove &&
+        (chapters.length < 2 || (leadsOn && words > STRAY_WORDS * 2 && (isAside || chapters.length < 10)));
+    if (chapters.length === 0 || isIncidental) {
+        return isLandingPage(page, findings);
     }
-    const leadsOn = neighbours.some(({ unit, score }) => unit !== 'page' && score >= 4);
-    if (source === 'links' && (chapters.length < 2 || (leadsOn && words > 50 && list.isAside))) {
+    if (isAside && !isAbove) {
+        return words < STRAY_WORDS * 5 || isLandingPage(page, findings);
+    }
+    return words < LONGEST_BLURB_WORDS + (leadsOn || chapters.length < 5 ? 0 : chapters.length * 60);
+}
+
+/** Whether all that was found is a few words of the site's own, as on a shell that a script would fill. */
+export function isStrayText(page: Page, { story, words }: Findings): boolean {
+    if (words === 0 || SERVER_ERROR.test(page.title)) {
+        return true;
+    }
+    const boxes = story && page.hinted.length === 0 ? withAncestors(story.box) : [];
+    if (boxes.length === 0 || boxes.some(isNamedAsStory) || words > STRAY_WORDS * 5) {
         return false;
     }
-    return (
-        words < (list.isAside ? 100 : LONGEST_BLURB_WORDS) ||
-        (!list.isAside && !leadsOn && chapters.length * 30 > words)
-    );
+    const isFurniture = boxes.some(({ zone }) => zone === 'furniture' || zone === 'comments');
+    return isFurniture || (words < STRAY_WORDS && (page.layout.links.length > 3 || page.layout.controls.has('script')));
 }

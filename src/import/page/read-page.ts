@@ -9,12 +9,12 @@ import { findChapterTitle } from './about/chapter-title';
 import { findStoryTitle } from './about/story-title';
 import { isJsonReply } from './embedded-json';
 import { chapterLinks } from './links/chapter-links';
-import { findChapterList } from './links/chapter-list';
+import { findChapterList, listsWholeStory } from './links/chapter-list';
 import { findNeighbours } from './links/neighbours';
 import { nextListPage } from './links/paging';
 import { findStoryLinks } from './links/story-links';
 import { hintedText, openPage, type Page } from './page';
-import { isContentsPage } from './page-kind';
+import { isContentsPage, isStrayText } from './page-kind';
 import type { ListedChapter, PageHints, PageReading } from './page-reading';
 import type { ParsedPage } from './parse-page';
 import { findEmbeddedStory } from './story/embedded-story';
@@ -68,17 +68,17 @@ export function readPage(parsed: ParsedPage, hints: PageHints = {}): PageReading
     const clean = readText(page, stretches, { chapterTitle: mayBeBook ? null : chapterTitle, storyTitle: serialTitle });
     const content = toContent(clean.paragraphs, clean.supportLinks);
     const words = countWords(content.text);
+    const storyLinks = findStoryLinks(page, serialTitle);
 
-    const isContents = isContentsPage(page, list, around, words);
-    const isInSerial =
-        page.hinted.length > 0 || list.current !== undefined || around.some(({ unit }) => unit === 'chapter');
-    const blockReason = findBlock(page, { story, words, isInSerial, isList: isContents && list.chapters.length > 2 });
-    const chapters = isContents || list.current || list.source === 'rule' ? list.chapters : [];
+    const findings = { story, words, list, around, storyLinks };
+    const isContents = isContentsPage(page, findings);
+    const blockReason = findBlock(page, findings, isContents);
+    const chapters = isContents || listsWholeStory(list) ? list.chapters : [];
     const links = isContents
         ? { nextUrl: nextListPage(page, neighbours.next, chapters), previousUrl: null, continuationUrl: null }
         : chapterLinks(page, neighbours, list, chapterTitle);
 
-    const hasText = !isContents && !blockReason && words > 0;
+    const hasText = !isContents && !blockReason && !isStrayText(page, findings);
     const standsAlone = Object.values(links).every((url) => url === null) && chapters.length < 2;
     const isBook = hasText && standsAlone && words > LONGEST_UNSPLIT_WORDS;
     const storyTitle = isContents || isBook ? findStoryTitle(page, 'story') : serialTitle;
@@ -94,7 +94,7 @@ export function readPage(parsed: ParsedPage, hints: PageHints = {}): PageReading
         content: hasText ? content : toContent([], clean.supportLinks),
         wordCount: hasText ? words : 0,
         ...links,
-        ...findStoryLinks(page, storyTitle),
+        ...storyLinks,
         chapters,
         listedNewestFirst: chapters.length > 0 && list.listedNewestFirst,
         parts: isBook ? splitStory(storyTitle ?? '', clean) : [],

@@ -170,3 +170,10 @@ describe('a page of over 20,000 words', () => {
         expect(read(html(`<div>${book}</div>${PAGER}`))).toMatchObject({ kind: 'chapter', parts: [] });
     });
 });
+
+test('mends sentences that a br cuts at every line', () => {
+    const wrapped = STORY.map((text) => text.replace(/(.{1,70})(?: |$)/g, '$1<br>')).join('<br>');
+    const { paragraphs } = read(html(`<div>${wrapped}</div>`));
+    expect(paragraphs.join(' ')).toBe(STORY.join(' '));
+    expect(paragraphs.filter((text) => !/[.”]$/.test(text))).toEqual([]);
+});

@@ -23,8 +23,8 @@ function widthWithNextWord(line: TypedLine, next: TypedLine): number {
     return line.columns + 1 + word;
 }
 
-function breaksMidSentence(line: TypedLine, next: TypedLine): boolean {
-    return !endsSentence(line.text) && (STARTS_LOWER_CASE.test(next.text) || WIDE.test(line.text.slice(-1)));
+export function breaksMidSentence(line: string, next: string): boolean {
+    return !endsSentence(line) && (STARTS_LOWER_CASE.test(next) || WIDE.test(line.slice(-1)));
 }
 
 /** The column that the text was wrapped at, or null where its lines are paragraphs or verse. */
@@ -40,7 +40,7 @@ function wrapWidth(lines: TypedLine[]): number | null {
         const next = lines[index + 1];
         if (next?.text && widthWithNextWord(line, next) > width * 0.9) {
             full += 1;
-            broken += breaksMidSentence(line, next) ? 1 : 0;
+            broken += breaksMidSentence(line.text, next.text) ? 1 : 0;
         }
     });
     return broken > 0 && broken >= full * 0.3 ? width : null;
@@ -60,7 +60,7 @@ export function undoHardWraps(text: string): string[] {
 
     const runsOn = (line: TypedLine, next: TypedLine): boolean => {
         const reach = widthWithNextWord(line, next);
-        if (hasBlankLines || breaksMidSentence(line, next)) {
+        if (hasBlankLines || breaksMidSentence(line.text, next.text)) {
             return reach > width * 0.7;
         }
         const startsSpeech = !hasIndents && endsSentence(line.text) && /^["“‘「—]/.test(next.text);

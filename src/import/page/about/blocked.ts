@@ -5,9 +5,9 @@ import { controlsOf, inherited, type Line } from '../layout/layout';
 import { linkWords } from '../links/link-words';
 import { clickables } from '../links/clickables';
 import type { Page } from '../page';
+import { type Findings, isInSerial } from '../page-kind';
 import type { BlockReason } from '../page-reading';
 import { selectFirstOf } from '../select';
-import type { Stretch } from '../story/stretch';
 
 /** A notice takes fewer words than this. A page with more prose is a story, whatever its characters say. */
 const LONGEST_NOTICE_WORDS = 250;
@@ -15,7 +15,7 @@ const BARE_NOTICE_WORDS = 30;
 const LONGEST_TEASER_WORDS = 900;
 
 const CHALLENGE_TITLE =
-    /^(?:just a moment|attention required|bot verification|ddos-guard|access denied|security check|one moment, please|un instant|checking your browser|are you a (?:robot|human)|human verification|please wait|请稍候|安全[验驗][证證])[.!?…]*(?: [|-] .*)?$/i;
+    /^(?:just a moment|attention required|bot verification|ddos-guard|access denied|403 forbidden|(?:429 )?too many requests|security check|one moment, please|un instant|checking your browser|are you a (?:robot|human)|human verification|please wait|请稍候|安全[验驗][证證])[.!?…]*(?: [|-] .*)?$/i;
 const CHALLENGE_MARKUP =
     /_cf_chl_opt|cf-browser-verification|id="challenge-form"|cf-error-details|captcha-delivery|anubis_challenge|_Incapsula_Resource/;
 const NOT_FOUND_TITLE = /^(?:error )?404\b(?![:.] \w)|^(?:(?:page|story|chapter|file) )?not found(?: [|–—-] |$)/i;
@@ -39,6 +39,7 @@ const WORDINGS: [BlockReason, RegExp][] = [
 ];
 const PAYWALL =
     /\b(?:this|the) (?:chapter|episode|post|content) is (?:currently )?(?:locked|premium|(?:only )?(?:available )?(?:for|to) (?:paid|paying|premium|vip|patrons|subscribers|members))|unlock (?:this|the(?: full)?) (?:chapter|episode|post)|^(?:locked|premium) (?:chapter|episode)\W*$|^unlock (?:chapter|episode|for|with)\b.{0,20}(?:coins?|\d|$)|(?:subscribe|upgrade|pay|purchase|become a (?:patron|member))[\w ]{0,30} to (?:continue reading|keep reading|read (?:the (?:rest|full)|this))|(?:buy|purchase) this (?:chapter|episode)|^keep reading with a|本章[为為是].{0,4}(?:vip|付[费費]|收[费費])|[订訂][阅閱]本章|[购購][买買]本章|続きを読むには|chapitre (?:est )?(?:verrouillé|réservé)|cap[ií]tulo (?:está )?bloqueado|купить главу/i;
+const SOLD = /"isAccessibleForFree" ?: ?"?[Ff]alse/;
 const PROCEED =
     /^(?:proceed|continue|enter|yes|i (?:am|m|agree|understand|accept)|confirm|agree|accept|はい|是|我已|да|oui|s[ií])(?![a-z])/;
 
@@ -64,16 +65,16 @@ function noticeLines({ layout }: Page, firstLine: number, endLine: number, words
         .filter(({ text, box }) => text.length < 400 && !isAside(box) && !startsWithSpeech(text));
 }
 
-/** What was found on the page. `isInSerial` is true where it links to other chapters or a site rule knows its text. */
-type Findings = { story: Stretch | undefined; words: number; isInSerial: boolean; isList: boolean };
-
 /** Why the page is not what was asked for, or null. */
-export function findBlock(page: Page, { story, words, isInSerial, isList }: Findings): BlockReason | null {
+export function findBlock(page: Page, findings: Findings, isContents: boolean): BlockReason | null {
+    const { story, words, list } = findings;
+    const isList = isContents && list.chapters.length > 2;
+    const standsAlone = !isInSerial(page, findings);
     const isBrief = words < LONGEST_NOTICE_WORDS && !isList;
     if (
         isBrief &&
         (CHALLENGE_MARKUP.test(page.html) ||
-            (!isInSerial && CHALLENGE_TITLE.test(page.title) && page.layout.links.length < 8))
+            (standsAlone && CHALLENGE_TITLE.test(page.title) && page.layout.links.length < 8))
     ) {
         return 'challenge';
     }
@@ -88,7 +89,11 @@ export function findBlock(page: Page, { story, words, isInSerial, isList }: Find
     const afterTeaser = isBrief
         ? noticeLines(page, 0, Infinity, words)
         : noticeLines(page, Math.max(0, end - 4), end + 8, words);
-    if (words < LONGEST_TEASER_WORDS && afterTeaser.some(({ text }) => PAYWALL.test(text))) {
+    if (
+        words < LONGEST_TEASER_WORDS &&
+        !isContents &&
+        (SOLD.test(page.html) || afterTeaser.some(({ text }) => PAYWALL.test(text)))
+    ) {
         return 'paywall';
     }
     if (!isBrief) {
@@ -96,13 +101,13 @@ export function findBlock(page: Page, { story, words, isInSerial, isList }: Find
     }
 
     // A very short chapter may itself tell of a lost page or a birthday.
-    const possible = WORDINGS.filter(([reason]) => reason === 'login' || !isInSerial || words < BARE_NOTICE_WORDS);
+    const possible = WORDINGS.filter(([reason]) => reason === 'login' || standsAlone || words < BARE_NOTICE_WORDS);
     const worded = possible.find(([, wording]) => afterTeaser.some(({ text }) => wording.test(text)))?.[0];
     const asksPassword = controlsOf(page.layout, 'input').some(({ attribs }) => attribs.type === 'password');
     const isLoginPage =
         asksPassword &&
         /\b(?:log|sign)[ _-]?in\b|登[录錄入]|ログイン|connexion/i.test(`${page.title} ${pathOf(page.url)}`);
-    return worded ?? (!isInSerial && NOT_FOUND_TITLE.test(page.title) ? 'not-found' : isLoginPage ? 'login' : null);
+    return worded ?? (standsAlone && NOT_FOUND_TITLE.test(page.title) ? 'not-found' : isLoginPage ? 'login' : null);
 }
 
 /** The link that passes an adult gate. */

@@ -26,7 +26,7 @@ export function writeRuby(writer: LineWriter, ruby: Element): void {
             return isBase ? textOf(child) : isText(child) ? child.data : '';
         })
         .join('');
-    const isInLatinText = LATIN.test(writer.text.slice(-4));
+    const isInLatinText = LATIN.test(writer.tail.slice(-4));
     if (!LATIN.test(gloss) || (UNSPACED.test(base) && !isInLatinText)) {
         writer.write(base);
     } else if (UNSPACED.test(base)) {
@@ -40,7 +40,7 @@ export function writeRuby(writer: LineWriter, ruby: Element): void {
 export function writeSuperscript(writer: LineWriter, sup: Element): boolean {
     const text = textOf(sup);
     const isLinked = sup.children.some((child) => isPlainElement(child) && child.name === 'a');
-    if (!isLinked && /^\d+$/.test(text) && TAKES_A_POWER.test(writer.text.slice(-8))) {
+    if (!isLinked && /^\d+$/.test(text) && TAKES_A_POWER.test(writer.tail.slice(-8))) {
         writer.write([...text].map((digit) => SUPERSCRIPTS.charAt(Number(digit))).join(''));
         return true;
     }

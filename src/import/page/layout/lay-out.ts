@@ -25,6 +25,7 @@ for (const [kind, names] of Object.entries({
 }
 
 const LONGEST_INLINE = 400;
+const LONGEST_ADDRESS = 2000;
 
 /** `boxed` elements become boxes whatever their tag, and `dropped` ones are never story. */
 type Chosen = { boxed?: Element[]; dropped?: Element[] };
@@ -121,7 +122,7 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
         isInRow = true;
         for (const cell of cells) {
             if (writer.text && textOf(cell)) {
-                writer.attach(cellSeparator(writer.text, cells.length));
+                writer.attach(cellSeparator(writer.tail, cells.length));
             }
             visit(cell);
         }
@@ -153,8 +154,8 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
         if (emphasis) {
             writer.openSpan(emphasis);
         }
-        if (element.name === 'a' && element.attribs.href !== undefined) {
-            visitLink(element, element.attribs.href);
+        if (element.name === 'a' && (element.attribs.href?.length ?? Infinity) <= LONGEST_ADDRESS) {
+            visitLink(element, element.attribs.href!);
         } else {
             visitChildren(element);
         }

@@ -12,6 +12,8 @@ type Span = { kind: Mark['kind'] | 'link'; href: string; start: number };
 export class LineWriter {
     readonly lines: Line[] = [];
     text = '';
+    /** The last words written. Reading the end of `text` would copy all of it each time. */
+    tail = '';
     private isSpaceDue = false;
     private marks: Mark[] = [];
     private links: LinkRange[] = [];
@@ -33,6 +35,7 @@ export class LineWriter {
             this.spans[at]!.start = this.text.length;
         }
         this.text += tidy;
+        this.tail = tidy;
         this.isSpaceDue = isPadded && /[^\S\ufeff]/.test(data.charAt(data.length - 1));
     }
 
@@ -61,6 +64,7 @@ export class LineWriter {
         const isProse = role === 'heading' && this.text.length > LONGEST_HEADING;
         this.lines.push({ text: this.text, role: isProse ? null : role, marks: this.marks, links: this.links, box });
         this.text = '';
+        this.tail = '';
         this.marks = [];
         this.links = [];
     }

@@ -32,9 +32,9 @@ export function dataCells(row: Element): Element[] | null {
 }
 
 /** What goes between cells: a label and its value read as "HP: 45", and longer rows as "a | b | c". */
-export function cellSeparator(textSoFar: string, cellCount: number): string {
-    if (/[:：]$/.test(textSoFar.slice(-1))) {
+export function cellSeparator(lastWords: string, cellCount: number): string {
+    if (/[:：]$/.test(lastWords.slice(-1))) {
         return ' ';
     }
-    return cellCount === 2 && !textSoFar.includes(':') ? (textSoFar.endsWith('.') ? ' ' : ': ') : ' | ';
+    return cellCount === 2 && !lastWords.includes(':') ? (lastWords.endsWith('.') ? ' ' : ': ') : ' | ';
 }

@@ -56,7 +56,7 @@ const BY_ROLE = new Map<string | undefined, Zone>([
 ]);
 
 /** Names that describe a state or a blog post's tags, such as "has-sidebar" and "tag-system". */
-const NOT_A_ROLE = /(?:^|\s)(?:has|no|not|with|is|js|tag|category|format|status|type)-\S+|\S*[:[]\S*/g;
+const NOT_A_ROLE = /(?:^|\s)(?:has|no|not|with|is|js|tag|category|format|status|type)-\S+|(?:^|\s)[^\s:[]*[:[]\S*/g;
 
 /** A very long name, or a run of two-letter ones, comes from a build tool and its letters mean nothing. */
 const GENERATED = /[A-Za-z0-9]{30,}|(?:(?:^| )[a-z]{1,2}(?![^ ])){3,}/g;
@@ -86,7 +86,7 @@ export function createZoneReader(): (element: Element) => Zone | null {
         if (name === 'body' || name === 'html' || name === 'main') {
             return null;
         }
-        const names = attribs.id ? namesOf(element).replace(/\d+/g, '0') : attribs.class;
+        const names = attribs.id ? namesOf(element).replace(/\d+/g, '0') : namesOf(element);
         const byTag = Object.hasOwn(BY_TAG, name) ? BY_TAG[name] : null;
         return (names && zoneOfNames(names)) || byTag || BY_ROLE.get(attribs.role) || null;
     };

@@ -1,3 +1,4 @@
+import { findChapterLabel } from '../../text/chapter-number';
 import { placeOf, resolveUrl } from '../addresses';
 import { textOf } from '../dom';
 import type { Page } from '../page';
@@ -26,6 +27,19 @@ function hintedList(page: Page): { listed: ListedChapter[]; current?: ListedChap
         return url ? [listedChapter(element, textOf(element), url)] : [];
     });
     return { listed: listedOnce(listed) };
+}
+
+/** On a chapter's page, a few links that include its own are more likely its neighbours or the latest posts. */
+export function listsWholeStory({ source, current, chapters }: FoundList): boolean {
+    if (source !== 'links') {
+        return source === 'rule' || current !== undefined;
+    }
+    const firstNumber = findChapterLabel(chapters[0]?.title ?? '')?.number ?? NaN;
+    return (
+        current !== undefined &&
+        chapters.length > 3 &&
+        (firstNumber <= 1 || (Number.isNaN(firstNumber) && chapters.length > 12))
+    );
 }
 
 export function findChapterList(page: Page): FoundList {

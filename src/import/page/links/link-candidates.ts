@@ -1,5 +1,5 @@
-import { looksLikeChapter } from '../../text/chapter-number';
-import { folderOf, isSameSite, pathOf, placeOf, resolveUrl } from '../addresses';
+import { findChapterLabel, looksLikeChapter } from '../../text/chapter-number';
+import { folderOf, isSameSite, leadsUp, pathOf, placeOf, resolveUrl } from '../addresses';
 import { namesOf } from '../dom';
 import { inherited, type PageLink } from '../layout/layout';
 import { nameWords } from '../layout/zones';
@@ -16,11 +16,12 @@ const NOT_A_CHAPTER = new RegExp(
     [
         '^(?:#|javascript:|mailto:)|#(?:comment|respond|more)',
         '/(?:tags?|category|genres?|authors?|users?|members?|profile|search|login|register|feed|reviews?|comments?|bookmarks|kudos|wp-admin|wp-content)(?:[/?]|$)',
-        '[?&](?:(?:page|p|toc|sort|order|reviews|comments?)=\\d{0,3}(?:\\D|$)|share=|replytocom=)|/page[-/]\\d+/?$',
+        '[?&](?:sort|order|reviews|comments?|share|replytocom)=',
         '\\.[a-z]+/20\\d\\d(?:/\\d\\d)?/?$|\\.(?:jpe?g|png|gif|webp|pdf|epub|mobi|zip|rss|xml)$',
     ].join('|'),
     'i',
 );
+const PAGER_LINK = /[?&](?:page|p|toc)=\d{1,3}$|\/page[-/]\d+\/?$/;
 const BUTTONS = [LINK_WORDS.next, LINK_WORDS.previous, LINK_WORDS.first, LINK_WORDS.last, LINK_WORDS.contents];
 
 export const isInMenu = inherited(
@@ -42,7 +43,13 @@ export function findCandidates(page: Page): (Candidate | null)[] {
 
     return links.map((link) => {
         const { href, text, box, line } = link;
-        if (!text || text.length > 200 || isAside(box) || NOT_A_CHAPTER.test(href)) {
+        if (
+            !text ||
+            text.length > 200 ||
+            isAside(box) ||
+            NOT_A_CHAPTER.test(href) ||
+            (PAGER_LINK.test(href) && !findChapterLabel(text))
+        ) {
             return null;
         }
         // Most links are plain paths, and parsing thousands of addresses is slow on a phone.
@@ -58,6 +65,8 @@ export function findCandidates(page: Page): (Candidate | null)[] {
         const signs = Number(isNumbered) + Number(CHAPTER_PATH.test(path)) + Number(isListed) + depthSign;
         const words = signs > 0 && !isNumbered && text.length < 30 ? linkWords(text) : '';
         const isButton = words !== '' && BUTTONS.some((button) => button.test(words));
-        return isButton || path === '' ? null : { link, url, place: placeOf(url), signs, isBelow };
+        return isButton || (path.length < folder.length + 5 && leadsUp(url, page.url))
+            ? null
+            : { link, url, place: placeOf(url), signs, isBelow };
     });
 }

@@ -64,9 +64,11 @@ function listEntries(inBox: Candidate[]): Candidate[] {
     };
     const [hasShape, hasTemplate] = [commonIn(shapeOf), commonIn(templateOf)];
     const isMostlyBelow = likely.filter(({ isBelow }) => isBelow).length * 2 > likely.length;
-    const core = inBox.filter(
-        (entry) => hasShape(entry) && (entry.signs >= 1 || hasTemplate(entry)) && (entry.isBelow || !isMostlyBelow),
-    );
+    // Addresses with the title in their middle share no shape, and then the rows must be alike.
+    const isShaped = likely.filter(hasShape).length * 2 > likely.length;
+    const isTypical = (entry: Candidate) =>
+        hasShape(entry) ? entry.signs >= 1 || hasTemplate(entry) : !isShaped && entry.signs >= 1 && hasTemplate(entry);
+    const core = inBox.filter((entry) => isTypical(entry) && (entry.isBelow || !isMostlyBelow));
 
     const inCore = new Set(core);
     const lists = new Set(core.map(({ link }) => link.box.parent));

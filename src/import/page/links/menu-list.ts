@@ -14,7 +14,9 @@ function isSelected({ attribs }: Element): boolean {
 
 /** Turns an option's value into an address: as it stands, through the menu's script, or in place of the current one. */
 function addressMaker(page: Page, menu: Element, options: Element[]): (option: Element) => string | null {
-    const script = /['"]([^'"]*)['"]\s*\+\s*this\.[^+;]*(?:\+\s*['"]([^'"]*)['"])?/.exec(menu.attribs.onchange ?? '');
+    const script = /['"]([^'"]*)['"]\s*\+\s*(?:this|document)\.[^+;]*(?:\+\s*['"]([^'"]*)['"])?/.exec(
+        menu.attribs.onchange ?? '',
+    );
     const current = options.find(isSelected)?.attribs.value ?? '';
     const place = /^[\w-]+$/.test(current)
         ? [...page.url.matchAll(new RegExp(`(?<=[/=-])${current}(?![\\w-])`, 'g'))].at(-1)

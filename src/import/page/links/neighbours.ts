@@ -1,6 +1,6 @@
 import type { Element } from 'domhandler';
 
-import { folderOf, isSameSite, placeOf, resolveUrl } from '../addresses';
+import { isSameSite, leadsUp, placeOf, resolveUrl } from '../addresses';
 import { isPlainElement, isText, namesOf, parentOf } from '../dom';
 import { controlsOf } from '../layout/layout';
 import { nameWords } from '../layout/zones';
@@ -102,9 +102,12 @@ function mayLead({ element, text }: Clickable): boolean {
 
 function isOtherPage(url: string, pageUrl: string): boolean {
     // On the last chapter, many sites point "next" at the story's own page.
-    const [folder, pageFolder] = [folderOf(url), folderOf(pageUrl)];
-    const leadsUp = !/[?#]/.test(url) && folder !== pageFolder && pageFolder.startsWith(folder);
-    return !leadsUp && !NOT_A_CHAPTER.test(url) && placeOf(url) !== placeOf(pageUrl) && isSameSite(url, pageUrl);
+    return (
+        !leadsUp(url, pageUrl) &&
+        !NOT_A_CHAPTER.test(url) &&
+        placeOf(url) !== placeOf(pageUrl) &&
+        isSameSite(url, pageUrl)
+    );
 }
 
 /** Every link that may lead to the next or the previous page, best first. */

@@ -4,7 +4,7 @@ import { nameWords } from '../layout/zones';
 
 const STORY_NAME =
     / (?:(?:chapter|chap|chp|chr|entry|post|article|story|novel|episode|reading|reader|read|text|message|fic|book) ?(?:content|text|body|inner|raw|c)|userstuff|honbun|bb wrapper) /;
-const BLURB_NAME = / (?:summary|synopsis|description|desc|excerpt|blurb|about) /;
+const BLURB_NAME = / (?:summary|synopsis|description|desc|excerpt|blurb|intro) /;
 const PART_OF_A_PARAGRAPH = new Set(['p', 'tr', 'tbody', 'li']);
 
 function wordsOf({ element }: Box): string {
@@ -26,7 +26,10 @@ export function isNamedAsBlurb(box: Box): boolean {
 /** Equal for boxes that one template made. A box with no class or id has only its tag. */
 export function signatureOf({ element }: Box): string {
     const names = element?.attribs.class ?? element?.attribs.id;
-    const stable = names?.replace(/\S+/g, (name) => (/\d/.test(name) ? name.slice(0, 3) : name)).trim();
+    const stable = names
+        ?.slice(0, 200)
+        .replace(/\S+/g, (name) => (/\d/.test(name) ? name.slice(0, 3) : name))
+        .trim();
     return stable ? `${element?.name} ${stable}` : (element?.name ?? '');
 }
 
@@ -42,4 +45,9 @@ export function holderOf(start: Box): Box {
         box = box.parent;
     }
     return box;
+}
+
+/** The box and those around it, innermost first. */
+export function withAncestors(box: Box): Box[] {
+    return box.parent ? [box, ...withAncestors(box.parent)] : [box];
 }

@@ -5,12 +5,13 @@ import { layOut } from '../layout/lay-out';
 import type { Layout } from '../layout/layout';
 
 import { type Stretch, wholeBox } from './stretch';
+import { joinWrappedLines } from './wrapped-lines';
 import { type Titles, withinBookFences, withoutSiteLines } from './site-lines';
 import { pageSupportLinks, storyLines } from './story-lines';
 
 /** The cleaned text of the stretches, with every support link that the page's author gave. */
 export function readStory(layout: Layout, stretches: Stretch[], titles: Titles): CleanText {
-    const lines = withinBookFences(stretches.flatMap((stretch) => storyLines(layout, stretch)));
+    const lines = withinBookFences(stretches.flatMap((stretch) => joinWrappedLines(storyLines(layout, stretch))));
     const { paragraphs, supportLinks } = cleanParagraphs(withoutSiteLines(lines, titles));
     const typedInNotes = layout.boxes
         .filter(({ zone, parent }) => (zone === 'note' || zone === 'dropped') && parent?.zone !== zone)

@@ -1,7 +1,9 @@
+import { endsSentence } from '../../text/sentence-ends';
 import type { Line } from '../layout/layout';
 import { isMostlyLinks } from './prose';
 import type { Scale, Stretch } from './stretch';
 
+const SHORTEST_PROSE = 20;
 /** The most that may be cut from either end: a share of the story's weight, kept between a line and a few paragraphs. */
 const LARGEST_TRIM = { share: 0.15, least: 120, most: 1000 };
 
@@ -17,9 +19,12 @@ export function trimStory(story: Stretch, { lines, weightOf }: Scale): Stretch {
     const makes = lines.slice(firstLine, endLine).map((line, offset) => {
         const [make, weight] = [makeOf(line), weightOf(firstLine + offset, firstLine + offset + 1)];
         weights.set(make, (weights.get(make) ?? 0) + weight);
-        return weight > 0 ? make : null;
+        return weight > 0 && (weight > SHORTEST_PROSE || endsSentence(line.text)) ? make : null;
     });
     const [ownMake] = [...weights].sort((a, b) => b[1] - a[1])[0]!;
+    if (!makes.includes(ownMake)) {
+        return story;
+    }
     const { share, least, most } = LARGEST_TRIM;
     const largest = Math.min(most, Math.max(least, weightOf(firstLine, endLine) * share));
     const isSmall = (first: number, end: number) => weightOf(first, end) < largest;
