@@ -52,6 +52,16 @@ program
     .option('--dictionary <file.json>', 'a list of {term, phonetic, caseSensitive}')
     .action(async (file, options) => (await import('./verbs/narrate')).runNarrate(file, options));
 
+program
+    .command('setup')
+    .description('fetch and prepare the voices, as start does')
+    .action(async () => (await import('../scripts/build-assets')).buildAssets());
+
+program
+    .command('server')
+    .description('run the sync server alone; reads DATABASE_URL and PORT')
+    .action(async () => void (await import('../server/main')));
+
 program.parseAsync().catch((error: unknown) => {
     console.error(errorMessage(error).replace(/\s*\n\s*/g, ' '));
     process.exit(1);

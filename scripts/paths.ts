@@ -1,19 +1,9 @@
 import { join } from 'node:path';
 
-import envPaths from 'env-paths';
+export { CACHE_FOLDER, DATA_FOLDER } from './bootstrap/user-folders.mjs';
 
-import { name } from '../package.json';
-
-const userFolders = envPaths(name, { suffix: '' });
-
-/** This file and the packed command both sit one folder below the root. */
+/** This file and the bundled command line both sit one folder below the root. */
 export const PROJECT_ROOT = join(__dirname, '..');
 
-/** What `npm run setup` makes for the bundler. It is not in git. */
+/** What `npm run setup` makes. It is not in git. */
 export const GENERATED_FOLDER = join(PROJECT_ROOT, 'generated');
-
-/** The local sync server's accounts. */
-export const DATA_FOLDER = process.env.READER_DATA_DIR ?? userFolders.data;
-
-/** Downloads and prepared voices, shared by every checkout. */
-export const CACHE_FOLDER = process.env.READER_CACHE_DIR ?? userFolders.cache;
