@@ -24,6 +24,9 @@ describe('finds the whole story and nothing else', () => {
             'hard-wrapped in pre': `<pre>${STORY.map((text) => text.replace(/(.{1,60})(?: |$)/g, '$1\n')).join('\n')}</pre>`,
             'with line ends that a style keeps': `<div style="white-space: pre-wrap">${STORY.join('\n')}</div>`,
             'with line ends that another file keeps': `<div class="t">${STORY.join('\n\n')}</div>`,
+            'with single line ends that another file keeps': `<div>${STORY.join('\n    ')}</div>`,
+            'beside a longer sidebar of the same make': `<div class="side"><div><div class="md">${tags(prose(16, 50))}</div></div></div><div role="main"><div><div class="md">${tags(STORY)}</div></div></div>`,
+            'above a table of links to other chapters': `<div>${tags(STORY)}<table><tr><td>Back to <a href="/a">Chapter 11</a></td><td>Forward to <a href="/b">Chapter 13</a></td></tr></table></div>`,
             'in a layout table': `<table><tr><td><a href="/a">Links</a><br>Site news<br><a href="/b">Guestbook</a></td><td>${STORY.join('<br>')}</td></tr></table>`,
             'loose in the body': `<h1>Chapter 12: The Toll</h1>${PAGER}${STORY.join('<br>')}${PAGER}`,
             'inside a form': `<form id="aspnetForm"><div>${tags(STORY)}</div></form>`,
@@ -176,4 +179,16 @@ test('mends sentences that a br cuts at every line', () => {
     const { paragraphs } = read(html(`<div>${wrapped}</div>`));
     expect(paragraphs.join(' ')).toBe(STORY.join(' '));
     expect(paragraphs.filter((text) => !/[.”]$/.test(text))).toEqual([]);
+});
+
+test('keeps a letter or a screen whose parts are named like a site’s', () => {
+    const letter =
+        '<div><p class="meta">To the Warden</p><p>Press <span class="button">ACCEPT</span>.</p><footer>Orla</footer></div>';
+    const { paragraphs } = read(html(`<div>${tags(HEAD)}${letter}${tags(TAIL)}</div>`));
+    expect(paragraphs).toEqual([...HEAD, 'To the Warden', 'Press ACCEPT.', 'Orla', ...TAIL]);
+});
+
+test('takes a fuller title from the text’s first line', () => {
+    const page = html(`<div><p>Chapter 12: The Toll</p>${tags(STORY)}</div>`, { title: 'Salt Road - Chapter 12' });
+    expect(read(page)).toMatchObject({ chapterTitle: 'Chapter 12: The Toll', paragraphs: STORY });
 });

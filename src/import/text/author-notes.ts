@@ -3,7 +3,7 @@ import { startsWithSpeech } from './sentence-ends';
 
 const WRITER = "(?:author|writer|translator|translation|editor|proofreader|beta|tl|tr|ed|pr)(?:['’]?s|s['’])?";
 const SPELLED_LABELS = [
-    `${WRITER} ?(?:notes?|n|comments?|thoughts?|corner|afterword)`,
+    `${WRITER} ?(?:notes?(?: and \\w+)?|n|comments?|thoughts?|corner|afterword)`,
     '(?:a )?notes? from (?:the )?(?:author|translator|editor)',
     'disclaimers?|(?:content|trigger) warnings?',
     '[ate] ?/ ?n|(?:tl|pr|ed)/n|a\\.n|t/l(?: note)?|n/[at]',

@@ -50,7 +50,7 @@ export function findAuthor(page: Page, story: Stretch | undefined): string | nul
             const index = above.findIndex(({ text }) => text.length < 200 && LABEL.test(text));
             return index < 0 ? null : LABEL.exec(above[index]!.text)![1] || layout.lines[index + 1]?.text;
         },
-        () => /, by (.+?)(?: [|–—-] |$)/.exec(page.title)?.[1],
+        () => /(?:,| -) by (.+?)(?: [|–—-] |$)/.exec(page.title)?.[1],
         () => above.find(({ box }) => box.element && /byline/.test(namesOf(box.element)))?.text.replace(/^by /i, ''),
         () => links.find(({ href, line }) => PROFILE.test(href) && /^by\b/i.test(layout.lines[line]?.text ?? ''))?.text,
         () => declaredAuthor(page),

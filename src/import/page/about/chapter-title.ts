@@ -1,3 +1,4 @@
+import { findChapterLabel, openingChapterLabel } from '../../text/chapter-number';
 import { comparable } from '../../text/tidy-text';
 import type { Page } from '../page';
 import type { Stretch } from '../story/stretch';
@@ -5,9 +6,10 @@ import { isChapterName, isSiteName, isTitleLine, NOT_A_TITLE_LINK, titleMatcher,
 
 const LINES_ABOVE = 40;
 const LINES_WITHIN = 3;
+const LONGEST_OPENING_TITLE = 100;
 
 /** A heading near the story's start, else the name that the chapter list gives, else a piece of the page's `title`. */
-export function findChapterTitle(
+function siteGivenTitle(
     page: Page,
     story: Stretch | undefined,
     storyTitle: string | null,
@@ -35,4 +37,23 @@ export function findChapterTitle(
     const parts = titleParts(page).map(withoutStory);
     const opening = parts.slice(0, 1).find(isOwn);
     return listedAs ?? parts.filter(isOwn).find(isChapterName) ?? heading?.text ?? opening ?? null;
+}
+
+/** Where the site says only "Chapter 4" and the text opens with "Chapter 4: The Toll", the fuller name is the title. */
+export function findChapterTitle(
+    page: Page,
+    story: Stretch | undefined,
+    storyTitle: string | null,
+    listedAs?: string,
+): string | null {
+    const given = siteGivenTitle(page, story, storyTitle, listedAs);
+    const label = findChapterLabel(given ?? '');
+    const opening = (story && page.layout.lines[story.firstLine]?.text) ?? '';
+    const own = opening.length < LONGEST_OPENING_TITLE ? openingChapterLabel(opening) : null;
+    const isFuller =
+        own &&
+        own.number === label?.number &&
+        label.end === given?.length &&
+        /^(?:[:.]| [-–—]) ?\S/.test(opening.slice(own.end));
+    return isFuller ? opening : given;
 }

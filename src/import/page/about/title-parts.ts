@@ -22,7 +22,7 @@ export function titleParts({ title, meta }: Page): string[] {
     const whole = (title || (meta.get('og:title') ?? '')).slice(0, LONGEST_TITLE * 2);
     // A long dash is most often inside a chapter's name, so it parts a title only where nothing else does.
     const parts = whole.split(SEPARATOR.test(whole) ? SEPARATOR : / [–—] /);
-    return parts.map(withoutSalesWords).filter(Boolean);
+    return parts.map(withoutSalesWords).filter((part) => part && !part.startsWith('by '));
 }
 
 /** Whether the page's `title` holds these words, which tells a title from any other heading or link. */

@@ -6,46 +6,15 @@ import { isText, textOf } from '../dom';
 import { dropCapOf, isDividerImage, isFootnoteLink, writeRuby, writeSuperscript } from './inline-forms';
 import type { Box, Layout, Line, PageLink, Zone } from './layout';
 import { LineWriter } from './line-writer';
-import { createLookReader, type Look } from './stylesheet';
+import { createLookReader, type Look, stylesOf } from './stylesheet';
 import { cellSeparator, dataCells } from './table-rows';
-import { createZoneReader } from './zones';
+import { holdsPassages, holdsTypedText, LONGEST_INLINE, type TagKind, TAGS } from './tags';
+import { createZoneReader, isWeaklyNamed } from './zones';
 
-type TagKind = 'block' | 'heading' | 'italic' | 'bold' | 'control' | 'unseen';
-
-const TAGS = new Map<string, TagKind>();
-for (const [kind, names] of Object.entries({
-    block: 'p div li ul ol dl dt dd table tbody thead tfoot tr td th caption blockquote pre center section article aside main header footer nav form fieldset legend figure figcaption details summary address dialog hgroup body html',
-    heading: 'h1 h2 h3 h4 h5 h6',
-    italic: 'i em cite',
-    bold: 'b strong',
-    control: 'meta link base title script select button input iframe',
-    unseen: 'style svg template noscript textarea audio video object canvas map rt rp',
-})) {
-    names.split(' ').forEach((name) => TAGS.set(name, kind as TagKind));
-}
-
-const LONGEST_INLINE = 400;
 const LONGEST_ADDRESS = 2000;
 
 /** `boxed` elements become boxes whatever their tag, and `dropped` ones are never story. */
 type Chosen = { boxed?: Element[]; dropped?: Element[] };
-
-/** Finds the `style` elements without walking the tree, since a rule may come after the text that it hides. */
-function stylesOf(html: string): string {
-    const sheets = [...html.matchAll(/<style\b([^<>]*)>([^<]*)/gi)];
-    const isInUse = ({ index, 1: attributes }: RegExpExecArray) =>
-        !/media=["']?print/i.test(attributes!) &&
-        !/(?:<noscript>\s*|['"`])$/i.test(html.slice(Math.max(0, index - 24), index));
-    return sheets.flatMap((sheet) => (isInUse(sheet) ? [sheet[2]] : [])).join('\n');
-}
-
-/** An inline element that holds whole passages is judged as a box, since it may turn out to be the story. */
-function holdsPassages(element: Element): boolean {
-    return (
-        element.children.some((child) => TAGS.get((child as Element).name) === 'block') ||
-        textOf(element).length > LONGEST_INLINE
-    );
-}
 
 export function layOut(document: Document, html: string, chosen: Chosen = {}): Layout {
     const writer = new LineWriter();
@@ -88,20 +57,17 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
         }
     }
 
-    function writeText(data: string, parent: ParentNode): void {
-        // A long run of text with blank lines in it is laid out by a stylesheet in another file.
-        const isTyped = data.length > 1500 && (parent as Element).name !== 'p' && /\S\s?\n\s?\n\s{0,4}\S/.test(data);
-        if (!(keepsLineEnds || isTyped) || !data.includes('\n')) {
+    function writeText(data: string): void {
+        if (!keepsLineEnds || !data.includes('\n')) {
             writer.write(data);
             return;
         }
         const paragraphs = undoHardWraps(data);
-        const [before, after] = [data.length - data.trimStart().length, data.trimEnd().length];
-        const edge = (space: string) => (space.includes('\n') ? breakLine() : writer.write(space));
-        edge(data.slice(0, before));
+        const writeSpace = (space: string) => (space.includes('\n') ? breakLine() : writer.write(space));
+        writeSpace(data.slice(0, data.length - data.trimStart().length));
         paragraphs.forEach((paragraph, index) => {
             writer.write(paragraph);
-            edge(index < paragraphs.length - 1 ? '\n' : data.slice(after));
+            writeSpace(index < paragraphs.length - 1 ? '\n' : data.slice(data.trimEnd().length));
         });
     }
 
@@ -110,7 +76,7 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
             if (isText(node)) {
                 // Most text nodes are the white space between blocks.
                 if (!isMuted && (writer.text || node.data.trim())) {
-                    writeText(node.data, parent);
+                    writeText(node.data);
                 }
             } else if ((node as Element).attribs) {
                 visit(node as Element);
@@ -138,7 +104,7 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
         if (cells) {
             visitRow(cells);
         } else {
-            visitStyled(element, kind, look);
+            visitStyled(element, kind, holdsTypedText(element) ? { ...look, keepsLineEnds: true } : look);
         }
         writer.endLine(box, role);
         box.endLine = writer.lines.length;
@@ -225,7 +191,7 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
             kind === 'block' || kind === 'heading' || boxed.has(element) || (isJunk && holdsPassages(element));
         if (isBlock && !isInRow && !isMuted) {
             visitBox(element, kind, zone, look);
-        } else if (isJunk || isMuted) {
+        } else if (isMuted || (isJunk && !(zone === 'furniture' && isWeaklyNamed(element)))) {
             // Its words are left out, but its links are still wanted.
             const wasMuted = isMuted;
             isMuted = true;

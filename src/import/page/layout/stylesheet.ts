@@ -125,3 +125,12 @@ export function createLookReader(css: string): (element: Element) => Look {
         return look.hidden && REVEALED_LATER.test(namesOf(element)) ? { ...look, hidden: false } : look;
     };
 }
+
+/** Finds the `style` elements without walking the tree, since a rule may come after the text that it hides. */
+export function stylesOf(html: string): string {
+    const sheets = [...html.matchAll(/<style\b([^<>]*)>([^<]*)/gi)];
+    const isInUse = ({ index, 1: attributes }: RegExpExecArray) =>
+        !/media=["']?print/i.test(attributes!) &&
+        !/(?:<noscript>\s*|['"`])$/i.test(html.slice(Math.max(0, index - 24), index));
+    return sheets.flatMap((sheet) => (isInUse(sheet) ? [sheet[2]] : [])).join('\n');
+}

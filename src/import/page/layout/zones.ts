@@ -91,3 +91,13 @@ export function createZoneReader(): (element: Element) => Zone | null {
         return (names && zoneOfNames(names)) || byTag || BY_ROLE.get(attribs.role) || null;
     };
 }
+
+/** Names that authors also give to the parts of a letter or a screen inside their story. */
+export function isWeaklyNamed(element: Element): boolean {
+    const words = `${nameWords(namesOf(element))}${element.name} `;
+    return (
+        element.name !== 'a' &&
+        / (?:meta|footer|buttons?|actions|tags|byline|likes|reactions|menu) /.test(words) &&
+        !words.includes(' share ')
+    );
+}

@@ -19,6 +19,10 @@ export function isNamedAsStory(box: Box): boolean {
     );
 }
 
+export function isMain({ element }: Box): boolean {
+    return element?.name === 'main' || element?.attribs.role === 'main';
+}
+
 export function isNamedAsBlurb(box: Box): boolean {
     return BLURB_NAME.test(wordsOf(box));
 }

@@ -1,6 +1,6 @@
 import { fragmentOf } from '../addresses';
 import { type Box, inherited, type Layout, rangeSums, type Zone } from '../layout/layout';
-import { holderOf, isNamedAsBlurb, isNamedAsStory, signatureOf } from './box-shapes';
+import { holderOf, isMain, isNamedAsBlurb, isNamedAsStory, signatureOf, withAncestors } from './box-shapes';
 import { isMostlyLinks, proseWeight } from './prose';
 import { type Scale, type Stretch, wholeBox } from './stretch';
 import { trimStory } from './trim-story';
@@ -31,16 +31,21 @@ function anchoredBox({ boxes }: Layout, url: string): Box | undefined {
 function pickSeed(ownWeights: Map<Box, number>): Box | undefined {
     const heaviest = [...ownWeights].sort((a, b) => b[1] - a[1]).slice(0, MOST_RIVALS);
     const scored = heaviest.map(([box, weight]) => {
-        const family = box.parent ? [box, box.parent] : [box];
-        return { box, score: weight * (family.some(isNamedAsBlurb) ? 0.3 : family.some(isNamedAsStory) ? 3 : 1) };
+        const family = withAncestors(box);
+        const near = family.slice(0, 2);
+        const byName = near.some(isNamedAsBlurb) ? 0.3 : near.some(isNamedAsStory) ? 3 : 1;
+
+        return {
+            box,
+            score: weight * byName * (family.some(isMain) ? 2 : 1),
+            template: family.slice(0, 3).map(signatureOf).join(),
+        };
     });
     const [best] = scored.sort((a, b) => b.score - a.score);
     if (!best?.box.element?.attribs.class) {
         return best?.box;
     }
-    const isAlike = (box: Box) =>
-        signatureOf(box) === signatureOf(best.box) && signatureOf(box.parent!) === signatureOf(best.box.parent!);
-    const alike = scored.filter(({ box, score }) => score * 5 > best.score && isAlike(box));
+    const alike = scored.filter(({ score, template }) => score * 5 > best.score && template === best.template);
     return alike.sort((a, b) => a.box.firstLine - b.box.firstLine)[0]!.box;
 }
 

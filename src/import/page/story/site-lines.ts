@@ -12,7 +12,7 @@ const EDGE = 5;
 
 const SHOP_LINK = /\b(?:merch\w*|store|shop|pre-?order|amazon|audible|kindle|e-?book|discord|vote|announcements?)\b/i;
 const STAMP =
-    /^(?:(?:posted|published|updated|released)(?: on| by|:) .{0,50}\d|\d[\d,.]*k? (?:words|views|comments)$|(?:作者|更新[时時][间間]|字[数數]|[书書]名)[:：])/i;
+    /^(?:(?:posted|published|updated|released)(?: on| by|:) .{0,50}\d|\d[\d,.]*k? (?:words|views|comments)$|(?:[\d: -]{8,20})?(?:作者|更新[时時][间間]|字[数數]|[书書]名)[:：])/i;
 
 /** A line of links, or a bracketed advert with a link in it. Support links are left for the step that collects them. */
 function isLinkLine(paragraph: Paragraph, isAtEdge: boolean): boolean {
@@ -24,7 +24,9 @@ function isLinkLine(paragraph: Paragraph, isAtEdge: boolean): boolean {
         return false;
     }
     const leadsAway = links.some(({ href }) => !href.startsWith('#'));
-    const unlinked = comparable(cutRanges(paragraph, links).text).length;
+    const unlinked = comparable(
+        cutRanges(paragraph, links).text.replace(/\b(?:back|return|forward|on) to\b/gi, ''),
+    ).length;
     const isAdvert = /^[[(].*[\])]$/.test(text) || (SHOP_LINK.test(text) && text.length < LONGEST_SITE_LINE);
     const isAttribution = /^[-–—]/.test(text);
     const isAllLinks =

@@ -2,6 +2,7 @@ import type { SupportLink } from '@/models/chapter';
 
 import { toSupportLink } from '../../text/support-links';
 import { type Box, inherited, isInside, type Layout, type Line, rangeSums, type Zone } from '../layout/layout';
+import { isWeaklyNamed } from '../layout/zones';
 import type { Stretch } from './stretch';
 
 const NEARLY_ALL = 0.95;
@@ -29,9 +30,13 @@ export function storyLines(layout: Layout, { box: container, firstLine, endLine 
         if (zone === 'system' || zone === 'note' || zone === 'footnotes' || (end - first < 3 && lines.length < 9)) {
             return share > NEARLY_ALL;
         }
-        // Comments with story on both sides of them are the characters' own.
-        const isMidStory = end - first > 1 && shareOf(firstLine, first) > 0.1 && shareOf(end, endLine) > 0.1;
-        return share > 0.5 || (zone === 'comments' && isMidStory);
+        // With story on both sides of them, comments are the characters' own and a footer ends a letter.
+        const isMidStory = shareOf(firstLine, first) > 0.1 && shareOf(end, endLine) > 0.1;
+        const mayBeStory =
+            zone === 'comments'
+                ? end - first > 1
+                : zone === 'furniture' && box.endLink === box.firstLink && isWeaklyNamed(box.element!);
+        return share > 0.5 || (isMidStory && mayBeStory);
     }
     const zoneOf = inherited<Zone | null>(null, (box, outer) => {
         if (box === container) {

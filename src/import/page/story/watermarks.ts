@@ -9,7 +9,7 @@ const ADDRESS =
 const SITE_TALK =
     /\b(?:novels?|chapters?|read (?:at|on|it|this|more|the (?:latest|full|original))|updates?|updated|please visit|source of|this content|translat\w+|hosted|published|chapitres?|cap[ií]tulos?|truyện)\b|глав|чита|[阅閱][读讀]|更新|小[说說]|[网網]址|首[发發]|本站|域名/i;
 const OPENS_AS_NOTICE =
-    /^(?:(?:advertisements?|sponsored(?: content| links?)?|ads? by \w+|spoiler|share this|like this|publicité|publicidad|реклама|[广廣]告|スポンサーリンク)[.:…]*$|if you find any errors \(|tip: you can use left, right|report (?:this )?chapter$|the novel will be updated first|[（(]?本章完[)）]?$)/i;
+    /^(?:(?:advertisements?|sponsored(?: content| links?)?|ads? by \w+|spoiler|share this|like this|publicité|publicidad|реклама|[广廣]告|スポンサーリンク)[.:…]*$|join (?:our|the|my) discord|if you find any errors \(|tip: you can use left, right|report (?:this )?chapter$|the novel will be updated first|[（(]?本章完[)）]?$)/i;
 const THEFT_NOTICE =
     /\b(?:story|tale|narrative|content|novel)\b.*\b(?:on Amazon\b.*\breport|(?:from|on) Royal Road\b)|\bReport\b.*\bon Amazon/;
 const CHINESE_NOTICE =

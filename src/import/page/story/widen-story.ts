@@ -1,5 +1,5 @@
 import type { Box } from '../layout/layout';
-import { isNamedAsBlurb, isNamedAsStory, signatureOf } from './box-shapes';
+import { isMain, isNamedAsBlurb, isNamedAsStory, signatureOf } from './box-shapes';
 import { type Scale, type Stretch, wholeBox } from './stretch';
 
 /** Between two parts of one story there may be a stray link. Between two forum posts there are many. */
@@ -43,7 +43,9 @@ export function widenStory(seed: Stretch, scope: Box, { lines, weightOf, linkLin
         return (
             !isNamed &&
             !isNamedAsBlurb(neighbour) &&
-            (isParagraph ? isBare(inner) && wrapsOnlyStory : weight > PASSAGE_WEIGHT)
+            isBare(inner) &&
+            wrapsOnlyStory &&
+            (isParagraph || weight > PASSAGE_WEIGHT)
         );
     }
 
@@ -69,7 +71,7 @@ export function widenStory(seed: Stretch, scope: Box, { lines, weightOf, linkLin
         }
     }
 
-    for (let inner = seed.box; inner !== scope && inner.parent; inner = inner.parent) {
+    for (let inner = seed.box; inner !== scope && inner.parent && !isMain(inner); inner = inner.parent) {
         const isPlainInside = !isNamed && inner !== seed.box && isBareSoFar;
         isNamed ||= isNamedAsStory(inner);
         isBareSoFar &&= !signatureOf(inner).includes(' ');

@@ -1,0 +1,48 @@
+import type { Element } from 'domhandler';
+
+import { endsSentence } from '../../text/sentence-ends';
+import { isText, textOf } from '../dom';
+
+export const LONGEST_INLINE = 400;
+const SHORTEST_TYPED_TEXT = 1000;
+
+export type TagKind = 'block' | 'heading' | 'italic' | 'bold' | 'control' | 'unseen';
+
+export const TAGS = new Map<string, TagKind>();
+for (const [kind, names] of Object.entries({
+    block: 'p div li ul ol dl dt dd table tbody thead tfoot tr td th caption blockquote pre center section article aside main header footer nav form fieldset legend figure figcaption details summary address dialog hgroup body html',
+    heading: 'h1 h2 h3 h4 h5 h6',
+    italic: 'i em cite',
+    bold: 'b strong',
+    control: 'meta link base title script select button input iframe',
+    unseen: 'style svg template noscript textarea audio video object canvas map rt rp',
+})) {
+    names.split(' ').forEach((name) => TAGS.set(name, kind as TagKind));
+}
+
+/** An inline element that holds whole passages is judged as a box, since it may turn out to be the story. */
+export function holdsPassages(element: Element): boolean {
+    return (
+        element.children.some((child) => TAGS.get((child as Element).name) === 'block') ||
+        textOf(element).length > LONGEST_INLINE
+    );
+}
+
+/** A long run of text whose only structure is its line ends. A stylesheet in another file must be keeping them. */
+export function holdsTypedText({ name, children }: Element): boolean {
+    let text = '';
+    for (const child of name === 'p' ? [] : children) {
+        if (isText(child)) {
+            text += child.data;
+        } else if ((child as Element).name === 'br' || TAGS.get((child as Element).name) === 'block') {
+            return false;
+        }
+    }
+    if (text.length < SHORTEST_TYPED_TEXT) {
+        return false;
+    }
+    const lines = text.split('\n').map((line) => line.trim());
+    const filled = lines.filter(Boolean);
+    const hasBlankLines = lines.length - filled.length > 4;
+    return filled.length > 3 && (hasBlankLines || filled.filter(endsSentence).length > filled.length * 0.6);
+}
