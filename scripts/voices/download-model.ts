@@ -4,6 +4,7 @@ import { mkdir, readFile, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { clearTimeout, setTimeout } from 'node:timers';
 
 import axios from 'axios';
 
@@ -15,7 +16,7 @@ import { progressBar } from './progress-bar';
 export type ModelSource = { url: string; file: string; sha256: string };
 
 const ATTEMPTS = 3;
-const STALL_MS = 30_000;
+const STALL_MS = 20_000;
 
 const SHA256: Record<ModelId, string> = {
     kristin: '5849957f929cbf720c258f8458692d6103fff2f0e3d3b19c8259474bb06a18d4',

@@ -18,13 +18,15 @@ export type PhraseJob = {
 export type PhraseChunk = { samples: Float32Array; from: number; isLast: boolean };
 
 /**
- * Each chunk lasts long enough for the next to be made while it plays. The cuts are the same whether or not anyone
- * is waiting, because the decoder's rounding depends on them and a sentence must always give the same samples.
- * Three more than a multiple of nine fills its tiles exactly.
+ * Each chunk lasts long enough for the next to be made while it plays, even in a browser at speed 3.0. The cuts are the
+ * same whether or not anyone is waiting, because the decoder's rounding depends on them and a sentence must always give
+ * the same samples. Three more than a multiple of nine fills the decoder's tiles exactly.
  */
-const FIRST_CHUNKS = [21, 48];
+const FIRST_CHUNKS = [30, 48, 75];
 const CHUNK_FRAMES = 102;
-const SHORTEST_LAST_CHUNK = 24;
+const SHORTEST_LAST_CHUNK = 30;
+/** By this frame, enough sound is waiting to be played that the flow can run ahead. */
+const URGENT_FRAMES = 200;
 
 function* chunksOf(frameCount: number): Generator<FrameSpan> {
     for (let index = 0, from = 0; from < frameCount; index++) {
@@ -62,7 +64,7 @@ export async function* phraseSound(job: PhraseJob, signal: AbortSignal): AsyncGe
     const readLatent = createLatentReader(plan, (frames) => model.flow(encoding, frames, directions));
 
     for (const chunk of chunksOf(frameCount)) {
-        const latent = await readLatent(chunk.from, chunk.to, job.isUrgent && chunk.from < CHUNK_FRAMES);
+        const latent = await readLatent(chunk.from, chunk.to, job.isUrgent && chunk.from < URGENT_FRAMES);
         const decoded = signal.aborted ? null : await model.decode(latent);
         if (!decoded || signal.aborted) {
             return;

@@ -25,16 +25,16 @@ export const NEURAL_VOICES: NeuralVoiceInfo[] = [
 
 // prettier-ignore
 export const CHARACTER_VOICES: (CharacterVoice & VoiceRecipe)[] = [
-    { id: 'wren',    name: 'Wren',    description: 'Bright girl',          gender: 'female', model: 'kristin',  pitch: 2,    size: 0.9,  brightness: 1,  length: 0.97 },
+    { id: 'wren',    name: 'Wren',    description: 'Bright girl',          gender: 'female', model: 'kristin',  pitch: 2,    size: 0.95, brightness: 0,  length: 0.97 },
     { id: 'bram',    name: 'Bram',    description: 'Deep, slow man',       gender: 'male',   model: 'john',     pitch: -1,   size: 1.1,  brightness: 0,  length: 1.06 },
     { id: 'maren',   name: 'Maren',   description: 'Low, calm woman',      gender: 'female', model: 'kristin',  pitch: -1,   size: 1.07, brightness: 0,  length: 1.03 },
     { id: 'finn',    name: 'Finn',    description: 'Eager young man',      gender: 'male',   model: 'john',     pitch: 2,    size: 0.94, brightness: 1,  length: 0.97 },
     { id: 'isolde',  name: 'Isolde',  description: 'Stately older woman',  gender: 'female', model: 'ljspeech', pitch: -1.5, size: 1.06, brightness: 0,  length: 1.06 },
     { id: 'corvin',  name: 'Corvin',  description: 'Smooth, light man',    gender: 'male',   model: 'kristin',  pitch: -2,   size: 1.2,  brightness: 0,  length: 1 },
-    { id: 'pippa',   name: 'Pippa',   description: 'Quick young woman',    gender: 'female', model: 'ljspeech', pitch: 1,    size: 0.93, brightness: 0,  length: 0.96 },
+    { id: 'pippa',   name: 'Pippa',   description: 'Quick young woman',    gender: 'female', model: 'ljspeech', pitch: 1,    size: 0.94, brightness: 0,  length: 0.96 },
     { id: 'garrick', name: 'Garrick', description: 'Big, hard-edged man',  gender: 'male',   model: 'john',     pitch: 3.5,  size: 1.09, brightness: 3,  length: 1 },
-    { id: 'tam',     name: 'Tam',     description: 'Boy',                  gender: 'male',   model: 'john',     pitch: 4,    size: 0.85, brightness: 0,  length: 0.97 },
-    { id: 'odile',   name: 'Odile',   description: 'Full, ringing woman',  gender: 'female', model: 'kristin',  pitch: 3.5,  size: 1.06, brightness: 2,  length: 1 },
+    { id: 'tam',     name: 'Tam',     description: 'Boy',                  gender: 'male',   model: 'john',     pitch: 3.5,  size: 0.89, brightness: 0,  length: 0.97 },
+    { id: 'odile',   name: 'Odile',   description: 'Full, ringing woman',  gender: 'female', model: 'kristin',  pitch: 3,    size: 1.07, brightness: 2,  length: 1 },
 ];
 
 export const ALL_VOICE_IDS = [...NEURAL_VOICES, ...CHARACTER_VOICES].map(({ id }) => id);
