@@ -61,7 +61,7 @@ export async function runImport(source: string, { limit, allowAdult }: ImportOpt
     )) {
         if (fetchState !== 'ready') {
             missing.push({ index, title, url, error: fetchError ?? problem });
-            console.error(`“${title}” is missing. ${fetchError ?? problem}`);
+
             continue;
         }
         const content = (await getChapter(db, id))!;
@@ -74,6 +74,10 @@ export async function runImport(source: string, { limit, allowAdult }: ImportOpt
             supportLinks: content.supportLinks,
         });
     }
+    if (chapters.length === 0) {
+        throw new Error(missing[0]?.error ?? 'No chapter could be downloaded.');
+    }
+    missing.forEach(({ title, error }) => console.error(`“${title}” is missing. ${error}`));
     if (problem) {
         console.error(`The story may be incomplete. ${problem}`);
     }

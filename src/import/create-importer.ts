@@ -12,6 +12,7 @@ import { getStory } from '@/storage/story-storage';
 import type { Clock } from '@/utils/clock';
 
 import type { Engine } from './engine';
+import { offlineError } from './fetch/offline-error';
 import type { PageTransport } from './fetch/page-transport';
 import { ImportError } from './import-error';
 import type { Importer } from './importer';
@@ -39,7 +40,10 @@ export function createImporter(parts: ImporterParts): Importer {
     let checking: Promise<unknown> = Promise.resolve();
 
     async function load() {
-        const code = await import('./engine');
+        const code = await import('./engine').catch(async (error: unknown) => {
+            // In a browser, the engine is itself fetched.
+            throw (await isOnline()) ? error : offlineError();
+        });
         engine ??= code.createEngine(parts, status);
         return { code, engine, jobs: engine.jobs };
     }
@@ -52,6 +56,8 @@ export function createImporter(parts: ImporterParts): Importer {
                 await (edit.isCancelled ? undefined : requeueFailedChapters(tx, storyId));
             }
         });
+        // A job that began during the write has read the old plan.
+        await engine?.jobs.stop(storyId);
     }
 
     async function resume(): Promise<void> {

@@ -27,6 +27,21 @@ test.each([
     expect(app.status(storyId)).toMatchObject({ activity: 'idle', total: 24, isTotalFinal: true, problem: null });
 });
 
+test('a prologue before chapter 1 is found, whether or not the addresses count the chapters', async () => {
+    const chapters = [{ slug: 'before', title: 'Prologue', mark: 'zero' }, ...serialChapters(1, 14)];
+    for (const slugOf of [({ slug }) => slug, ({ mark }) => `id-${mark}x37`]) {
+        const app = testImporter(
+            plainSerial(
+                chapters.map((chapter) => ({ ...chapter, slug: slugOf(chapter) })),
+                BOTH_WAYS,
+            ),
+        );
+        const { storyId } = await app.importLink(`/tale/${slugOf(chapters[9])}`);
+
+        expect(await app.marks(storyId)).toEqual(['zero', ...range(1, 14)]);
+    }
+});
+
 test('an unreachable list falls back on the links', async () => {
     const site = plainSerial(serialChapters(1, 9));
     const app = testImporter((request) => (request.path === '/tale/' ? CHALLENGE : site(request)));
@@ -44,6 +59,15 @@ test('the contents page, imported later, brings the chapters that no link led to
     app.world.site = plainSerial(chapters);
     await app.importLink('/tale/');
     expect(await app.marks(storyId)).toEqual(range(1, 9));
+});
+
+test('a dead link before the linked chapter is reported', async () => {
+    const site = plainSerial(serialChapters(1, 9), { links: ['next'] });
+    const app = testImporter((request) => request.path !== '/tale/chapter-3' && site(request));
+    const { storyId } = await app.importLink('/tale/chapter-8');
+
+    expect(await app.marks(storyId)).toEqual([1, 2, 8, 9]);
+    expect(app.status(storyId).problem).toContain('before “Chapter 8”');
 });
 
 test('a lone chapter whose links are all dead is a story of one chapter', async () => {
@@ -146,7 +170,7 @@ test('a challenge stops the walk with a warning, and a later launch carries on',
     const site = plainSerial(serialChapters(1, 12), BOTH_WAYS);
     const app = testImporter((request) => (request.path === '/tale/chapter-4' ? CHALLENGE : site(request)));
     const { storyId } = await app.importLink('/tale/chapter-8');
-    expect(await app.marks(storyId)).toEqual(range(5, 12));
+    expect(await app.marks(storyId)).toEqual([1, 2, 3, ...range(5, 12)]);
     expect(app.status(storyId)).toMatchObject({
         isTotalFinal: false,
         problem: expect.stringContaining('browser check'),

@@ -54,8 +54,11 @@ export async function findList(start: RuledPage, { reader, errand }: Visit): Pro
             !listPage || isByRule || nextListPage(opened) || chapters.length >= listPage.reading.chapters.length;
         listPage = hasList && isBetter ? opened : listPage;
         const isOnTheWay = opened === start || hasList || !holdsText(start) || isBeneath(start.url, opened.url);
-        const isFinal = hasList && isByRule && opened.rule?.isListWhole;
-        const further = isFinal ? [] : [...ruleLeads(opened), ...(isOnTheWay ? linkedLeads(opened, hasList) : [])];
+        const isWhole = hasList && opened.rule?.isListWhole;
+        const further =
+            isWhole && isByRule
+                ? []
+                : [...ruleLeads(opened), ...(isOnTheWay && !isWhole ? linkedLeads(opened, hasList) : [])];
         leads = hasList && kind === 'contents' ? further : [...further, ...leads];
     }
 

@@ -15,7 +15,12 @@ export function withoutRepeats(entries: ListedEntry[]): ListedEntry[] {
 
 export function markNumberingGaps(entries: Entry[]): void {
     const numbers = entries.map(({ title }) => numberInTitle(title) ?? NaN);
-    const afterJumps = entries.filter((_, index) => Math.floor(numbers[index]!) - Math.floor(numbers[index - 1]!) > 1);
+    // One number that is out of line with both its neighbours is a slip of the pen.
+    const isJump = (at: number) =>
+        Math.floor(numbers[at]!) - Math.floor(numbers[at - 1]!) > 1 &&
+        numbers[at]! - numbers[at - 2]! !== 2 &&
+        numbers[at + 1]! - numbers[at - 1]! !== 2;
+    const afterJumps = entries.filter((_, index) => isJump(index));
     for (const entry of afterJumps.length <= MOST_NUMBERING_GAPS ? afterJumps : []) {
         entry.followsGap ??= 'numbering';
     }

@@ -3,6 +3,7 @@ import type { Clock } from '@/utils/clock';
 import { ImportError } from '../import-error';
 import { isLoopback } from '../links/hosts';
 import { withoutFragment } from '../links/source-key';
+import { offlineError } from './offline-error';
 import type { Pacer } from './pacer';
 import type { PageReply, PageRequest, PageTransport } from './page-transport';
 
@@ -19,10 +20,6 @@ const MANNERS = {
 };
 const LOOPBACK_WAIT_SHARE = 0.1;
 const REMEMBERED_REPLIES = 12;
-
-export function offlineError(): ImportError {
-    return new ImportError('offline', 'Connect to the internet and try again.');
-}
 
 export function throwIfStopped(signal?: AbortSignal): void {
     if (signal?.aborted) {

@@ -14,10 +14,9 @@ import type { ImportCap, ImportPreview } from '../importer';
 
 type Source = { storyId: string; opening: Opening; reader?: SiteReader; allowAdult: boolean };
 
-/** A walk can only start from the linked chapter, so that one is kept even past the cap. */
-function isLinkedLeftOut({ linked, nextStep, chapters }: Opening, limit: number): boolean {
-    const isWalkedFrom = nextStep === 'chain' && linked?.index === null;
-    return linked !== null && linked.leastIndex >= limit && !isWalkedFrom && chapters.length > 0;
+/** Until chapter 1 is found, the linked chapter is all there is to listen to and to walk from. */
+function isLinkedLeftOut({ linked, chapters }: Opening, limit: number): boolean {
+    return linked !== null && linked.leastIndex >= limit && chapters.length > 0;
 }
 
 function capOf(opening: Opening, limit: number): ImportCap | null {
@@ -62,7 +61,7 @@ async function saveStory(tx: Transaction, { storyId, opening, allowAdult }: Sour
     }
     await editPlan(tx, storyId, {
         ...FINISHED_PLAN,
-        step: cap && nextStep !== 'list' ? 'done' : nextStep,
+        step: opening.chapters.length > limit && nextStep !== 'list' ? 'done' : nextStep,
         chapterLimit: limit === Infinity ? null : limit,
         leftOut: cap?.leftOut ?? 0,
         isLeftOutFinal: opening.isCountFinal,

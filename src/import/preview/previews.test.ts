@@ -43,15 +43,15 @@ describe('the free cap', () => {
             { leftOut: 10, linkedChapterLeftOut: false },
         ],
         ['next links', { links: ['next'] }, 1, range(1, 10), { isLeftOutFinal: false, linkedChapterLeftOut: false }],
-        ['next links', { links: ['next'] }, 17, [...range(1, 10), 17], { isLeftOutFinal: false }],
-        ['links both ways', { links: ['next', 'previous'] }, 7, range(1, 10), { isLeftOutFinal: false }],
         [
-            'links both ways',
-            { links: ['next', 'previous'] },
+            'next links',
+            { links: ['next'] },
             17,
-            [...range(1, 10), 17],
-            { leftOut: 6, isLeftOutFinal: false },
+            range(1, 10),
+            { leftOut: 7, isLeftOutFinal: false, linkedChapterLeftOut: true },
         ],
+        ['links both ways', { links: ['next', 'previous'] }, 7, range(1, 10), { isLeftOutFinal: false }],
+        ['previous links', { links: ['previous'] }, 20, [...range(1, 10), 20], { leftOut: 9, isLeftOutFinal: false }],
     ])('with %s %j from chapter %i, is lifted by Pro or by a check', async (_, layout, linked, kept, cap) => {
         for (const lift of [buyPro, (app, storyId) => app.check(storyId)]) {
             const app = testImporter(plainSerial(serialChapters(1, 20), layout), { limit: 10 });

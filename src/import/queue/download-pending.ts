@@ -15,6 +15,7 @@ import { isLoopback } from '../links/hosts';
 import { type Job, saveProgress } from './job';
 
 const LOOPBACK_LANES = 4;
+const LOOPBACK_BATCH = 64;
 /** After this many in a row the site is down or refusing, and the rest stay queued. */
 const MOST_REFUSALS = 8;
 
@@ -36,9 +37,6 @@ export function addressOf({ url }: ChapterSummary): string {
 /** Downloads the story's queued chapters, from the one being listened to. A chapter that fails keeps its place. */
 export async function downloadPending(job: Job): Promise<void> {
     const { db, storyId, visit } = job;
-    const [first] = await nextPendingChapters(db, storyId, 1);
-    const laneCount = first?.url && isLoopback(new URL(first.url).hostname) ? LOOPBACK_LANES : 1;
-    const taken = new Set<string>();
     const stops: unknown[] = [];
     let refusals = 0;
 
@@ -58,19 +56,20 @@ export async function downloadPending(job: Job): Promise<void> {
         }
     }
 
-    async function runLane(): Promise<void> {
-        while (stops.length === 0) {
-            const chapter = (await nextPendingChapters(db, storyId, laneCount * 2)).find(({ id }) => !taken.has(id));
-            if (!chapter) {
-                return;
-            }
-            taken.add(chapter.id);
-            await download(chapter);
+    async function runLane(batch: ChapterSummary[]): Promise<void> {
+        for (let chapter = batch.shift(); chapter && stops.length === 0; chapter = batch.shift()) {
+            await download(chapter).catch((error: unknown) => stops.push(error));
         }
     }
 
-    await Promise.all(Array.from({ length: laneCount }, () => runLane().catch((error: unknown) => stops.push(error))));
-    if (stops.length > 0) {
-        throw stops[0];
+    // One at a time, so that the order follows the listener. Only a loopback site is fast enough to need more.
+    let batch = await nextPendingChapters(db, storyId, 1);
+    const isLocal = !!batch[0]?.url && isLoopback(new URL(batch[0].url).hostname);
+    while (batch.length > 0) {
+        await Promise.all(Array.from({ length: isLocal ? LOOPBACK_LANES : 1 }, () => runLane(batch)));
+        if (stops.length > 0) {
+            throw stops[0];
+        }
+        batch = await nextPendingChapters(db, storyId, isLocal ? LOOPBACK_BATCH : 1);
     }
 }

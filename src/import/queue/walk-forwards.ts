@@ -1,6 +1,6 @@
 import type { ChapterSummary } from '@/models/chapter';
 import { getChapter } from '@/storage/chapter-storage';
-import { editPlan } from '@/storage/import-plan-storage';
+import { editPlan, getPlan } from '@/storage/import-plan-storage';
 import { chapterIdOf, getChapterSummary, insertChapters } from '@/storage/queue-storage';
 
 import { carriesOn, entryOf, followLink, linksAt } from '../discovery/follow-link';
@@ -46,7 +46,10 @@ export async function walkForwards(chapters: ChapterSummary[], walk: Walk, most 
     let lastText = (await getChapter(job.db, anchorId))?.text;
     while (links?.next && count - chapters.length < most) {
         if (count >= limit && !known.find(links.next)) {
-            await saveProgress(job, (tx) => editPlan(tx, job.storyId, { leftOut: 1, isLeftOutFinal: false }));
+            await saveProgress(job, async (tx) => {
+                const leftOut = Math.max(1, (await getPlan(tx, job.storyId)).leftOut);
+                await editPlan(tx, job.storyId, { leftOut, isLeftOutFinal: false });
+            });
             return 'capped';
         }
         const step = await followLink(links, 'next', known.find, job.visit);

@@ -13,6 +13,7 @@ import { type Walk, walkForwards } from './walk-forwards';
 
 /** Fetched before the earlier chapters are, so that the listener does not run out meanwhile. */
 const CHAPTERS_AHEAD = 3;
+const LONGEST_SKIP = 2;
 
 /** Finds the chapters before the unplaced one. Returns false where the cap leaves some of them out. */
 async function placeChapter(unplacedKey: string, walk: Walk): Promise<boolean> {
@@ -26,16 +27,23 @@ async function placeChapter(unplacedKey: string, walk: Walk): Promise<boolean> {
     if (walk.limit === Infinity && ahead > 0) {
         await orNull(walkForwards(chapters, walk, ahead), visit.errand.signal);
     }
-    const canWalkUpTo = at > 0 && (await countHeldChapters(db, storyId)) === 0;
-    const reached = canWalkUpTo ? await walkForwards(chapters.slice(0, at), walk) : null;
-    if (reached === null && !walk.hasList) {
-        await walkBackwards(chapters[at]!, walk).catch(async (error: unknown) => {
-            // The later chapters may still be there to be had.
-            if (walk.limit === Infinity && isSiteFailure(error, visit.errand.signal)) {
-                await walkForwards(await listChapters(db, storyId), walk);
-            }
+    const failures: unknown[] = [];
+    // What one link refuses may still be reached from the other side, and the later chapters do not depend on it.
+    const goOn = (error: unknown) => {
+        if (walk.limit !== Infinity || !isSiteFailure(error, visit.errand.signal)) {
             throw error;
-        });
+        }
+        failures.push(error);
+        return null;
+    };
+    const canWalkUpTo = at > 0 && (await countHeldChapters(db, storyId)) === 0;
+    const reached = canWalkUpTo ? await walkForwards(chapters.slice(0, at), walk).catch(goOn) : null;
+    if (reached === null && !walk.hasList) {
+        await walkBackwards(chapters[at]!, walk).catch(goOn);
+    }
+    if (failures.length > 0) {
+        await walkForwards(await listChapters(db, storyId), walk);
+        throw failures[0];
     }
     return (await getPlan(db, storyId)).leftOut === 0;
 }
@@ -46,10 +54,13 @@ async function problemAfter({ job, hasList }: Walk, plan: ImportPlan, countBefor
     if (hasList) {
         return chapters.length > countBefore ? null : plan.problem;
     }
-    const title = chapters[0]?.title ?? '';
-    const lacksStart = !job.news && (findChapterLabel(title)?.number ?? 0) >= 2;
-    return lacksStart
-        ? `No link leads to the chapters before “${title}”. Import the story’s contents page to get them.`
+    const numbers = chapters.map(({ title }) => findChapterLabel(title)?.number ?? NaN);
+    // Authors skip a number now and then, so only a longer jump is taken for a broken link.
+    const afterHole = chapters.find((_, at) =>
+        at === 0 ? numbers[0]! >= 2 : numbers[at]! - numbers[at - 1]! > LONGEST_SKIP,
+    );
+    return afterHole && !job.news
+        ? `No link leads to the chapters before “${afterHole.title}”. Import the story’s contents page to get them.`
         : null;
 }
 

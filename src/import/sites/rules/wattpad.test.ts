@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { htmlPage, link, proseOf, range } from '../../testing/fixture-site';
+import { htmlPage, proseOf, range } from '../../testing/fixture-site';
 import { expectWholeStory } from '../../testing/test-importer';
 
 const json = (value) => ({ body: JSON.stringify(value), headers: { 'content-type': 'application/json' } });

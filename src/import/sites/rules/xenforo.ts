@@ -45,7 +45,8 @@ export const xenForo: SiteRule = {
     isListWhole: true,
     refine(reading, page) {
         if (reading.kind === 'blocked' || !page.has('article.message')) {
-            return undefined;
+            // A list of threadmarks is headed by the forum's words, so the thread gives the title.
+            return { storyTitle: null };
         }
         const post = postSelector(page);
         if (!page.has(post)) {
