@@ -61,7 +61,14 @@ function isYear(digits: string, { before, after, sentence }: Place): boolean {
 }
 
 export const CALENDAR_RULES: Rule[] = [
-    rule(/(\d{1,3}):([0-5]\d):([0-5]\d)/, duration),
+    rule(/(\d{1,3}):([0-5]\d):([0-5]\d)/, (match, place) =>
+        /\bat $/i.test(place.before)
+            ? `${clockTime(match.slice(0, 3), place)} and ${duration(['', '0', '0', match[3] ?? ''])}`
+            : duration(match),
+    ),
+    rule(String.raw`([1-9]|[12]\d|3[01])(?= (?:${MONTHS.join('|')})\b)`, ([day = ''], { before }) =>
+        /\b(?:on|by|from|until|of|was|dated) $|^$|day,? $/i.test(before) ? `the ${ordinal(day)} of` : null,
+    ),
     rule(String.raw`([01]?\d|2[0-4]):([0-5]\d)(?!\d)${HALF_OF_DAY}?`, clockTime),
     rule(String.raw`(1[0-2]|0?\d)\.([0-5]\d)${HALF_OF_DAY}`, clockTime),
     rule(String.raw`(1[0-2]|[1-9])${HALF_OF_DAY}`, ([, hour = '', half]) => cardinal(hour) + halfOfDay(half)),

@@ -73,6 +73,12 @@ function ratio([, above = '', below = '']: string[], { before, after, sentence }
 
 export const QUANTITY_RULES: Rule[] = [
     rule(
+        String.raw`([$£€¥])(${NUMBER})[-–]\1?(${NUMBER})${END}`,
+        ([, symbol = '', from = '', to = ''], place) => `${cardinal(from)} to ${money(symbol, to, undefined, place)}`,
+    ),
+    rule(String.raw`US\$(${NUMBER})`, ([, amount = '']) => counted(amount, 'U S dollar')),
+    rule(/([1-9]\d?)p/, ([, amount = '']) => counted(amount, 'penny')),
+    rule(
         String.raw`([$£€¥￥₩₹₽]) ?(${NUMBER})([kKmMbBT]|bn| (?:thousand|million|billion|trillion))?${END}`,
         ([, symbol = '', amount = '', scale], place) => money(symbol, amount, scale, place),
     ),

@@ -26,7 +26,7 @@ function rulesFor({ text }: Sentence, token: Token): Rule[] {
     }
     // Nearly every word leaves here, without a rule being tried.
     const isOrdinary =
-        /^[A-Za-z][a-z'’]+$/.test(token.text) && !/^[./@*_:+-]\S/.test(following) && !isShortForm(token.key);
+        /^[A-Za-z][a-z][a-z'’]*$/.test(token.text) && !/^[./@*_:+-]\S/.test(following) && !isShortForm(token.key);
     return isOrdinary ? [] : NON_LATIN_WORD.test(token.text) ? SYMBOL_RULES : WORD_RULES;
 }
 

@@ -160,6 +160,8 @@ export const SHORT_FORM_RULES: Rule[] = [
     rule(/x[dD]+|XD+|[oO0T;xXuU^>][_.w][oO0T;xXuU^<]|orz/, ([face = '']) =>
         /^(?:owo|uwu|Two|TWO)$/.test(face) ? null : '',
     ),
+    // "No-o-o"
+    rule(/([A-Za-z]+([a-z]))(?:-\2){2,}/, ([, word = '']) => word),
     // "S-P-E-L-L"
     rule(/[A-Za-z](?:-[A-Za-z](?![A-Za-z'’])){2,}/, ([whole = '']) =>
         /(.)-\1-\1|^(.)-\2/i.test(whole) ? null : spellOut(whole.replace(/-/g, '')),

@@ -31,7 +31,7 @@ function dash(_: string[], { before, after, sentence }: Place): string | null {
 function plus([signs = '']: string[], place: Place): string | null {
     const { before, after } = place;
     const isSaid =
-        AMOUNT_FOLLOWS.test(after.trimStart()) || /[A-Z\d]$/.test(before) || (signs === '+' && isBetweenWords(place));
+        AMOUNT_FOLLOWS.test(after.trimStart()) || /[A-Z\d%]$/.test(before) || (signs === '+' && isBetweenWords(place));
     return isSaid ? 'plus '.repeat(signs.length) : null;
 }
 
@@ -51,7 +51,8 @@ export const SYMBOL_RULES: Rule[] = [
         }
         return signs === '>' && /(?:^| )$/.test(before) && /^\d/.test(after) ? 'more than' : null;
     }),
-    rule(/</, (_, { after }) => (/^\d/.test(after) && !after.includes('>') ? 'less than' : null)),
+    rule(/</, (_, { after }) => (/^ ?\d/.test(after) && !after.includes('>') ? 'less than' : null)),
+    rule(/[≤≥]/, ([sign]) => (sign === '≤' ? 'at most' : 'at least')),
     rule(/±|\+\/-/, () => 'plus or minus'),
     rule(/\+{1,3}/, plus),
     rule(/[-–−]/, dash),

@@ -1,20 +1,6 @@
-// What a phone's JavaScript has and this older, bare Hermes lacks. URL and TextDecoder are the ones that Expo installs.
-import { TextDecoder } from '../../../node_modules/expo/src/winter/TextDecoder';
+// The URL class that Expo installs. It needs the engine's globals while it loads.
+import './engine-globals';
 
-function at(index) {
-    return this[index < 0 ? this.length + index : index];
-}
+import { URL, URLSearchParams } from 'whatwg-url-minimum';
 
-for (const prototype of [Array.prototype, String.prototype, Object.getPrototypeOf(Uint8Array.prototype)]) {
-    Object.defineProperty(prototype, 'at', { value: at, configurable: true, writable: true });
-}
-
-class TextEncoder {
-    encode(text) {
-        return Uint8Array.from(unescape(encodeURIComponent(text)), (byte) => byte.charCodeAt(0));
-    }
-}
-
-Object.assign(globalThis, { TextDecoder, TextEncoder });
-const { URL, URLSearchParams } = require('whatwg-url-minimum');
 Object.assign(globalThis, { URL, URLSearchParams });
