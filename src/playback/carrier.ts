@@ -10,7 +10,7 @@ export type Carrier = {
     isRunning(): boolean;
     /** Stops once `lastWork` is done, or after a moment, unless it is started again first. */
     stop(lastWork?: Promise<unknown>): void;
-    release(lastWork: Promise<unknown>): void;
+    release(lastWork?: Promise<unknown>): void;
 };
 
 type Setup = { audio: AudioOutput; clock: Clock; onRunning(): void; onFailure(reason: string): void };

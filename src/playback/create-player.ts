@@ -149,7 +149,6 @@ export function createPlayer(setup: PlayerSetup): Player {
         },
         close() {
             pause();
-            setSleepTimer(null);
             transport.close();
             // A move that was already under way would load the story again.
             void inTurn(() => void (store.getState().story && transport.close()));

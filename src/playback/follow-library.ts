@@ -92,7 +92,8 @@ export function followLibrary({ database }: PlayerSetup, { store, transport, nav
     }
 
     function lookSoon(): void {
-        if (!isQueued && store.getState().story) {
+        // Also with nothing loaded: an open that is under way may have read the database before this write.
+        if (!isQueued) {
             isQueued = true;
             void inTurn(look);
         }

@@ -112,8 +112,9 @@ export function createNavigation(setup: PlayerSetup, store: PlayerStore, transpo
         const { story, chapter: from } = store.getState();
         const chapter = from && (await neighbour(from, direction));
         if (story && chapter) {
-            await enter(story, { chapter, offset: savedPlace(chapter), announces: true });
-            progress.enter(chapter);
+            const place = { chapter, offset: savedPlace(chapter), announces: true };
+            await enter(story, place);
+            keep(place);
         }
     }
 
@@ -128,13 +129,19 @@ export function createNavigation(setup: PlayerSetup, store: PlayerStore, transpo
         return Boolean(chapter);
     }
 
-    function seek(place: Place): void {
-        transport.moveTo(place);
-        progress.note(place.chapter, store.getState().position);
+    /** A place that the listener chose is theirs even before it is heard. */
+    function keep({ chapter }: Place): void {
+        const { position } = store.getState();
+        progress.note(chapter, position);
         if (!isListening(store.getState())) {
-            progress.enter(place.chapter);
+            progress.enter(chapter, position);
             void progress.save();
         }
+    }
+
+    function seek(place: Place): void {
+        transport.moveTo(place);
+        keep(place);
     }
 
     async function skip(seconds: number): Promise<void> {
@@ -153,7 +160,7 @@ export function createNavigation(setup: PlayerSetup, store: PlayerStore, transpo
             progress.note(chapter, chapter.text.length);
         }
         await enter(story, place);
-        progress.enter(place.chapter);
+        keep(place);
     }
 
     return { neighbours, prepare, enter, open, turnChapter, runOn, seek, skip };

@@ -60,6 +60,30 @@ describe('opening', () => {
         expect(world.state().position).toBe(0);
     });
 
+    test('a finished chapter that is begun again is where the next launch starts, and stays read', async () => {
+        const world = await playing({}, 'c2s1');
+        world.player.previousChapter();
+        await world.run(0.2);
+        world.player.close();
+        await world.play({ play: false });
+        expect(world.highlighted()).toMatch(/^c1s1/);
+        expect((await world.saved('s-0')).status).toBe('read');
+    });
+
+    test('a chapter whose text arrives while it is being opened is played', async () => {
+        const world = await createWorld({ texts: [null] });
+        const { all } = world.database;
+        world.download = async () => {};
+        world.database.all = async (...query) => {
+            world.database.all = all;
+            await storeText(world.database, 's-0', chapterText(1, 1));
+            return all(...query);
+        };
+        await world.play({ chapterId: 's-0' });
+        await world.untilHeard('c1s1');
+        expect(world.firstWords()).toEqual(['Chapter', 'c1s1']);
+    });
+
     test('another story saves the place in the first', async () => {
         const world = await playing({}, 'c1s3');
         await addTestStory(world.database, 't', [chapterText(9, 2)]);
@@ -128,6 +152,18 @@ describe('skipping', () => {
         world.player.skip(15);
         await world.untilStatus('ended');
         expect(world.firstWords().slice(-2)).toEqual(['c1s1', 'That']);
+    });
+
+    test('goes by the pace that was measured, where nothing is rendered', async () => {
+        // Each of these sentences lasts about 2 s, at 26 characters a second.
+        const world = await playing(
+            { voiceId: 'system', texts: [chapterText(1, 200, 'lengthening unhurried interminable phrases')] },
+            'c1s100',
+        );
+        expect(world.state().charactersPerSecond).toBeGreaterThan(23);
+        world.player.skip(15);
+        await world.run(0.3);
+        expect(world.highlighted()).toMatch(/^c1s10[78] /);
     });
 
     test('several presses of Next in a row each count', async () => {

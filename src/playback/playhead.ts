@@ -91,7 +91,7 @@ export function createPlayhead(setup: Setup): Playhead {
         pending = null;
         finished = null;
         soundedAt = -Infinity;
-        progress.enter(chapter);
+        progress.enter(chapter, position);
         return 'begun';
     }
 
@@ -129,7 +129,7 @@ export function createPlayhead(setup: Setup): Playhead {
             voiceKind: voiceKind ?? store.getState().voiceKind,
         });
         if (chapter !== before) {
-            progress.enter(chapter);
+            progress.enter(chapter, position);
             setup.onChapterEntered();
             finish(before);
         } else if (line.endsChapter && (phase === 'resting' || phase === 'over')) {

@@ -10,7 +10,7 @@ export type ProgressKeeper = {
     /** The listener has heard up to here, or chose to move here. */
     note(chapter: Chapter, position: number): void;
     /** Makes this the story's current chapter. */
-    enter(chapter: Chapter): void;
+    enter(chapter: Chapter, position: number): void;
     saveIfDue(): void;
     save(): Promise<void>;
     /** Saves, and lets sync know. */
@@ -60,7 +60,13 @@ export function createProgressKeeper({ database, clock, notify, onRestingPoint }
 
     return {
         note: (chapter, position) => void unsaved.set(chapter.id, position),
-        enter: (chapter) => write(setCurrentChapter(database, chapter.storyId, chapter.id)),
+        enter(chapter, position) {
+            // A chapter that is begun again must not still look finished, or the next launch would pass over it.
+            if (position === 0) {
+                unsaved.set(chapter.id, 0);
+            }
+            write(setCurrentChapter(database, chapter.storyId, chapter.id));
+        },
         saveIfDue: () => void (clock.now() - savedAt >= SAVE_EVERY_MS && save()),
         save,
         // Sync keeps its own failures, and tries again by itself.

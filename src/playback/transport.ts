@@ -74,13 +74,13 @@ export function createTransport(setup: PlayerSetup, store: PlayerStore, hooks: H
     }
 
     function stop(change: Partial<PlayerState>): void {
-        const { chapter } = store.getState();
+        const { chapter, position } = store.getState();
         const wasListening = isListening(store.getState());
         asides.cancel();
         playhead.hold();
         if (wasListening && chapter) {
             // Sync may have brought another current chapter meanwhile, and this listening is the later.
-            progress.enter(chapter);
+            progress.enter(chapter, position);
         }
         carrier.stop(wasListening ? progress.rest() : undefined);
         update(store, change);
@@ -121,7 +121,7 @@ export function createTransport(setup: PlayerSetup, store: PlayerStore, hooks: H
             return await asides.say(aside);
         } finally {
             if (!asides.isSpeaking() && !isListening(store.getState())) {
-                carrier.stop();
+                (store.getState().story ? carrier.stop : carrier.release)();
             }
         }
     }

@@ -6,6 +6,7 @@ import type { SpeechChunk, VoiceOption } from '@/voices/voice';
 import type { ProcessorBudget } from '../processor-budget';
 import type { Casting } from './casting';
 import type { Governor } from './governor';
+import { quietTailSeconds } from './quiet-tail';
 import { secondsOf, speechSeconds, type Clip, type Cue, type Tape } from './tape';
 
 /** Works ahead of the listener, one line at a time, deciding each cue's voice and rendering it. */
@@ -64,6 +65,7 @@ export function createRenderer(setup: Setup): Renderer {
             throw new Error(`The ${clip.option.name} voice gave no sound for a sentence.`);
         }
         clip.isComplete = true;
+        clip.pauseSeconds -= quietTailSeconds(clip.chunks, clip.pauseSeconds);
         if (usesProcessor) {
             governor.noteRender(workMs / 1000, speechSeconds(clip) + clip.pauseSeconds);
         }

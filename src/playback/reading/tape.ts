@@ -10,7 +10,7 @@ export type Clip = {
     words: TimedWord[];
     sampleCount: number;
     isComplete: boolean;
-    /** The scripted silence that follows it. */
+    /** The silence to add after it, which makes up the scripted pause. */
     pauseSeconds: number;
 };
 
