@@ -39,3 +39,12 @@ html {
     font-size: 14px;
     background-color: var(--background);
 }
+
+/*
+ * In a browser the navigator hides a covered screen with `display: none`. A list there measures its rows as 0 high, and
+ * so draws every one of them. This hides the screen but keeps its size.
+ */
+[aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+}

@@ -111,3 +111,20 @@ test('a download can be stopped, and goes on after a restart with every chapter 
     const floors = Array.from({ length: 50 }, (_, index) => new RegExp(`Chapter ${index + 1}: Floor .*\\d words$`));
     await expect(page.getByTestId('chapter-row')).toHaveText(floors, { timeout: 90_000 });
 });
+
+test('an adult gate is passed only after the listener agrees', async ({ page }) => {
+    const gate = '<p>This work could have adult content.</p><a href="/tale?view_adult=true">Yes, Continue</a>';
+    const tale = `<h1>A Tale</h1>${'<p>The road went on over the hill, and she followed it until dark.</p>'.repeat(30)}`;
+    const asked = [];
+    const site = await serveOnLoopback(({ url }) => {
+        asked.push(url);
+        return new Response(url.includes('view_adult') ? tale : gate, { headers: { 'content-type': 'text/html' } });
+    });
+    await previewLink(page, `${site.origin}/tale`);
+    await expect(page.getByText('The site marks this story as adult')).toBeVisible();
+    expect(asked).toEqual([`${site.origin}/tale`]);
+
+    await button(page, 'I am an adult, continue').click();
+    await expect(page.getByTestId('excerpt')).toContainText('The road went on');
+    await site.close();
+});

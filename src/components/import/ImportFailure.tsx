@@ -1,52 +1,49 @@
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { findLink } from '@/import/links/find-link';
+import { openLink } from '@/platform/open-link';
+import { showFailure } from '@/stores/notice-store';
 import type { Failure } from '@/utils/describe-failure';
 
 const WORTH_RETRYING: Failure['kind'][] = ['unreachable', 'offline', 'not-found', 'other'];
-const READABLE_IN_A_BROWSER: Failure['kind'][] = [
-    'unreachable',
-    'no-text',
-    'not-found',
-    'challenge',
-    'login',
-    'paywall',
-];
+const NO_USE_PASTING: Failure['kind'][] = ['offline', 'too-large', 'other'];
 
 type Props = {
     failure: Failure;
+    /** Null where the text was pasted. */
+    link: string | null;
     onRetry(): void;
     onAllowAdult(): void;
-    onDismiss(): void;
-    /** Absent where the text was pasted already. */
-    onPasteInstead?(): void;
+    onPasteInstead(): void;
 };
 
 /** Says what went wrong, and offers each way on that could work. */
-export function ImportFailure({
-    failure: { kind, headline, detail },
-    onRetry,
-    onAllowAdult,
-    onDismiss,
-    onPasteInstead,
-}: Props) {
-    if (kind === 'adult-gate') {
-        return (
-            <Banner title={headline} message="It may have content that is only for adults. Do you want to go on?">
-                <Button label="I am an adult, continue" onPress={onAllowAdult} />
-                <Button label="Cancel" variant="plain" onPress={onDismiss} />
-            </Banner>
-        );
-    }
-    const canRetry = WORTH_RETRYING.includes(kind);
+export function ImportFailure({ failure, link, onRetry, onAllowAdult, onPasteInstead }: Props) {
+    const isAdultGate = failure.kind === 'adult-gate';
+    const canRetry = WORTH_RETRYING.includes(failure.kind);
     return (
-        <Banner tone="error" title={headline} message={detail}>
+        <Banner
+            tone={isAdultGate ? 'info' : 'error'}
+            title={failure.headline}
+            message={
+                isAdultGate ? 'It may have content that is only for adults. Do you want to go on?' : failure.detail
+            }
+        >
+            {isAdultGate && <Button label="I am an adult, continue" onPress={onAllowAdult} />}
             {canRetry && <Button label="Try again" onPress={onRetry} />}
-            {onPasteInstead && READABLE_IN_A_BROWSER.includes(kind) && (
-                <Button
-                    label="Paste the text instead"
-                    variant={canRetry ? 'plain' : 'primary'}
-                    onPress={onPasteInstead}
-                />
+            {link !== null && !NO_USE_PASTING.includes(failure.kind) && (
+                <>
+                    <Button
+                        label="Paste the text instead"
+                        variant={isAdultGate || canRetry ? 'secondary' : 'primary'}
+                        onPress={onPasteInstead}
+                    />
+                    <Button
+                        label="Open the page"
+                        variant="plain"
+                        onPress={() => openLink(findLink(link)).catch(showFailure)}
+                    />
+                </>
             )}
         </Banner>
     );

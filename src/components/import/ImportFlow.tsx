@@ -92,8 +92,8 @@ export function ImportFlow({ initialSource, shareId }: Props) {
                     failure={failure}
                     onRetry={submit}
                     onAllowAdult={() => request(draft, true)}
-                    onDismiss={edit}
-                    onPasteInstead={isLink ? () => change({ source: 'text' }) : undefined}
+                    link={isLink ? draft.link : null}
+                    onPasteInstead={() => change({ source: 'text' })}
                 />
             ) : (
                 stage.name === 'editing' && <Button label="Preview" onPress={submit} />

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useChoices, type Choice } from '@/hooks/use-choices';
@@ -16,6 +17,9 @@ import { listen } from './listen';
 
 // Two rows stay in view above the current chapter, to show that the list goes on upwards.
 const ROWS_ABOVE_CURRENT = 2;
+const ROWS_IN_VIEW = 15;
+
+const pageOf = (position: number) => Math.floor(position / CHAPTER_PAGE_SIZE);
 
 function choicesFor({ id, storyId, index, url, title }: ChapterSummary): Choice[] {
     const markRead = { label: 'Mark read up to here', run: () => markReadUpTo(database, storyId, index) };
@@ -30,7 +34,7 @@ type SlotProps = { storyId: string; position: number; currentId: string | undefi
 
 /** Each row asks for the page that holds it, so only the pages in view are read. */
 function ChapterSlot({ storyId, position, currentId }: SlotProps) {
-    const page = useChapterPage(storyId, Math.floor(position / CHAPTER_PAGE_SIZE));
+    const page = useChapterPage(storyId, pageOf(position));
     const chapter = page.data?.[position % CHAPTER_PAGE_SIZE];
     const ask = useChoices();
 
@@ -52,12 +56,35 @@ function ChapterSlot({ storyId, position, currentId }: SlotProps) {
     );
 }
 
+/** Listening moves on while the Player covers the list, so coming back shows the new chapter. In view, it holds still. */
+function useFollowWhileCovered(topRow: number) {
+    const list = useRef<FlashListRef<number>>(null);
+    const followedRow = useRef(topRow);
+    const isInView = useIsFocused();
+    useEffect(() => {
+        if (!isInView && topRow !== followedRow.current) {
+            void list.current?.scrollToIndex({ index: topRow });
+        }
+        followedRow.current = topRow;
+    }, [isInView, topRow]);
+    return list;
+}
+
 type Props = { storyId: string; chapterCount: number; current: ResumePoint | null };
 
 export function ChapterList({ storyId, chapterCount, current }: Props) {
-    const [firstInView] = useState(() => Math.max(0, (current?.position ?? 0) - ROWS_ABOVE_CURRENT));
+    const topRow = Math.max(0, (current?.position ?? 0) - ROWS_ABOVE_CURRENT);
+    const [firstInView] = useState(topRow);
+    const list = useFollowWhileCovered(topRow);
+    // The first rows are read before the list is drawn, or it would be laid out twice: as skeletons, then for real.
+    const topPage = useChapterPage(storyId, pageOf(firstInView));
+    const bottomPage = useChapterPage(storyId, pageOf(firstInView + ROWS_IN_VIEW));
+    if ([topPage, bottomPage].some(({ data, error }) => data === undefined && error === null)) {
+        return null;
+    }
     return (
         <FlashList
+            ref={list}
             data={Array.from({ length: chapterCount }, (_, position) => position)}
             initialScrollIndex={firstInView || undefined}
             keyExtractor={String}

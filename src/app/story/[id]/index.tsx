@@ -23,7 +23,7 @@ export default function StoryScreen() {
 
     return (
         <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
-            <Screen title="Story" headerRight={settingsButton}>
+            <Screen title="Story" headerRight={storyQuery.data && settingsButton}>
                 <View className="flex-1">
                     <Loaded query={storyQuery} skeleton={<StoryDetailSkeleton />}>
                         {(story) =>
