@@ -1,13 +1,14 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { get } from 'node:http';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startLauncher } from './launcher';
 import { serveOnLoopback } from './loopback-server';
 
+const LATE_SCRIPT = `/_expo/static/js/web/late-${'0'.repeat(32)}.js`;
 const GBK_BYTES = new Uint8Array([0xb5, 0xda, 0xd2, 0xbb, 0xd5, 0xc2]);
 
 let launcher, allowed, forbidden, webFolder;
@@ -26,6 +27,8 @@ beforeAll(async () => {
     });
     webFolder = mkdtempSync(join(tmpdir(), 'reader-web-'));
     writeFileSync(join(webFolder, 'index.html'), 'the app');
+    mkdirSync(join(webFolder, dirname(LATE_SCRIPT)), { recursive: true });
+    writeFileSync(join(webFolder, LATE_SCRIPT), 'late code');
     launcher = await startLauncher({ webFolder, port: 0, allowedHosts: [allowed.host] });
 });
 
@@ -134,6 +137,14 @@ describe('the launcher', () => {
         expect(screen.headers.get('cross-origin-opener-policy')).toBe('same-origin');
         expect(screen.headers.get('cross-origin-embedder-policy')).toBe('credentialless');
         expect((await fetch(`${launcher.origin}/generated/missing.onnx`)).status).toBe(404);
+    });
+
+    test('has the browser fetch and keep the code that loads late', async () => {
+        const script = await fetch(launcher.origin + LATE_SCRIPT);
+
+        expect((await fetch(launcher.origin)).headers.get('link')).toBe(`<${LATE_SCRIPT}>; rel=prefetch`);
+        expect(await script.text()).toBe('late code');
+        expect(script.headers.get('cache-control')).toContain('immutable');
     });
 
     test('names the cause when its port is taken', async () => {

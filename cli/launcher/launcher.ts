@@ -1,4 +1,3 @@
-import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
 
@@ -8,6 +7,7 @@ import { createSampleSite, listSamples } from '../../sample-site/sample-site';
 import type { SyncServer } from '../../server/sync-server';
 import { serveOnLoopback } from './loopback-server';
 import { createRelay } from './relay';
+import { createWebFiles } from './web-files';
 
 export type LauncherOptions = {
     webFolder: string;
@@ -48,13 +48,7 @@ export async function startLauncher(options: LauncherOptions): Promise<Launcher>
         return (await syncServer).app.fetch(request, bindings);
     });
     app.get('/samples', (context) => context.json(listSamples(sampleSite.origin)));
-    app.get(
-        '/*',
-        serveStatic({ root: webFolder, onFound: (path, context) => context.header('cache-control', cacheRule(path)) }),
-    );
-    // A screen's address has no file of its own, but a missing file must not be answered with the app.
-    app.get('/*', async (context, next) => (/\.\w+$/.test(context.req.path) ? context.notFound() : next()));
-    app.get('/*', serveStatic({ root: webFolder, path: 'index.html' }));
+    app.route('/', createWebFiles(webFolder));
 
     const server = await serveOnLoopback(app.fetch, port).catch(async (error: unknown) => {
         await sampleSite.close();
@@ -68,9 +62,4 @@ export async function startLauncher(options: LauncherOptions): Promise<Launcher>
             await (await syncServer)?.close();
         },
     };
-}
-
-function cacheRule(path: string): string {
-    const isNamedByHash = /[.-][0-9a-f]{32}\./.test(path);
-    return isNamedByHash ? 'max-age=31536000, immutable' : 'no-cache';
 }

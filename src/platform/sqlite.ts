@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteExecuteAsyncResult } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import type { SqlConnection, SqlValue } from '@/storage/sql-connection';
@@ -9,9 +9,25 @@ export async function openLibraryFile(): Promise<SqlConnection> {
     if (Platform.OS !== 'web') {
         await opened.execAsync('PRAGMA journal_mode = WAL');
     }
+
+    // Not runAsync or getAllAsync: after a failure they report that finalising failed, and lose the cause.
+    async function execute<Row, Result>(
+        sql: string,
+        params: SqlValue[],
+        read: (result: SQLiteExecuteAsyncResult<Row>) => Result | Promise<Result>,
+    ): Promise<Result> {
+        const statement = await opened.prepareAsync(sql);
+        try {
+            return await read(await statement.executeAsync<Row>(params));
+        } finally {
+            await statement.finalizeAsync().catch(() => undefined);
+        }
+    }
+
     return {
         exec: (statements) => opened.execAsync(statements),
-        run: (sql, params = []) => opened.runAsync(sql, params),
-        all: <Row>(sql: string, params: SqlValue[] = []) => opened.getAllAsync<Row>(sql, params),
+        run: (sql, params = []) => execute(sql, params, ({ changes }) => ({ changes })),
+        all: <Row>(sql: string, params: SqlValue[] = []) =>
+            execute<Row, Row[]>(sql, params, (rows) => rows.getAllAsync()),
     };
 }
