@@ -45,7 +45,7 @@ export const BEFORE_A_NOUN = wordSet(
 /** Phrases in which those verbs do no harm. */
 export const FIGURES_OF_SPEECH = anyPhrase(
     `burst (?:out|into) (?:laugh\\w+|tears|song|giggles|applause|bloom|cry\\w+), (?:shot|threw|flashed|tossed|darted|cast) (?:\\w+ ){0,2}an? (?:\\w+ )?(?:look|glance|glare|grin|smile|wink),
-    roll\\w* (?:his|her|my|their) eyes, (?:eyes|gaze|mind|thoughts?|heart|pulse|stomach|head|voice|face|jaw|smile|mouth|lips|cheeks|prices?|rumou?rs?|news|silence|night|darkness|rain|snow|light|sunlight|sun|shadows?|leaves|waves?|clock|hair|road|path|river|years?|days?|time) (?:had |was |were )?\\w+,
+    roll\\w* (?:his|her|my|their) eyes, (?:eyes|gaze|words|mind|thoughts?|heart|pulse|stomach|head|voice|face|jaw|smile|mouth|lips|cheeks|prices?|rumou?rs?|news|silence|night|darkness|rain|snow|light|sunlight|sun|shadows?|leaves|waves?|clock|hair|road|path|river|years?|days?|time) (?:had |was |were )?\\w+,
     (?:it|thought|idea|reali[sz]ation|truth|smell|scent) (?:\\w+ly )?(?:hit|struck), (?:struck|strike) (?:a|up a) (?:deal|bargain|match|chord|pose|conversation),
     (?:fell|fall\\w*) (?:asleep|silent|quiet|ill|in love|into (?:step|place|a|silence|bed)), (?:ran|run\\w*) (?:a|the|his|her|my|their) (?:\\w+ )?(?:hand|fingers?|thumb|shop|inn|business|numbers|bath|eyes?), (?:ran|run\\w*) out of,
     (?:caught|catch\\w*) (?:his|her|my|their|a|the) (?:\\w+ )?(?:eye|breath|attention|glimpse|gaze|train|bus|light), caught (?:sight|up), broke (?:the silence|into a (?:grin|smile)|the news|off|bread),

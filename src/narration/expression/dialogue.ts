@@ -42,7 +42,9 @@ export function moodOfLine({ cues, wording, isTagged, length }: Line, around: Su
         return 'speech';
     }
     const support =
-        heat >= 0.25 ? Math.min(0.5, around.heat * 0.5 + around.action * 0.12) + (isExclaimed ? 0.25 : 0) : 0;
+        heat >= 0.25
+            ? Math.min(0.5, around.heat * 0.5 + around.action * 0.12) + (isExclaimed && heat >= 0.4 ? 0.25 : 0)
+            : 0;
     if (cues.heat >= 1 || heat + support >= 0.95) {
         return 'intense';
     }

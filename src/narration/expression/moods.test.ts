@@ -18,6 +18,8 @@ test.each([
     '{n}He whispered, {w}“Come here.”',
     '{S}“Run!” {n}she screamed. {s}“Sorry,” {n}she added calmly.',
     '{n}She thought he was late.',
+    '{n}He lowered his voice.\n{w}“It is under the bed.”',
+    '{s}“Let’s get out of here and eat.”',
     '{t}Well, {n}she thought, {t}that was easy.',
     '{t}“Not again,” {n}he thought.',
     '{n}He cast [Fireball] on the stove.\n{y}[Fireball has reached level 2.]',

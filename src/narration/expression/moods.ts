@@ -2,8 +2,10 @@ import type { TextRange } from '@/models/text-range';
 
 import type { Mood } from '../script';
 import { isAction } from './action';
-import { inheritMood, moodOfLine, moodOfOpenLine, QUIET_SURROUNDINGS, type Surroundings } from './dialogue';
+import { inheritMood, type Line, moodOfLine, moodOfOpenLine, QUIET_SURROUNDINGS, type Surroundings } from './dialogue';
 import type { BlockReading, Passage } from './passages';
+import { plainText } from './ranges';
+import { readCues } from './speech-cues';
 
 export type MoodRange = TextRange & { mood: Mood; intensity: number };
 
@@ -55,6 +57,16 @@ function isQuotedThought(scene: Heard[], passage: Passage): boolean {
     return scene.some((other) => other.passage.kind === 'speech' && other.passage.quotation.style === 'double');
 }
 
+/** A paragraph that ends "He lowered his voice." tags the speech that opens the next. */
+function announcedMood(previous: Heard | undefined, block: BlockReading, line: Line): Mood | null {
+    if (previous?.passage.kind !== 'narration' || previous.passage.isTag || previous.block === block || line.isTagged) {
+        return null;
+    }
+    const told = plainText(previous.block.outline.text, previous.passage);
+    const announces = /\b(?:spoke|speaks|voice)\b|[:,]$/.test(told) && previous.block.outline.quotations.length === 0;
+    return announces ? moodOfLine({ ...line, cues: readCues(told, true) }, QUIET_SURROUNDINGS) : null;
+}
+
 function settleSpeech(scene: Heard[], at: number, decided: (Mood | null)[], around: Surroundings): Mood {
     const { passage, block } = scene[at] ?? {};
     if (passage?.kind !== 'speech' || !block) {
@@ -80,7 +92,7 @@ function settleSpeech(scene: Heard[], at: number, decided: (Mood | null)[], arou
             return mood;
         }
     }
-    return moodOfOpenLine(passage.line, around);
+    return announcedMood(scene[at - 1], block, passage.line) ?? moodOfOpenLine(passage.line, around);
 }
 
 /** The moods of `block`. `before` and `after` are the blocks next to it in the same scene, in reading order. */

@@ -25,7 +25,7 @@ const LOUD = anyPhrase(`
 `);
 const HUSHED = anyPhrase(`
     under ${OWN} breath, (?:lower|dropp?)(?:ed|ing|s) ${OWN} (?:voice|tone), voice (?:\\w+ )?(?:dropp?(?:ed|ing|s)|lowered|down|sank), (?:kept|keeping|pitched|pitching) ${OWN} voice \\w+,
-    (?:barely|scarcely|hardly|almost in) ?(?:audibl[ey]|a sound|above a \\w+|moving ${OWN} lips|a breath), hushed, undertone, sotto voce, in a (?:low|small|tiny) voice,
+    (?:barely|scarcely|hardly|almost in) ?(?:audibl[ey]|a sound|above a \\w+|moving ${OWN} lips|a breath), hushed, undertone, sotto voce, in a (?:low|small|tiny) voice, voice (?:was )?so (?:low|small|soft|quiet|faint),
     (?:in|into|against|to|by|at|beside) (?:${OWN}|\\w+'s) ear, (?:so|that) only \\w+(?: \\w+)? (?:could|would) hear, too (?:low|quiet\\w*|soft\\w*) (?:for|to), so (?:quietly|softly|low) (?:that|he|she|i|they),
     (?:corner|side) of ${OWN} mouth, behind ${OWN} (?:hand|fan), finger to ${OWN} lips, lips barely mov\\w+, so as not to (?:wake|be heard), conspiratorially, inaudibly, very (?:quietly|softly)
 `);

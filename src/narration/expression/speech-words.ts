@@ -19,7 +19,7 @@ const HARM =
 const FIERCE = anyPhrase(
     `
     ${WILL} (?:\\w+ )?${HARM}, you(?:'ll| will| shall|'re going to| are going to) (?:all )?(?:die|pay|regret|suffer|burn|hang|beg|rot), how dare, you dare, (?:don't|do not) you (?:dare|ever),
-    court(?:ing)? death, (?:i )?hate you, never forgive, (?:damn|curse|fuck|screw) you, go to hell, shut (?:up|your), get (?:out|away from|your hands off|off me), (?:don't|do not) touch (?:me|her|him),
+    court(?:ing)? death, (?:i )?hate you, never forgive, (?:damn|curse|fuck|screw) you, go to hell, (?<!(?:could|to|would) )shut (?:up|your), (?<![a-z'] )get (?:out|away from), get (?:your hands off|off me), (?:don't|do not) touch (?:me|her|him),
     you (?:\\w+ )?(?:killed|murdered|poisoned|stabbed|cheated|deceived|framed|betrayed|lied|abandoned|butchered|ruined|destroyed|used me|left (?:me|us|him|her)|let (?:him|her|them) die),
     you (?:\\w+ ){0,2}(?:bastard|bitch|coward|traitor|monster|murderer|liar|scum|filth|trash|wretch|worm|swine|snake)s?, (?:all )?(?:your|my) fault,
     (?:don't|do not) (?:want to )?(?:die|leave me|hurt (?:me|her|him|them)|kill), (?:we're|i'm|he's|she's) (?:all )?(?:going to|gonna) die, (?:i'm )?begging you, i beg you, spare (?:me|him|her|them|my),

@@ -71,7 +71,11 @@ export function startsParagraph(text: string, offset: number): boolean {
     const lines = [...wide.before.slice(-LINES_COMPARED), ...wide.after.slice(0, LINES_COMPARED)].map(trim);
     const width = wrapWidth(lines);
     if (width === 0) {
-        const isLongAndOpen = line.length >= 60 && !CLOSED.test(line) && !LABELLED.test(line) && !LABELLED.test(next);
+        const isLongAndOpen =
+            line.length >= 60 &&
+            !CLOSED.test(line) &&
+            !LABELLED.test(next) &&
+            (!LABELLED.test(line) || (CLOSED.test(next) && next.length < NARROWEST_WRAP));
         return !(isLongAndOpen && /\p{Ll} \p{Ll}+ \p{Ll}/u.test(line));
     }
     const nextWordFitted = line.length + 1 + (next.split(' ')[0]?.length ?? 0) <= width;
