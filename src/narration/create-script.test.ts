@@ -45,7 +45,7 @@ test('for any text, sentences and words are in order and each sentence says some
             reached = end;
         }
     });
-    fc.assert(property, { seed: 5, numRuns: Number(process.env.RUNS ?? 400) });
+    fc.assert(property, { seed: 5, numRuns: 400 });
 });
 
 test('every letter and digit is in a sentence, where the text has no notes, faces or dividers', () => {
@@ -58,7 +58,7 @@ test('every letter and digit is in a sentence, where the text has no notes, face
         );
         expect(missed.map(([letter]) => letter)).toEqual([]);
     });
-    fc.assert(property, { seed: 5, numRuns: Number(process.env.RUNS ?? 300) });
+    fc.assert(property, { seed: 5, numRuns: 300 });
 });
 
 describe.each([
