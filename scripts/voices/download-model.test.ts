@@ -81,5 +81,6 @@ test("a file in the user's own folder is checked, and never changed", async () =
     onTestFinished(() => void vi.unstubAllEnvs());
 
     await expect(loadStockModel('john', folder)).rejects.toThrow('is not the published model');
+    await expect(loadStockModel('kristin', folder)).rejects.toThrow('has no en_US-kristin-medium.onnx');
     expect(readFileSync(file, 'utf8')).toBe('another model');
 });

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, readFile, rm, stat } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { clearTimeout, setTimeout } from 'node:timers';
@@ -104,9 +104,13 @@ export async function loadStockModel(id: ModelId, cacheFolder: string): Promise<
     if (!process.env.READER_VOICES_DIR) {
         return downloadModel(source, `Downloading the voice ${id}`);
     }
+    const name = basename(source.file);
+    if (!existsSync(source.file)) {
+        throw new Error(`the folder in READER_VOICES_DIR has no ${name}`);
+    }
     const bytes = await readFile(source.file);
     if (!hasHash(bytes, source.sha256)) {
-        throw new Error(`${source.file} is not the published model: its SHA-256 differs`);
+        throw new Error(`${name} in READER_VOICES_DIR is not the published model: its SHA-256 differs`);
     }
     return bytes;
 }
