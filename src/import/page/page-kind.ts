@@ -26,6 +26,11 @@ function isTitledAsChapter({ title }: Page): boolean {
     return findChapterLabel(title) !== null && !/latest|最新|\d ?- ?\d/i.test(title);
 }
 
+/** A link that says in words that it leads to the next or previous chapter. */
+export function leadsToChapter({ unit, score }: Neighbour): boolean {
+    return unit === 'chapter' && score >= 7;
+}
+
 /** Whether the page is a chapter among others: it links to one, is in its own list, or a site rule knows its text. */
 export function isInSerial(page: Page, { list, around }: Findings): boolean {
     return page.hinted.length > 0 || list.current !== undefined || around.some(({ unit }) => unit === 'chapter');
@@ -46,8 +51,11 @@ function isLandingPage(page: Page, { story, words, around, storyLinks }: Finding
 export function isContentsPage(page: Page, findings: Findings): boolean {
     const { list, around, words } = findings;
     const { chapters, isAside } = list;
-    const leadsToChapter = around.some(({ unit, score }) => unit === 'chapter' && score >= 7);
-    if ((page.hinted.length > 0 && words > 0) || (words > STRAY_WORDS && (list.current || leadsToChapter))) {
+
+    if (
+        (page.hinted.length > 0 && words > 0) ||
+        (words > STRAY_WORDS && (list.current || around.some(leadsToChapter)))
+    ) {
         return false;
     }
     const folder = folderOf(page.url);

@@ -110,7 +110,7 @@ function outline({ children }) {
 
 test('builds the same tree as htmlparser2 does with its own tokenizer', () => {
     fc.assert(
-        fc.property(markup, (source) => outline(parseHtml(source)) === outline(parseDocument(source))),
+        fc.property(markup, (source) => outline(parseHtml(source).document) === outline(parseDocument(source))),
         { seed: 1, numRuns: 500 },
     );
 });

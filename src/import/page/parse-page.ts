@@ -1,12 +1,12 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import type { Document } from 'domhandler';
+
 import sniffEncoding from 'html-encoding-sniffer';
 
-import { parseHtml } from './html/parse-html';
+import { type ParsedHtml, parseHtml } from './html/parse-html';
 import { checkByteSize } from './limits';
 import type { PageResponse } from './page-reading';
 
-export type ParsedPage = { url: string; status: number; html: string; document: Document };
+export type ParsedPage = ParsedHtml & { url: string; status: number; html: string };
 
 export function parsePage({ url, bytes, contentType, status = 200 }: PageResponse): ParsedPage {
     checkByteSize(bytes.length, 'page');
@@ -15,5 +15,5 @@ export function parsePage({ url, bytes, contentType, status = 200 }: PageRespons
         bytes,
         sniffEncoding(bytes, { transportLayerEncodingLabel, defaultEncoding: 'utf-8' }),
     );
-    return { url, status, html, document: parseHtml(html) };
+    return { url, status, html, ...parseHtml(html) };
 }

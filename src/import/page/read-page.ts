@@ -14,7 +14,7 @@ import { findNeighbours } from './links/neighbours';
 import { nextListPage } from './links/paging';
 import { findStoryLinks } from './links/story-links';
 import { hintedText, openPage, type Page } from './page';
-import { isContentsPage, isStrayText } from './page-kind';
+import { isContentsPage, isStrayText, leadsToChapter } from './page-kind';
 import type { ListedChapter, PageHints, PageReading } from './page-reading';
 import type { ParsedPage } from './parse-page';
 import { findEmbeddedStory } from './story/embedded-story';
@@ -56,13 +56,15 @@ export function readPage(parsed: ParsedPage, hints: PageHints = {}): PageReading
     const page = openPage(parsed, hints);
     const stretches = findStretches(page);
     const [story] = stretches;
-    const list = findChapterList(page);
+    const neighbours = findNeighbours(page, story);
+    const around = [...neighbours.next, ...neighbours.previous];
+    const hasPassage = story !== undefined && story.endLine - story.firstLine > 5;
+    const list = findChapterList(page, hasPassage && around.some(leadsToChapter));
 
     const serialTitle = findStoryTitle(page, 'chapter');
     const chapterTitle =
         hintedText(page, 'chapterTitle') ?? findChapterTitle(page, story, serialTitle, list.current?.title);
-    const neighbours = findNeighbours(page, story);
-    const around = [...neighbours.next, ...neighbours.previous];
+
     // In a whole book, the first heading is no repeated title: it opens chapter 1.
     const mayBeBook = around.length === 0 && !list.current && lengthOf(page.layout.lines) > SHORTEST_BOOK;
     const clean = readText(page, stretches, { chapterTitle: mayBeBook ? null : chapterTitle, storyTitle: serialTitle });

@@ -1,9 +1,8 @@
 import { compile } from 'css-select';
 import type { AnyNode, Element, ParentNode } from 'domhandler';
 
-import type { ParsedPage } from './parse-page';
+import type { ParsedHtml } from './html/parse-html';
 
-type Source = Pick<ParsedPage, 'html' | 'document'>;
 type Query = { matches(element: Element): boolean; names: string[] };
 
 const queries = new Map<string, Query>();
@@ -31,9 +30,9 @@ function collectElements(parent: ParentNode, elements: Element[]): Element[] {
 }
 
 /** The elements that match, in document order. A selector whose names are nowhere in the source costs no walk. */
-export function select({ html, document }: Source, selector: string): Element[] {
+export function select({ attributeText, document }: ParsedHtml, selector: string): Element[] {
     const { matches, names } = queryFor(selector);
-    if (!names.every((name) => html.includes(name))) {
+    if (!names.every((name) => attributeText.includes(name))) {
         return [];
     }
     const elements = elementsByDocument.get(document) ?? collectElements(document, []);
@@ -42,7 +41,7 @@ export function select({ html, document }: Source, selector: string): Element[] 
 }
 
 /** All matches of the first selector that has any. */
-export function selectFirstOf(source: Source, selectors: string[] = []): Element[] {
+export function selectFirstOf(source: ParsedHtml, selectors: string[] = []): Element[] {
     for (const selector of selectors) {
         const found = select(source, selector);
         if (found.length > 0) {

@@ -7,6 +7,12 @@ import { createTreeBuilder } from './tree-builder';
 
 type Attributes = Record<string, string>;
 
+export type ParsedHtml = {
+    document: Document;
+    /** Every tag's attributes as written, each wording once: a short text in which to look for a class or an id. */
+    attributeText: string;
+};
+
 const ATTRIBUTE = /([^\s/=]+)(?:\s*=\s*(?:"([^"]*)"|'([^']*)'|(\S*)))?/g;
 
 function parseAttributes(source: string): Attributes {
@@ -20,7 +26,7 @@ function parseAttributes(source: string): Attributes {
 }
 
 /** Elements that are written with the same attributes share one object, so the tree must not be changed. */
-export function parseHtml(html: string): Document {
+export function parseHtml(html: string): ParsedHtml {
     const known = new Map<string, Attributes>();
     let source = '';
 
@@ -37,5 +43,5 @@ export function parseHtml(html: string): Document {
     const { document, handler } = createTreeBuilder(currentAttributes);
     const Tokenizer = createTagScanner((attributes) => (source = attributes));
     new Parser(handler, { Tokenizer, detachStrings: false }).end(html);
-    return document;
+    return { document, attributeText: [...known.keys()].join('\n') };
 }

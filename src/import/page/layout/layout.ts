@@ -58,8 +58,12 @@ export function rangeSums(values: number[]): (first: number, end: number) => num
 
 /** A value for each box that is worked out once, from its parent's. */
 export function inherited<Value>(atRoot: Value, derive: (box: Box, outer: Value) => Value): (box: Box) => Value {
-    const known = new WeakMap<Box, Value>();
+    const known = new Map<Box, Value>();
     return function valueOf(box: Box): Value {
+        // Most boxes are single paragraphs, which are not worth remembering.
+        if (box.children.length === 0 && box.parent) {
+            return derive(box, valueOf(box.parent));
+        }
         let value = known.get(box);
         if (value === undefined) {
             value = box.parent ? derive(box, valueOf(box.parent)) : atRoot;

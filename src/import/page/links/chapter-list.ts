@@ -42,7 +42,13 @@ export function listsWholeStory({ source, current, chapters }: FoundList): boole
     );
 }
 
-export function findChapterList(page: Page): FoundList {
+function linksToItself({ url, layout }: Page): boolean {
+    const lastName = /[^/]*$/.exec(placeOf(url))![0];
+    return layout.links.some(({ href }) => href.includes(lastName));
+}
+
+/** `isChapter` spares the search of plain links on a page that cannot be in such a list. */
+export function findChapterList(page: Page, isChapter: boolean): FoundList {
     const found = (listed: ListedChapter[], more: Partial<FoundList> = {}): FoundList => ({
         ...inReadingOrder(listed),
         source: 'data',
@@ -59,7 +65,7 @@ export function findChapterList(page: Page): FoundList {
     if (menu?.current) {
         return found(menu.listed, { current: menu.current });
     }
-    const links = findLinkList(page);
+    const links = isChapter && !linksToItself(page) ? null : findLinkList(page);
     const [longest = []] = [findJsonList(page), menu?.listed ?? []].sort((a, b) => b.length - a.length);
     if (links && links.listed.length > longest.length) {
         return found(links.listed, { source: 'links', isAside: links.isAside });

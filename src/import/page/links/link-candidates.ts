@@ -1,13 +1,20 @@
 import { findChapterLabel, looksLikeChapter } from '../../text/chapter-number';
 import { folderOf, isSameSite, leadsUp, pathOf, placeOf, resolveUrl } from '../addresses';
 import { namesOf } from '../dom';
-import { inherited, type PageLink } from '../layout/layout';
+import { type Box, inherited, type PageLink } from '../layout/layout';
 import { nameWords } from '../layout/zones';
 import type { Page } from '../page';
 import { LINK_WORDS, linkWords } from './link-words';
 
 /** A link that could be a chapter's. `signs` counts the reasons to think so, and `isBelow` is one of them. */
-export type Candidate = { link: PageLink; url: string; place: string; signs: number; isBelow: boolean };
+export type Candidate = {
+    link: PageLink;
+    url: string;
+    place: string;
+    signs: number;
+    isBelow: boolean;
+    isInMenu: boolean;
+};
 
 const LIST_NAME =
     / (?:toc|chapters?|chapter ?list|list ?chapter|episodes?|eplist\w*|threadmarks?|catalog\w*|volume|mulu|sublist) /;
@@ -24,15 +31,11 @@ const NOT_A_CHAPTER = new RegExp(
 const PAGER_LINK = /[?&](?:page|p|toc)=\d{1,3}$|\/page[-/]\d+\/?$/;
 const BUTTONS = [LINK_WORDS.next, LINK_WORDS.previous, LINK_WORDS.first, LINK_WORDS.last, LINK_WORDS.contents];
 
-export const isInMenu = inherited(
-    false,
-    ({ zone, element }, outer) => outer || zone === 'furniture' || element?.name === 'aside',
-);
-const isAside = inherited(false, ({ zone }, outer) => outer || zone === 'comments' || zone === 'note');
-const isInList = inherited(false, ({ element }, outer) => {
+function isNamedAsList({ element }: Box): boolean {
     const names = element?.name === 'body' ? '' : namesOf(element!);
-    return outer || (names !== '' && LIST_NAME.test(nameWords(names)) && !/content\b|text|body|nav/i.test(names));
-});
+    const mayBeList = /toc|chap|ep|thread|cat|vol|mulu|list/i.test(names) && !/content\b|text|body|nav/i.test(names);
+    return mayBeList && LIST_NAME.test(nameWords(names));
+}
 
 /** One entry for each of the page's links, null where it cannot be a chapter's. */
 export function findCandidates(page: Page): (Candidate | null)[] {
@@ -40,6 +43,13 @@ export function findCandidates(page: Page): (Candidate | null)[] {
     const folder = folderOf(page.url);
     const origin = /^[^/]*\/\/[^/]*/.exec(page.base)?.[0] ?? '';
     const titleSaysContents = page.title.split(/ [|–—-] /).some((part) => LINK_WORDS.contents.test(linkWords(part)));
+
+    const isInMenu = inherited(
+        false,
+        ({ zone, element }, outer) => outer || zone === 'furniture' || element?.name === 'aside',
+    );
+    const isAside = inherited(false, ({ zone }, outer) => outer || zone === 'comments' || zone === 'note');
+    const isInList = inherited(false, (box, outer) => outer || isNamedAsList(box));
 
     return links.map((link) => {
         const { href, text, box, line } = link;
@@ -67,6 +77,6 @@ export function findCandidates(page: Page): (Candidate | null)[] {
         const isButton = words !== '' && BUTTONS.some((button) => button.test(words));
         return isButton || (path.length < folder.length + 5 && leadsUp(url, page.url))
             ? null
-            : { link, url, place: placeOf(url), signs, isBelow };
+            : { link, url, place: placeOf(url), signs, isBelow, isInMenu: isInMenu(box) };
     });
 }

@@ -3,7 +3,7 @@ import { namesOf } from '../dom';
 import { type Box, inherited, type Layout, type Line, rangeSums } from '../layout/layout';
 import type { Page } from '../page';
 import type { ListedChapter } from '../page-reading';
-import { type Candidate, findCandidates, isInMenu } from './link-candidates';
+import { type Candidate, findCandidates } from './link-candidates';
 import { listedOnce } from './list-order';
 import { listedChapter } from './listed-link';
 
@@ -37,10 +37,7 @@ function bestBox({ boxes }: Layout, candidates: (Candidate | null)[]): Box | nul
             if (!candidate?.signs) {
                 return candidate ? -0.5 : -0.15;
             }
-            return (
-                (candidate.signs / Math.sqrt(timesListed.get(candidate.place)!)) *
-                (isInMenu(candidate.link.box) ? 0.3 : 1)
-            );
+            return (candidate.signs / Math.sqrt(timesListed.get(candidate.place)!)) * (candidate.isInMenu ? 0.3 : 1);
         }),
     );
     let best: Box | null = null;
@@ -116,6 +113,6 @@ export function findLinkList(page: Page): { listed: ListedChapter[]; isAside: bo
     const listed = (isFewLatest && settled.length > 1 ? settled : entries).map(({ link, url }) =>
         listedChapter(link.element, link.text, url),
     );
-    const isAside = (isFewLatest && settled.length === 0) || entries.every(({ link }) => isInMenu(link.box));
+    const isAside = (isFewLatest && settled.length === 0) || entries.every(({ isInMenu }) => isInMenu);
     return { listed: listedOnce(listed), isAside };
 }

@@ -23,7 +23,7 @@ export function findStoryLinks(page: Page, storyTitle: string | null): StoryLink
         }
     };
     for (const { href, text } of page.layout.links) {
-        const words = text.length < 40 ? linkWords(text) : '';
+        const words = text && text.length < 40 ? linkWords(text) : '';
         if (LINK_WORDS.contents.test(words) && !/chapter[-/]\d/.test(href)) {
             offer(href, 4);
         } else if (LINK_WORDS.first.test(words)) {

@@ -28,6 +28,6 @@ export function readStory(layout: Layout, stretches: Stretch[], titles: Titles):
 
 /** The same for markup that is all story. */
 export function readBody(html: string, titles: Titles): CleanText {
-    const layout = layOut(parseHtml(html), html);
+    const layout = layOut(parseHtml(html).document, html);
     return readStory(layout, [wholeBox(layout.root)], titles);
 }
