@@ -151,6 +151,18 @@ test('a site that serves its last chapter under every later number ends there', 
     expect(await app.check(storyId)).toBe(0);
 });
 
+test('"coming soon" is no chapter, and the chapter that takes its place is found', async () => {
+    const chapters = serialChapters(1, 4);
+    chapters[3].html =
+        '<p>This one is still being written, so please check back on Friday, when it will be here for everyone to read at last.</p>';
+    const app = testImporter(plainSerial(chapters, BOTH_WAYS));
+    const { storyId } = await app.importLink('/tale/chapter-1');
+    expect(await app.marks(storyId)).toEqual([1, 2, 3]);
+
+    delete chapters[3].html;
+    expect(await app.check(storyId)).toBe(1);
+});
+
 test('a locked chapter keeps its place, and its teaser is never saved', async () => {
     const chapters = serialChapters(1, 7);
     const teaser = `${proseOf('teaser', 2)}<p>This chapter is locked. Unlock this chapter for 5 coins.</p>`;

@@ -1,6 +1,6 @@
 import type { PageRequest } from '../fetch/page-transport';
 import type { ImportError } from '../import-error';
-import { parentFolderOf, isBeneath } from '../links/folders';
+import { isBeneath, parentFolderOf } from '../links/folders';
 import { isSamePage, sourceKeyOf } from '../links/source-key';
 import type { RuledPage } from '../sites/read-with-rules';
 import { firstListPage } from './address-numbers';
@@ -34,11 +34,7 @@ function keyOf({ url, form }: PageRequest): string {
     return JSON.stringify([sourceKeyOf(url), form]);
 }
 
-/** Finds the first page of the chapter list, from any page of a story. */
-export async function findList(start: RuledPage, { reader, errand }: Visit): Promise<ListSearch> {
-    if (start.reading.kind === 'single-page') {
-        return { listPage: start, passed: [start], requests: 0 };
-    }
+async function searchForList(start: RuledPage, { reader, errand }: Visit): Promise<ListSearch> {
     const tried = new Set([keyOf({ url: start.url })]);
     const passed: RuledPage[] = [];
     let listPage: RuledPage | null = null;
@@ -82,4 +78,17 @@ export async function findList(start: RuledPage, { reader, errand }: Visit): Pro
         }
     }
     return { listPage, passed, requests, failure };
+}
+
+/** Finds the first page of the chapter list, from any page of a story. A book on one page is its own list. */
+export async function findList(start: RuledPage, visit: Visit): Promise<ListSearch> {
+    if (start.reading.kind !== 'single-page') {
+        return searchForList(start, visit);
+    }
+    // A very long chapter of a serial is not a book, even if it links only to the contents.
+    const search = numberInTitle(start.reading.chapterTitle ?? '') === null ? null : await searchForList(start, visit);
+    const listed = search?.listPage?.reading.chapters.find(({ url }) => isSamePage(url, start.url));
+    return search && listed && numberInTitle(listed.title) !== null
+        ? search
+        : { listPage: start, passed: [start], requests: 0 };
 }

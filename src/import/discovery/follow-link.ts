@@ -7,6 +7,9 @@ import { hasKind, orNull, RefusedPage } from './refusal';
 import type { ChapterLinks } from './site-reader';
 
 const MOST_SKIPPED_PAGES = 4;
+const LONGEST_PLACEHOLDER_WORDS = 80;
+const PLACEHOLDER =
+    /coming soon|check back|caught up|stay tuned|no more chapters|not (?:yet )?(?:out|available|released|published|posted|written)/i;
 
 export type Direction = 'next' | 'previous';
 
@@ -30,6 +33,11 @@ export async function linksAt(url: string, visit: Visit): Promise<ChapterLinks> 
 function wrapsAround(earlier: string, later: string): boolean {
     const [from = 0, to = 0] = differingNumber(earlier, later)?.values ?? [];
     return to <= 1 && from > to;
+}
+
+/** What a site shows where the next chapter will be. */
+function isPlaceholder({ title, text, next }: ReadChapter): boolean {
+    return !next && text.wordCount < LONGEST_PLACEHOLDER_WORDS && PLACEHOLDER.test(`${title} ${text.text}`);
 }
 
 /** Whether a chapter that the list leaves out is plainly the one after `before`, and not a sequel or a blog post. */
@@ -69,6 +77,9 @@ export async function followLink(
         }
         try {
             const chapter = await (direction === 'next' ? readChapter : readFromFirstPage)(url, visit);
+            if (isPlaceholder(chapter)) {
+                break;
+            }
             knownKey = findKnown(chapter.url);
             if (knownKey || !chapter.isAside) {
                 return knownKey ? { locked, knownKey } : { locked, chapter };

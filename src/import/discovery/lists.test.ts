@@ -254,8 +254,17 @@ test('a book on one page is split, in one request', async () => {
     expect(await app.check(storyId)).toBe(0);
 });
 
+test('a very long chapter of a serial is not split', async () => {
+    const chapters = serialChapters(1, 3);
+    chapters[1].html = proseOf(2, 600);
+    const app = testImporter(plainSerial(chapters, { links: ['contents'] }));
+    const { storyId } = await app.importLink('/tale/chapter-2');
+
+    expect(await app.marks(storyId)).toEqual([1, 2, 3]);
+});
+
 test('a list of more than 20,000 chapters is refused', async () => {
-    const app = testImporter(plainSerial(serialChapters(1, 20_001)));
+    const app = testImporter(plainSerial(serialChapters(1, 20_100), { perPage: 50 }));
 
     await expect(app.importer.previewLink(`${SITE}/tale/`)).rejects.toThrow('more than 20,000 chapters');
 });

@@ -17,7 +17,9 @@ function findLinked(start: RuledPage, list: ChapterList): { chapter: Entry; inde
     const here = entryOfPage(start);
     const index = findEntry(list.entries, here, list.isComplete && holdsText(start));
     if (index >= 0) {
-        return { chapter: { ...list.entries[index]!, text: holdsText(start) ? here.text : undefined }, index };
+        const entry = list.entries[index]!;
+        const text = holdsText(start) && isSamePage(entry.url, here.url) ? here.text : undefined;
+        return { chapter: { ...entry, text }, index };
     }
     const isOnUnreadPage = !list.isComplete && parentFolderOf(start.url) === parentFolderOf(list.entries[0]!.url);
     const looksLikeChapter = !mayBeBlurb(start) || isOnUnreadPage || identifyChapter(start.page.url) !== null;
@@ -48,6 +50,12 @@ function startsMidStory(first: RuledPage, listPage: RuledPage, list: ChapterList
     const isElsewhere = (url: string) =>
         !isSamePage(url, listPage.url) && findEntry(list.entries, toEntry('', url)) < 0;
     return !listPage.rule?.isListWhole && isSuspect && previous !== null && isElsewhere(previous);
+}
+
+/** Where later checks begin. A list that is on every chapter's page is read from the first. */
+function sourceUrlOf(start: RuledPage, listPage: RuledPage, { entries }: ChapterList): string {
+    const byRule = listPage.rule?.storyUrl?.(listPage.page) ?? start.rule?.storyUrl?.(start.page);
+    return byRule ?? (listPage.reading.kind === 'chapter' ? entries[0]!.url : listPage.url);
 }
 
 /** Opens a story from its list. `budget` requests may go to further pages of the list, besides the one for chapter 1. */
@@ -93,23 +101,15 @@ export async function openList(
     const isAllListed = list.isComplete && firstGap < 0;
     const isUnlisted = linked?.index === -1;
     const sample = first.opened ?? start;
+    const indexByTitle = linked && !isAllListed ? (numberInTitle(linked.chapter.title) ?? 0) - 1 : 0;
     return {
-        sourceUrl:
-            listPage.rule?.storyUrl?.(listPage.page) ??
-            start.rule?.storyUrl?.(start.page) ??
-            (listPage.reading.kind === 'chapter' ? entries[0]!.url : listPage.url),
+        sourceUrl: sourceUrlOf(start, listPage, list),
         excerpt: excerptOf((chapters[0]?.text ?? sample.reading.content).text),
         chapters,
         linked: linked && {
             chapter: linked.chapter,
             index: isPlaced ? linked.index : null,
-            leastIndex: isPlaced
-                ? linked.index
-                : Math.max(
-                      chapters.length,
-                      linked.index,
-                      isAllListed ? 0 : (numberInTitle(linked.chapter.title) ?? 0) - 1,
-                  ),
+            leastIndex: isPlaced ? linked.index : Math.max(chapters.length, linked.index, indexByTitle),
             isAsked: true,
         },
         count: entries.length + (isUnlisted ? 1 : 0),

@@ -7,7 +7,7 @@ import { isSamePage, partIndexOf, sourceKeyOf, withoutFragment } from '../links/
 import type { RuledPage } from '../sites/read-with-rules';
 import { joinContents } from '../text/join-contents';
 import { numberInTitle } from './entry';
-import { RefusedPage } from './refusal';
+import { hasKind, RefusedPage } from './refusal';
 import type { ChapterLinks, SiteReader } from './site-reader';
 
 const MOST_PAGES = 200;
@@ -54,7 +54,13 @@ export function wholeTextOf(opened: RuledPage): ChapterText | undefined {
 export async function openChapter(url: string, { reader, errand }: Visit): Promise<RuledPage> {
     const openText = (rule = reader.ruleFor(new URL(url))) => {
         const request = rule?.textRequest?.(new URL(url));
-        return request && reader.open(request, errand, rule);
+        // Text copied from a site carries its markup to others, which have no such endpoint.
+        return (
+            request &&
+            reader
+                .open(request, errand, rule)
+                .catch((error: unknown) => (hasKind(error, 'not-found') ? undefined : Promise.reject(error)))
+        );
     };
     let opened = await openText();
     if (!opened) {

@@ -14,6 +14,9 @@ import { type Job, StoryDeleted } from './job';
 
 type Run = { stopper: AbortController; finished: Promise<void>; reader?: SiteReader; isWantedAgain?: boolean };
 
+type OpenJob = { job: Job; sourceUrl: string | null };
+type CheckOptions = { reader?: SiteReader; signal?: AbortSignal; isAsked: boolean };
+
 export type StoryJobs = ReturnType<typeof createStoryJobs>;
 
 /** Runs at most one job for each story. */
@@ -21,7 +24,7 @@ export function createStoryJobs(db: Database, network: Network, status: Download
     const runs = new Map<string, Run>();
     const checks = new Map<string, Promise<number>>();
 
-    async function openJob(storyId: string, run: Run): Promise<{ job: Job; sourceUrl: string | null }> {
+    async function openJob(storyId: string, run: Run): Promise<OpenJob> {
         const story = await getStory(db, storyId);
         if (!story) {
             throw new StoryDeleted();
@@ -39,11 +42,11 @@ export function createStoryJobs(db: Database, network: Network, status: Download
         return hasKind(error, 'offline') ? { phase: 'offline' } : { phase: 'resting', fault: errorMessage(error) };
     }
 
-    /** Takes over from the story's running job. `first` runs before the plan, and settles whatever happens. */
+    /** Takes over from the story's running job. `first` runs before the plan, and is called even if the job cannot open. */
     function start(
         storyId: string,
         reader?: SiteReader,
-        first?: (opening: ReturnType<typeof openJob>) => Promise<unknown>,
+        first?: (opening: Promise<OpenJob>) => Promise<unknown>,
     ): void {
         const previous = runs.get(storyId);
         previous?.stopper.abort();
@@ -72,34 +75,33 @@ export function createStoryJobs(db: Database, network: Network, status: Download
         }
     }
 
-    function check(
-        storyId: string,
-        { reader, signal, isAsked }: { reader?: SiteReader; signal?: AbortSignal; isAsked: boolean },
-    ): Promise<number> {
-        const checking =
-            checks.get(storyId) ??
-            new Promise<number>((resolve, reject) => {
-                const run = async ({ job, sourceUrl }: { job: Job; sourceUrl: string | null }) => {
-                    if (!sourceUrl) {
-                        throw new ImportError('invalid-url', 'A pasted story has no site to check.');
-                    }
-                    const errand = { ...job.visit.errand, waiter: isAsked ? 'listener' : 'queue' } as const;
-                    return checkStory({ ...job, visit: { ...job.visit, errand } }, sourceUrl);
-                };
-                const stopCheck = () => void stop(storyId);
-                signal?.addEventListener('abort', stopCheck);
-                start(storyId, reader, (opening) =>
-                    opening
-                        .then(run)
-                        .finally(() => {
-                            checks.delete(storyId);
-                            signal?.removeEventListener('abort', stopCheck);
-                        })
-                        .then(resolve, reject),
-                );
+    async function runCheck(opening: Promise<OpenJob>, { signal, isAsked }: CheckOptions): Promise<number> {
+        const { job, sourceUrl } = await opening;
+        if (!sourceUrl) {
+            throw new ImportError('invalid-url', 'A pasted story has no site to check.');
+        }
+        const errand = { ...job.visit.errand, waiter: isAsked ? 'listener' : 'queue' } as const;
+        const stopCheck = () => void stop(job.storyId);
+        signal?.addEventListener('abort', stopCheck);
+        try {
+            return await checkStory({ ...job, visit: { ...job.visit, errand } }, sourceUrl);
+        } finally {
+            signal?.removeEventListener('abort', stopCheck);
+        }
+    }
+
+    /** Settles when the check ends, while the job goes on to download what it found. A second caller joins the first. */
+    function check(storyId: string, options: CheckOptions): Promise<number> {
+        if (!checks.has(storyId)) {
+            const checking = new Promise<number>((resolve, reject) => {
+                start(storyId, options.reader, (opening) => runCheck(opening, options).then(resolve, reject));
             });
-        checks.set(storyId, checking);
-        return checking;
+            checks.set(
+                storyId,
+                checking.finally(() => checks.delete(storyId)),
+            );
+        }
+        return checks.get(storyId)!;
     }
 
     async function stop(storyId: string): Promise<void> {

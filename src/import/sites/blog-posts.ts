@@ -9,8 +9,10 @@ export const BLOG_NOTICE =
  * A theme's links lead to the neighbouring posts, which need not be chapters. So where the author has written
  * links into the post, only those count: a chapter with a previous link and no next link is the last.
  */
-export function preferWrittenLinks(page: SitePage, body: string): Partial<PageReading> | undefined {
-    const links = page.all(`:is(${body}) a[href]:not([rel=next], [rel=prev], nav a)`);
+export function preferWrittenLinks(page: SitePage, bodies: string[]): Partial<PageReading> | undefined {
+    const links = bodies
+        .flatMap((body) => page.all(`${body} a[href]`))
+        .filter(({ attribs }) => !/next|prev/.test(attribs.rel ?? ''));
     const find = (label: RegExp) => page.resolve(links.find((link) => label.test(textOf(link)))?.attribs.href) ?? null;
     const nextUrl = find(/^\W*next(?: chapter)?\W*$/i);
     const previousUrl = find(/^\W*(?:prev(?:ious)?(?: chapter)?|last chapter)\W*$/i);

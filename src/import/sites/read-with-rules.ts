@@ -13,7 +13,7 @@ type Context = { rule?: SiteRule; allowAdult?: boolean };
 export function applyRules(response: PageResponse, context: Context = {}): RuledPage {
     const parsed = parsePage(response);
     const page = toSitePage(parsed, context.allowAdult ?? false);
-    const rule = ruleForHost(page.url) ?? context.rule ?? ruleForMarkup(page.html);
+    const rule = ruleForHost(page.url) ?? context.rule ?? ruleForMarkup(page);
     const reading = readPage(parsed, typeof rule?.hints === 'function' ? rule.hints(page) : rule?.hints);
     return { url: response.url, reading: { ...reading, ...rule?.refine?.(reading, page) }, rule, page };
 }

@@ -1,27 +1,27 @@
-import { selectAll, selectOne } from 'css-select';
-import type { AnyNode, Element } from 'domhandler';
-
 import type { PageRequest } from '../fetch/page-transport';
 import { resolveUrl } from '../page/addresses';
 import type { ParsedPage } from '../page/parse-page';
+import { select } from '../page/select';
 
 export type SitePage = ReturnType<typeof toSitePage>;
 
 /** A page as a site rule sees it. Addresses are built on the page's own origin, so that mirrors work. */
-export function toSitePage({ url: address, html, document }: ParsedPage, allowAdult: boolean) {
+export function toSitePage(parsed: ParsedPage, allowAdult: boolean) {
+    const { url: address, html, document, attributeText } = parsed;
     const url = new URL(address);
-    const first = (selector: string) => selectOne<AnyNode, Element>(selector, document);
-
+    const all = (selector: string) => select(parsed, selector);
+    const first = (selector: string) => all(selector)[0];
     const resolve = (href: string | undefined) => resolveUrl(href, address) ?? undefined;
 
     return {
         url,
         html,
         document,
+        attributeText,
         allowAdult,
         resolve,
-        all: (selector: string) => selectAll<AnyNode, Element>(selector, document),
-        has: (selector: string) => first(selector) !== null,
+        all,
+        has: (selector: string) => first(selector) !== undefined,
         attribute: (selector: string, name: string) => first(selector)?.attribs[name],
         link: (selector: string) => resolve(first(selector)?.attribs.href),
         /** The first group of `pattern` in the page's own path, or else in the target of the `link` selector. */

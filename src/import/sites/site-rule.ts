@@ -9,8 +9,10 @@ export type SiteRule = {
     hosts?: string[];
     /** The hosts serve the same stories, which are then all keyed by the first. */
     areMirrors?: boolean;
-    /** The rule also applies, on any host, to a page whose source holds one of these. */
+    /** The rule also applies, on any host, to a page with one of these in the attributes of a tag. */
     markers?: string[];
+    /** Knows a page that has no marker, such as a shell for a script to fill. */
+    isOwnPage?(page: SitePage): boolean;
     /** The least time between two background requests. */
     paceMs?: number;
     hints?: PageHints | ((page: SitePage) => PageHints);

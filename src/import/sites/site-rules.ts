@@ -10,6 +10,7 @@ import { syosetu } from './rules/syosetu';
 import { wattpad } from './rules/wattpad';
 import { wordPress } from './rules/wordpress';
 import { xenForo } from './rules/xenforo';
+import type { SitePage } from './site-page';
 import type { SiteRule } from './site-rule';
 
 // The first match wins, so a site comes before the software that it runs on.
@@ -31,8 +32,9 @@ export function ruleForHost({ hostname }: URL): SiteRule | undefined {
     return SITE_RULES.find(({ hosts }) => hosts?.some((domain) => isOnDomain(hostname, domain)));
 }
 
-export function ruleForMarkup(html: string): SiteRule | undefined {
-    return SITE_RULES.find(({ markers }) => markers?.some((marker) => html.includes(marker)));
+export function ruleForMarkup(page: SitePage): SiteRule | undefined {
+    const isInPage = (marker: string) => page.attributeText.includes(marker);
+    return SITE_RULES.find((rule) => rule.markers?.some(isInPage) || rule.isOwnPage?.(page));
 }
 
 /** `host` is set where the site's mirrors share one. */

@@ -21,6 +21,6 @@ export const blogger: SiteRule = {
         };
         // The archive widget lists every post.
         const chapters = reading.chapters.filter(({ title }) => !BLOG_NOTICE.test(title));
-        return { chapters, ...(preferWrittenLinks(page, '.post-body') ?? byDate) };
+        return { chapters, ...(preferWrittenLinks(page, ['.post-body']) ?? byDate) };
     },
 };

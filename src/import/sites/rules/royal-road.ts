@@ -23,7 +23,8 @@ export const royalRoad: SiteRule = {
     name: 'Royal Road',
     hosts: ['royalroad.com', 'royalroadl.com'],
     areMirrors: true,
-    markers: ['chapter-inner chapter-content', 'window.chapters'],
+    markers: ['chapter-inner chapter-content'],
+    isOwnPage: ({ url, html }) => url.pathname.startsWith('/fiction/') && html.includes('window.chapters'),
     hints: {
         text: ['.chapter-inner.chapter-content'],
         drop: ['.author-note-portlet'],

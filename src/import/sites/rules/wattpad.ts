@@ -25,7 +25,7 @@ function storyId(page: SitePage) {
 export const wattpad: SiteRule = {
     name: 'Wattpad',
     hosts: ['wattpad.com'],
-    markers: ['<p data-p-id=', 'content="Wattpad"', 'static.wattpad.com'],
+    markers: ['data-p-id=', 'content="Wattpad"', 'static.wattpad.com'],
     paceMs: 2000,
     // Elsewhere, a path that starts with a number is too common to be taken for an id.
     chapterId: (url) => (isOnDomain(url.hostname, 'wattpad.com') ? PART_PATH.exec(url.pathname)?.[1] : undefined),

@@ -8,5 +8,5 @@ export const wordPress: SiteRule = {
     hints: { drop: ['.sharedaddy', '#jp-post-flair', '.jp-relatedposts', '.wpcnt', '.wpa', '#comments'] },
     asideTitle: BLOG_NOTICE,
     refine: ({ kind }, page) =>
-        kind === 'chapter' ? preferWrittenLinks(page, '.entry-content, .post-content') : undefined,
+        kind === 'chapter' ? preferWrittenLinks(page, ['.entry-content', '.post-content']) : undefined,
 };

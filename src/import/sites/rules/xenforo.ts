@@ -25,7 +25,7 @@ function storyUrl(page: SitePage) {
 export const xenForo: SiteRule = {
     name: 'XenForo threadmarks',
     hosts: ['spacebattles.com', 'sufficientvelocity.com', 'questionablequesting.com'],
-    markers: ['<html id="XF"', 'hasThreadmark', 'structItem--threadmark'],
+    markers: ['id="XF"', 'hasThreadmark', 'structItem--threadmark'],
     paceMs: 6000,
     hints(page) {
         const post = postSelector(page);
