@@ -11,6 +11,7 @@ test.each([
     ['Salt Road Chapter 12: The Toll | Inkwell', '', '', 'Chapter 12: The Toll'],
     ['Read Salt Road - Chapter 12 online free - Inkwell', '', '', 'Chapter 12'],
     ['The Toll - Salt Road - Inkwell', '', '<a href="/salt-road/">Salt Road</a><h1>The Toll</h1>', 'The Toll'],
+    ['The Toll - Salt Road - Inkwell', '', `<h1>The Toll</h1>${NEXT}`, 'The Toll'],
     ['The Toll – Salt Road', BLOG, '<h1>The Toll</h1>', 'The Toll'],
     ['Chapter 12 – The Toll – Salt Road', BLOG, '<h1>Chapter 12 – The Toll</h1>', 'Chapter 12 – The Toll'],
     [

@@ -157,6 +157,8 @@ test.each([
     ['/salt-road/?page=2', '<a href="?page=1">1</a> <a href="?page=3">3</a>', '/salt-road/?page=3'],
     ['/salt-road/', '<a href="/salt-road/page/2/">Older</a>', '/salt-road/page/2/'],
     ['/salt-road/', '<a href="/salt-road_2/">下一页</a>', '/salt-road_2/'],
+    ['/salt-road/list_2.html', '<a href="list_1.html">1</a> 2 <a href="list_3.html">3</a>', '/salt-road/list_3.html'],
+    ['/salt-road/', '1 <a href="?offset=20">2</a> <a href="?offset=40">3</a>', '/salt-road/?offset=20'],
     ['/salt-road/', '<a href="?reviews=2">Next</a>', null],
 ])('the list at %s leads to its next page', (path, pager, next) => {
     expect(landing(`<ul>${rows(1, 20)}</ul><div>${pager}</div>`, path)).toMatchObject({
@@ -194,4 +196,17 @@ test('reads a site whose addresses are all queries', () => {
     expect(read(html(menu + TEXT), '/view.php?sid=7').nextUrl).toBe(`${SITE}/view.php?sid=7&chapter=2`);
     const list = repeat(4, (n) => `<li><a href="/?p=${n * 11}">Chapter ${n}</a></li>`);
     expect(landing(`<ul>${list}</ul>`, '/?page_id=2').paths).toEqual(['/?p=11', '/?p=22', '/?p=33', '/?p=44']);
+});
+
+test('a page that was reached as a list is one, however long its text', () => {
+    const page = html(`<div>${tags(prose(60))}</div><ul>${rows(6, 8)}</ul><a href="/toc/3">Next</a>`);
+    expect(read(page, '/toc/2', { hints: { expectsList: true } })).toMatchObject({
+        kind: 'contents',
+        paths: paths(6, 8),
+    });
+});
+
+test('links under a heading of "Chapters" are a list, whatever they are called', () => {
+    const list = ['ash', 'birch', 'cedar'].map((name) => `<li><a href="/${name}/">${name}</a></li>`).join('');
+    expect(landing(`<h2>Chapters</h2><ul>${list}</ul>`, '/about/').paths).toEqual(['/ash/', '/birch/', '/cedar/']);
 });

@@ -51,6 +51,9 @@ function isLandingPage(page: Page, { story, words, around, storyLinks }: Finding
 export function isContentsPage(page: Page, findings: Findings): boolean {
     const { list, around, words } = findings;
     const { chapters, isAside } = list;
+    if (page.hints.expectsList && chapters.length > 0 && !list.current) {
+        return true;
+    }
 
     if (
         (page.hinted.length > 0 && words > 0) ||
@@ -72,7 +75,10 @@ export function isContentsPage(page: Page, findings: Findings): boolean {
     const isIncidental =
         list.source === 'links' &&
         !isAbove &&
-        (chapters.length < 2 || (leadsOn && words > STRAY_WORDS * 2 && (isAside || chapters.length < 10)));
+        (chapters.length < 2 ||
+            (leadsOn &&
+                words > STRAY_WORDS * 2 &&
+                (isAside || (chapters.length < 10 && words > chapters.length * STRAY_WORDS))));
     if (chapters.length === 0 || isIncidental) {
         return isLandingPage(page, findings);
     }

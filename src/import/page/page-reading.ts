@@ -18,6 +18,8 @@ export type PageHints = {
     chapterLinks?: string[];
     /** Present only where the text is a teaser for a paid chapter. */
     locked?: string[];
+    /** The page was reached by a contents link or a list's pager, so any list on it outweighs its text. */
+    expectsList?: boolean;
 };
 
 export type BlockReason = 'challenge' | 'login' | 'adult-gate' | 'not-found' | 'paywall';

@@ -61,7 +61,7 @@ export function readPage(parsed: ParsedPage, hints: PageHints = {}): PageReading
     const hasPassage = story !== undefined && story.endLine - story.firstLine > 5;
     const list = findChapterList(page, hasPassage && around.some(leadsToChapter));
 
-    const serialTitle = findStoryTitle(page, 'chapter');
+    const serialTitle = findStoryTitle(page, 'chapter', around.length > 0);
     const chapterTitle =
         hintedText(page, 'chapterTitle') ?? findChapterTitle(page, story, serialTitle, list.current?.title);
 

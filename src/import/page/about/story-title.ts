@@ -48,7 +48,7 @@ function isBlog({ meta }: Page): boolean {
 }
 
 /** `pageIs` says whether the page is one chapter of the story or stands for all of it. */
-export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story'): string | null {
+export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story', hasNeighbours = false): string | null {
     const written = titleParts(page);
     const headings = page.layout.lines.filter(isTitleLine);
     const stated =
@@ -87,6 +87,18 @@ export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story'): string 
             page.meta.get('og:site_name') ??
             (h1 && isStory(h1) ? h1 : null)
         );
+    }
+    // In "North - Tale - Site", a heading of "North" between Previous and Next links is the chapter's.
+    const [first = '', second = ''] = written;
+    if (
+        hasNeighbours &&
+        written.length > 2 &&
+        comparable(first) === comparable(h1 ?? '') &&
+        !written.some(isChapterName) &&
+        isStory(second) &&
+        !/^page \d/i.test(second)
+    ) {
+        return second;
     }
     // The page's own heading is the same title without the words added for search engines.
     const shown = withoutSalesWords(h1?.split(' | ')[0] ?? '');

@@ -5,6 +5,7 @@ import { type Box, inherited, type PageLink } from '../layout/layout';
 import { nameWords } from '../layout/zones';
 import type { Page } from '../page';
 import { LINK_WORDS, linkWords } from './link-words';
+import { isPageOfSame } from './paging';
 
 /** A link that could be a chapter's. `signs` counts the reasons to think so, and `isBelow` is one of them. */
 export type Candidate = {
@@ -29,6 +30,7 @@ const NOT_A_CHAPTER = new RegExp(
     'i',
 );
 const PAGER_LINK = /[?&](?:page|p|toc)=\d{1,3}$|\/page[-/]\d+\/?$/;
+const LONGEST_PAGER = 15;
 const BUTTONS = [LINK_WORDS.next, LINK_WORDS.previous, LINK_WORDS.first, LINK_WORDS.last, LINK_WORDS.contents];
 
 function isNamedAsList({ element }: Box): boolean {
@@ -51,7 +53,13 @@ export function findCandidates(page: Page): (Candidate | null)[] {
     const isAside = inherited(false, ({ zone }, outer) => outer || zone === 'comments' || zone === 'note');
     const isInList = inherited(false, (box, outer) => outer || isNamedAsList(box));
 
-    return links.map((link) => {
+    const listHeading = lines.findIndex(
+        ({ role, text }) => role === 'heading' && LINK_WORDS.contents.test(linkWords(text)),
+    );
+    const nextHeading = lines.findIndex(({ role }, index) => index > listHeading && role === 'heading');
+    const listEnd = listHeading < 0 ? 0 : nextHeading < 0 ? lines.length : nextHeading;
+
+    const candidates = links.map((link) => {
         const { href, text, box, line } = link;
         if (
             !text ||
@@ -70,7 +78,8 @@ export function findCandidates(page: Page): (Candidate | null)[] {
         const path = pathOf(url);
         const isBelow = folder !== '/' && path.startsWith(folder);
         const isNumbered = looksLikeChapter(text) && !/^\d+ (?:comments?|reviews?|\w+ ago)/i.test(text);
-        const isListed = isInList(box) || (titleSaysContents && !isInMenu(box) && lines[line]?.links.length === 1);
+        const isAnnounced = titleSaysContents || (line > listHeading && line < listEnd);
+        const isListed = isInList(box) || (isAnnounced && !isInMenu(box) && lines[line]?.links.length === 1);
         const depthSign = isBelow ? (/\d/.test(path.slice(folder.length)) ? 1 : 0.5) : 0;
         const signs = Number(isNumbered) + Number(CHAPTER_PATH.test(path)) + Number(isListed) + depthSign;
         const words = signs > 0 && !isNumbered && text.length < 30 ? linkWords(text) : '';
@@ -79,4 +88,13 @@ export function findCandidates(page: Page): (Candidate | null)[] {
             ? null
             : { link, url, place: placeOf(url), signs, isBelow, isInMenu: isInMenu(box) };
     });
+    // Beside a list of titles, bare numbers that vary the page's own address are its pager.
+    const isPager = ({ link, url }: Candidate) => /^\d+$/.test(link.text) && isPageOfSame(url, page.url);
+    const hasTitles = candidates.some(
+        (entry) => entry && entry.signs >= 1 && !isPageOfSame(entry.url, page.url) && !/^\d+$/.test(entry.link.text),
+    );
+    const pagerLinks = candidates.filter((entry) => entry && isPager(entry)).length;
+    return hasTitles && pagerLinks <= LONGEST_PAGER
+        ? candidates.map((entry) => (entry && isPager(entry) ? null : entry))
+        : candidates;
 }

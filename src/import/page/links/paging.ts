@@ -26,12 +26,42 @@ export function numberedNextPage({ url: pageUrl, base, layout }: Page): string |
     );
 }
 
+/** Whether two addresses differ only in their query or in a page number at the end. */
+export function isPageOfSame(url: string, pageUrl: string): boolean {
+    const unnumbered = (address: string) => folderOf(address).replace(/(?:\/page)?[/_-]\d{1,3}\/$|\/$/, '');
+    return unnumbered(url) === unnumbered(pageUrl);
+}
+
+/** In a pager such as "1 2 [3] 4", the link after the number that is no link or links to this page. */
+function labelledNextPage({ url: pageUrl, base, layout }: Page, chapters: ListedChapter[]): string | undefined {
+    const listed = new Set(chapters.map(({ url }) => url));
+    const pages = new Map<number, string>();
+    for (const { text, href } of layout.links) {
+        const url = /^\d{1,3}$/.test(text) ? resolveUrl(href, base) : null;
+        if (
+            url &&
+            !listed.has(url) &&
+            !/comment|review/.test(url) &&
+            isPageOfSame(url, pageUrl) &&
+            pathOf(url) !== pathOf(pageUrl)
+        ) {
+            pages.set(Number(text), url);
+        }
+    }
+    return [...pages].find(([number]) => !pages.has(number - 1) && (number === 2 || pages.has(number - 2)))?.[1];
+}
+
 /** A list's next page is the list's own address with a little added, and never one of its chapters. */
 export function nextListPage(page: Page, neighbours: Neighbour[], chapters: ListedChapter[]): string | null {
     const stem = folderOf(page.url).replace(/(?:\/page)?[/_-]\d{1,3}\/$|\/$/, '');
     const isMoreOfList = ({ url, unit }: Neighbour) =>
         unit !== 'chapter' && pathOf(url).startsWith(stem) && !chapters.some((chapter) => chapter.url === url);
-    return numberedNextPage(page) ?? neighbours.slice(0, 10).find(isMoreOfList)?.url ?? null;
+    return (
+        numberedNextPage(page) ??
+        neighbours.slice(0, 10).find(isMoreOfList)?.url ??
+        labelledNextPage(page, chapters) ??
+        null
+    );
 }
 
 /** Whether `url` is the page after `pageUrl` in one chapter: `12.html`, `12_2.html`, `12_3.html`, or `?page=2`. */
