@@ -90,6 +90,7 @@ export function createPlayer(setup: PlayerSetup): Player {
         if (request.play) {
             // Within the tap itself, because a browser allows sound only then.
             transport.carrier.start();
+            update(store, store.getState().story ? {} : { status: 'waiting', error: null });
         }
         await inTurn(async () => {
             try {

@@ -1,7 +1,7 @@
 import type { Chapter, ChapterSummary } from '@/models/chapter';
 import type { Story } from '@/models/story';
 import { getChapter, resumeChapterId } from '@/storage/chapter-storage';
-import { getChapterSummary } from '@/storage/chapter-summary-storage';
+import { getChapterSummary } from '@/storage/queue-storage';
 import { getStory } from '@/storage/story-storage';
 
 import { hasText, isAtEnd, isSameContent, savedPlace, within } from './chapter-state';

@@ -33,6 +33,8 @@ test.each([
         await clock.sleep(index % 20 === 0 ? 900_000 : 3000);
         await storeText(database, chapterId, textOf(index + 1));
     };
+    // The simulation would round every render up to a whole block.
+    world.neural.cost = 0;
     let savedAt = simulation.now();
     let longestUnsavedMs = 0;
     database.subscribe(['progress'], () => (savedAt = simulation.now()));

@@ -98,6 +98,7 @@ describe('opening', () => {
         expect(world.state()).toMatchObject({ status: 'idle', error: 'That story is no longer in the library.' });
 
         const opening = world.play();
+        expect(world.state().status).toBe('waiting');
         world.player.pause();
         await opening;
         await world.run(1);

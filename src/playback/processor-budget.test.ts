@@ -16,13 +16,13 @@ async function shares(isRationed, liveShare) {
 
     async function* steps() {
         for (;;) {
-            yield await simulation.takes(200);
+            yield await simulation.takes(200).then(() => 200);
         }
     }
 
     async function work(priority, isAhead) {
-        for await (const _ of budget.pace(priority, stop.signal, steps())) {
-            spent[priority] += 200 / 60_000;
+        for await (const ms of budget.pace(priority, stop.signal, steps())) {
+            spent[priority] += ms / 60_000;
             while (isAhead()) {
                 await simulation.takes(10);
             }

@@ -83,7 +83,7 @@ export function createTransport(setup: PlayerSetup, store: PlayerStore, hooks: H
             progress.enter(chapter, position);
         }
         carrier.stop(wasListening ? progress.rest() : undefined);
-        update(store, change);
+        update(store, chapter ? change : { ...change, status: 'idle' });
     }
 
     function pause(): void {
@@ -91,10 +91,9 @@ export function createTransport(setup: PlayerSetup, store: PlayerStore, hooks: H
     }
 
     function fail(reason: string): void {
-        const { status } = store.getState();
         playhead.discard();
         voicing.forgetFailures();
-        stop({ status: status === 'idle' ? 'idle' : 'paused', error: reason });
+        stop({ status: 'paused', error: reason });
     }
 
     function play(): void {
