@@ -86,7 +86,7 @@ async function writeOwnRows(tx: Transaction, record: SyncRecord): Promise<void> 
 
 /** Writes pulled records of one kind that have won, with their own stamps. */
 export async function writeRecords(tx: Transaction, records: SyncRecord[]): Promise<void> {
-    const chapterRows = records.flatMap((record) => chapterFieldsOf(record) ?? []);
+    const chapterRows = records.map(chapterFieldsOf).filter((fields) => fields !== null);
     if (chapterRows.length > 0) {
         await putChapters(tx, chapterRows);
     }
