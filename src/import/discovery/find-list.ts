@@ -69,7 +69,10 @@ async function searchForList(start: RuledPage, { reader, errand }: Visit): Promi
         tried.add(keyOf(lead.request));
         requests++;
         try {
-            consider(await reader.open(lead.request, errand, lead.rule), lead.rule !== undefined);
+            consider(
+                await reader.open(lead.request, errand, { rule: lead.rule, expectsList: true }),
+                lead.rule !== undefined,
+            );
         } catch (error) {
             if (!isSiteFailure(error, errand.signal) || hasKind(error, 'adult-gate', 'too-large')) {
                 throw error;

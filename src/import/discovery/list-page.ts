@@ -1,7 +1,11 @@
 import { type AnyNode, type Element, isTag, isText } from 'domhandler';
 import { filter } from 'domutils';
 
-import { sourceKeyOf } from '../links/source-key';
+import { parentFolderOf } from '../links/folders';
+import { isSamePage, sourceKeyOf } from '../links/source-key';
+import { isSameSite } from '../page/addresses';
+import { textOf } from '../page/dom';
+import { isNavigationText } from '../page/links/link-words';
 import type { RuledPage } from '../sites/read-with-rules';
 import { differingNumber } from './address-numbers';
 import { type Entry, toEntry } from './entry';
@@ -67,6 +71,30 @@ export function entriesOf(opened: RuledPage): ListedEntry[] {
     return entries;
 }
 
+/** A last page may hold too few links to pass for a list. They are then the ones that are new, and filed like the rest. */
+export function entriesOfLaterPage(opened: RuledPage, first: RuledPage): ListedEntry[] {
+    if (opened.reading.chapters.length > 0) {
+        return entriesOf(opened);
+    }
+    const linksOn = ({ page }: RuledPage) =>
+        page.all('a[href]').flatMap((link) => {
+            const url = page.resolve(link.attribs.href);
+            return url ? [toEntry(textOf(link), url)] : [];
+        });
+    const old = new Set([...linksOn(first), toEntry('', first.url)].map(({ sourceKey }) => sourceKey));
+    const folder = parentFolderOf(first.reading.chapters[0]!.url);
+    return linksOn(opened).filter(({ title, url, sourceKey }) => {
+        const isPager = title === '' || isNavigationText(title) || differingNumber(url, opened.url) !== null;
+        return (
+            !old.has(sourceKey) &&
+            !isPager &&
+            isSameSite(url, opened.url) &&
+            parentFolderOf(url) === folder &&
+            !isSamePage(url, opened.url)
+        );
+    });
+}
+
 export function nextListPage({ reading }: RuledPage): string | null {
     return reading.kind === 'contents' ? reading.nextUrl : null;
 }
@@ -82,8 +110,10 @@ export function lastListPage(opened: RuledPage): { url: string; distance: number
     for (const link of opened.page.all('a[href]')) {
         const url = opened.page.resolve(link.attribs.href);
         const [from, to] = (url && !listed.has(url) && differingNumber(next, url)?.values) || [NaN, NaN];
-        if (url && from <= 2 && to - from + 1 > last.distance) {
-            last = { url, distance: to - from + 1 };
+        // The number counts either pages, or the entries to skip.
+        const distance = from <= 2 ? to - from + 1 : to / from;
+        if (url && Number.isInteger(distance) && distance > last.distance && (from <= 2 || from === listed.size)) {
+            last = { url, distance };
         }
     }
     return last;

@@ -34,6 +34,21 @@ describe.each([
     });
 });
 
+test.each([100, 4])(
+    'a newest-first list with no numbers is turned round by its links (%i to a page)',
+    async (perPage) => {
+        const names = 'elm oak ash yew fir box bay fig lime'.split(' ');
+        const chapters = names.map((name, at) => ({ slug: name, title: `Under the ${name}`, mark: at + 1 }));
+        for (const path of ['/tale/', '/tale/ash']) {
+            const app = testImporter(plainSerial(chapters, { newestFirst: true, perPage }));
+            const { storyId } = await app.importLink(path);
+
+            expect(await app.check(storyId)).toBe(0);
+            expect(await app.marks(storyId)).toEqual(range(1, 9));
+        }
+    },
+);
+
 test('no page is asked for twice', async () => {
     const app = testImporter(plainSerial(serialChapters(1, 30)));
     await app.importLink('/tale/chapter-20');

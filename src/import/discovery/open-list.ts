@@ -4,10 +4,11 @@ import { isSamePage } from '../links/source-key';
 import type { RuledPage } from '../sites/read-with-rules';
 import { identifyChapter } from '../sites/site-rules';
 import { type Entry, findEntry, numberInTitle, toEntry } from './entry';
+import { readListInOrder } from './list-direction';
 import { entryOfPage, type FoundChapters, openChain } from './open-chain';
 import { excerptOf } from './opening';
 import { holdsText, linksOf, mayBeBlurb, openChapter, type Visit, wholeTextOf } from './read-chapter';
-import { type ChapterList, readList } from './read-list';
+import type { ChapterList } from './read-list';
 import { isSiteFailure } from './refusal';
 
 const MOST_UNREADABLE_OPENERS = 3;
@@ -66,9 +67,9 @@ export async function openList(
     budget: number,
     onFirstChapter: () => void,
 ): Promise<FoundChapters> {
-    let list = await readList(listPage, visit, budget);
+    let list = await readListInOrder(listPage, visit, budget);
     if (list.entries[0]?.followsGap && !holdsText(start)) {
-        list = await readList(listPage, visit);
+        list = await readListInOrder(listPage, visit);
     }
     const { entries } = list;
     if (entries.length === 0) {

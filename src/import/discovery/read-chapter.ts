@@ -58,7 +58,7 @@ export async function openChapter(url: string, { reader, errand }: Visit): Promi
         return (
             request &&
             reader
-                .open(request, errand, rule)
+                .open(request, errand, { rule })
                 .catch((error: unknown) => (hasKind(error, 'not-found') ? undefined : Promise.reject(error)))
         );
     };

@@ -4,7 +4,7 @@ import { checkChapterCount } from '../page/limits';
 import type { ListedChapter } from '../page/page-reading';
 import type { RuledPage } from '../sites/read-with-rules';
 import { type Entry, numberInTitle, toEntry } from './entry';
-import { entriesOf, lastListPage, nextListPage } from './list-page';
+import { entriesOf, entriesOfLaterPage, lastListPage, nextListPage } from './list-page';
 import type { Visit } from './read-chapter';
 import { hasKind, isSiteFailure, orNull } from './refusal';
 import { markNumberingGaps, unfold, withoutRepeats } from './tidy-list';
@@ -62,6 +62,7 @@ export async function readList(first: RuledPage, visit: Visit, budget = Infinity
         return volumes;
     }
     const { reader, errand } = visit;
+    const context = { rule: first.rule, expectsList: true };
     const { listedNewestFirst } = first.reading;
     const last = lastListPage(first);
     const skipsToLast = listedNewestFirst && last !== null && last.distance > budget;
@@ -74,8 +75,8 @@ export async function readList(first: RuledPage, visit: Visit, budget = Infinity
     for (; next && budget > 0 && !failure; budget--) {
         const isPromised = pages.length <= (last?.distance ?? 0) && last?.distance !== 1;
         try {
-            const opened: RuledPage = await reader.open({ url: next }, errand, first.rule);
-            const entries = entriesOf(opened);
+            const opened: RuledPage = await reader.open({ url: next }, errand, context);
+            const entries = entriesOfLaterPage(opened, first);
             const countBefore = seen.size;
             entries.forEach(({ sourceKey }) => seen.add(sourceKey));
             if (seen.size === countBefore) {
@@ -98,7 +99,7 @@ export async function readList(first: RuledPage, visit: Visit, budget = Infinity
     }
     const isComplete = next === null && !skipsToLast;
     const listed = await unfold(withoutRepeats((listedNewestFirst ? pages.reverse() : pages).flat()), async (url) => {
-        return budget-- > 0 ? orNull(reader.open({ url }, errand, first.rule), errand.signal) : null;
+        return budget-- > 0 ? orNull(reader.open({ url }, errand, context), errand.signal) : null;
     });
     checkChapterCount(listed.length);
     const isTrusted = first.rule?.isListWhole === true;

@@ -2,7 +2,7 @@ import { createPageFetcher, type Errand, type Network } from '../fetch/page-fetc
 import type { PageReply, PageRequest } from '../fetch/page-transport';
 import { ImportError } from '../import-error';
 import { isPrivateHost } from '../links/hosts';
-import { applyRules, type RuledPage } from '../sites/read-with-rules';
+import { applyRules, type PageContext, type RuledPage } from '../sites/read-with-rules';
 import type { SiteRule } from '../sites/site-rule';
 import { identifyChapter, ruleForHost } from '../sites/site-rules';
 import { RefusedPage, refusalOf } from './refusal';
@@ -32,10 +32,10 @@ export function createSiteReader(network: Network, homeUrl: string | null, allow
         return { ...request, url: url.href, headers: ruleFor(url)?.adultHeaders };
     }
 
-    function read(reply: PageReply, asked: URL, rule?: SiteRule): RuledPage {
+    function read(reply: PageReply, asked: URL, context: PageContext): RuledPage {
         // A redirect may drop the fragment that names one post of a page.
         const lostItsId = identifyChapter(asked)?.rule.isIdInFragment && !identifyChapter(new URL(reply.url));
-        const opened = applyRules(lostItsId ? { ...reply, url: asked.href } : reply, { rule, allowAdult });
+        const opened = applyRules(lostItsId ? { ...reply, url: asked.href } : reply, { ...context, allowAdult });
         if (opened.rule) {
             rulesSeen.set(asked.host, opened.rule);
         }
@@ -49,14 +49,18 @@ export function createSiteReader(network: Network, homeUrl: string | null, allow
         return opened;
     }
 
-    /** `rule` is the rule whose endpoint this is. */
-    async function open(request: PageRequest, errand: Errand, rule?: SiteRule, gates = 0): Promise<RuledPage> {
+    async function open(
+        request: PageRequest,
+        errand: Errand,
+        context: PageContext = {},
+        gates = 0,
+    ): Promise<RuledPage> {
         const asked = new URL(request.url);
         if (!isHomePrivate && isPrivateHost(asked.hostname)) {
             throw new ImportError('invalid-url', `The story links to ${asked.host}, which is a private address.`);
         }
         try {
-            return await fetchPage(withConsent(request), errand, (reply) => read(reply, asked, rule));
+            return await fetchPage(withConsent(request), errand, (reply) => read(reply, asked, context));
         } catch (error) {
             const gate = error instanceof RefusedPage && error.kind === 'adult-gate' ? error.opened : null;
             if (!gate?.reading.proceedUrl || !allowAdult || gates >= MOST_GATES) {
@@ -67,7 +71,7 @@ export function createSiteReader(network: Network, homeUrl: string | null, allow
                 const added = [...proceed.searchParams].filter(([name]) => !asked.searchParams.has(name));
                 added.forEach(([name, value]) => gateParameters.set(name, value));
             }
-            return open({ url: proceed.href }, errand, rule, gates + 1);
+            return open({ url: proceed.href }, errand, context, gates + 1);
         }
     }
 

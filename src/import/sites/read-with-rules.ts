@@ -8,13 +8,14 @@ import { ruleForHost, ruleForMarkup } from './site-rules';
 export type RuledPage = { url: string; reading: PageReading; rule: SiteRule | undefined; page: SitePage };
 
 /** `rule` is for the reply of a rule's own endpoint, which may hold no markup to know it by. */
-type Context = { rule?: SiteRule; allowAdult?: boolean };
+export type PageContext = { rule?: SiteRule; allowAdult?: boolean; expectsList?: boolean };
 
-export function applyRules(response: PageResponse, context: Context = {}): RuledPage {
+export function applyRules(response: PageResponse, context: PageContext = {}): RuledPage {
     const parsed = parsePage(response);
     const page = toSitePage(parsed, context.allowAdult ?? false);
     const rule = ruleForHost(page.url) ?? context.rule ?? ruleForMarkup(page);
-    const reading = readPage(parsed, typeof rule?.hints === 'function' ? rule.hints(page) : rule?.hints);
+    const hints = typeof rule?.hints === 'function' ? rule.hints(page) : rule?.hints;
+    const reading = readPage(parsed, { ...hints, expectsList: context.expectsList });
     return { url: response.url, reading: { ...reading, ...rule?.refine?.(reading, page) }, rule, page };
 }
 

@@ -7,26 +7,38 @@ import { type Entry, toEntry } from '../discovery/entry';
 import { fillGaps } from '../discovery/fill-gaps';
 import { findList } from '../discovery/find-list';
 import { createKnownAddresses } from '../discovery/known-addresses';
-import { type ChapterList, readList } from '../discovery/read-list';
+import { readListInOrder, turnedRound } from '../discovery/list-direction';
+import type { ChapterList } from '../discovery/read-list';
 import { hasKind } from '../discovery/refusal';
 import { ImportError } from '../import-error';
+import { partIndexOf } from '../links/source-key';
 import { type Job, saveProgress } from '../queue/job';
 import { matchByAddress } from './match-by-address';
 import { matchByText } from './match-by-text';
 import { mergeList } from './merge-list';
 
+/** No author reverses a book, so a list against the saved order was misread. */
+function runsBackwards({ entries }: ChapterList, chapters: ChapterSummary[]): boolean {
+    const indexes = matchByAddress(entries, chapters).flatMap((chapter) => chapter?.index ?? []);
+    return indexes.length > 3 && indexes.every((index, at) => at === 0 || index < indexes[at - 1]!);
+}
+
 /** Null where the story has no list, and its chapters are known only by their links. */
 async function fetchList(sourceUrl: string, chapters: ChapterSummary[], { visit }: Job): Promise<ChapterList | null> {
     const known = createKnownAddresses(chapters);
     const startsAtChapter = known.find(sourceUrl) !== undefined;
-    const start = await visit.reader.open({ url: sourceUrl }, visit.errand).catch((error: unknown) => {
-        if (startsAtChapter && hasKind(error, 'not-found', 'paywall')) {
-            return null;
-        }
-        throw error;
-    });
+    const isOnePage = chapters.some(({ url }) => url && partIndexOf(url) !== null);
+    const start = await visit.reader
+        .open({ url: sourceUrl }, visit.errand, { expectsList: !startsAtChapter && !isOnePage })
+        .catch((error: unknown) => {
+            if (startsAtChapter && hasKind(error, 'not-found', 'paywall')) {
+                return null;
+            }
+            throw error;
+        });
     const listPage = start && (await findList(start, visit)).listPage;
-    const list = listPage && (await readList(listPage, visit));
+    const read = listPage && (await readListInOrder(listPage, visit));
+    const list = read?.isComplete && runsBackwards(read, chapters) ? turnedRound(read) : read;
     if (startsAtChapter) {
         // A box of latest chapters is no list of the story.
         const isOfStory = list?.isWhole || list?.entries.some(({ url }) => known.find(url) === chapters[0]?.sourceKey);
