@@ -128,18 +128,17 @@ test('a long serial opens at its current chapter, clears its badge and warns of 
     await expect(page.getByText('2 new')).toBeHidden();
 });
 
-test('a failed write is shown with what was typed, and a failed read is not an empty list', async ({ page }) => {
-    await seedLibrary(page, (db) =>
-        db.write([], async (tx) => {
-            await tx.run("CREATE TRIGGER full BEFORE INSERT ON shelves BEGIN SELECT RAISE(ABORT, 'disk is full'); END");
-            await tx.run('ALTER TABLE dictionaryEntries RENAME COLUMN term TO lost');
-        }),
-    );
+test('a failed write is shown with its cause, and what was typed stays', async ({ page }) => {
+    const refuseShelves = "CREATE TRIGGER full BEFORE INSERT ON shelves BEGIN SELECT RAISE(ABORT, 'disk is full'); END";
+    await seedLibrary(page, (db) => db.write([], (tx) => tx.run(refuseShelves)));
     await page.goto('/shelves');
     await addShelf(page, 'Sea');
-    await expect(page.getByRole('alert')).toContainText('disk is full');
     await expect(page.getByLabel('Shelf name')).toHaveValue('Sea');
+    await expect(page.getByRole('alert')).toContainText('disk is full');
+});
 
+test('a failed read is an error, not an empty list', async ({ page }) => {
+    await seedLibrary(page, (db) => db.write([], (tx) => tx.run('ALTER TABLE dictionaryEntries RENAME term TO lost')));
     await page.goto('/dictionary');
     await expect(page.getByText('Your library could not be read')).toBeVisible();
     await expect(page.getByText('No pronunciations yet')).toBeHidden();

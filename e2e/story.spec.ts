@@ -47,6 +47,10 @@ test('acceptance 12: offline, a check says so and saved chapters still play', as
     await button(page, 'Check for new chapters').click();
     await expect(page.getByText('No new chapters.')).toBeVisible();
 
+    // A restart, so that nothing the import had loaded is still in memory.
+    await page.reload();
+    await expect(page.getByTestId('mini-player').last()).toBeVisible();
+    await page.waitForLoadState('networkidle');
     await context.setOffline(true);
     await button(page, 'Check for new chapters').click();
     await expect(page.getByText('Offline', { exact: true })).toBeVisible();

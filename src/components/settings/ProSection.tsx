@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { CacheProgressRow } from '@/components/cache/CacheProgressRow';
 import { ProSheet } from '@/components/pro/ProSheet';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -43,6 +44,7 @@ export function ProSection() {
                     onChange={(count) => changeSettings({ cacheAheadCount: count })}
                 />
             </Row>
+            {isPro && <CacheProgressRow />}
             <Row icon="refresh" label="Restore purchase" chevron={false} busy={restoring.isBusy} onPress={restore} />
             {isOffering && <ProSheet onClose={() => setIsOffering(false)} />}
         </Section>
