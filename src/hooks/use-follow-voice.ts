@@ -1,8 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { TextRange } from '@/models/text-range';
+import { useReducedMotion } from '@/platform/reduced-motion';
 import { blockIndexAt, type Block } from '@/reading/blocks';
 import { followingScrollTop, heightOf } from '@/reading/follow';
 import { player } from '@/runtime/player';
