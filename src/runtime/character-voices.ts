@@ -36,6 +36,7 @@ export function premiumOptionFor(story: Story): VoiceOption | null {
         account: apiKeys.premiumAccount,
         hasConsent,
         castOf: story.speakerDetection ? castOf : async () => [],
+        language: story.language,
         clock,
     });
     return { name: 'premium', voice, maxLeadSeconds: PREMIUM_LEAD_SECONDS, usesProcessor: false };

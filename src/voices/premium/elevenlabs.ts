@@ -79,9 +79,11 @@ export function createElevenLabs(network: Network, key: string): VoiceService {
             }
             return voices.sort(compareVoices).map(toChoice);
         },
-        async *speak(text, voiceId, signal) {
+        async *speak({ text, voiceId, language }, signal) {
             const path = `/v1/text-to-speech/${encodeURIComponent(voiceId)}/stream/with-timestamps?output_format=pcm_${SAMPLE_RATE}`;
-            const pieces = client.jsonLines({ path, body: { text, model_id: MODEL }, signal }, pieceSchema);
+            // A word or two alone is easily taken for another language.
+            const body = { text, model_id: MODEL, language_code: /^[a-z]{2}\b/.exec(language.toLowerCase())?.[0] };
+            const pieces = client.jsonLines({ path, body, signal }, pieceSchema);
             let halfSample = new Uint8Array();
             let elapsed = 0;
             let latestStart = -1;

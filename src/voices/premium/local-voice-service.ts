@@ -9,7 +9,7 @@ const TONE = Float32Array.from(
 /** The local stand-in. It calls no one, and says any text as the same second of tone. */
 export const localVoiceService: VoiceService = {
     listVoices: async () => [{ id: 'local', name: 'Local stand-in', description: '', gender: null, narrates: true }],
-    async *speak(text) {
+    async *speak({ text }) {
         const characters = [...text].map((character, at, { length }) => ({
             character,
             from: at / length,

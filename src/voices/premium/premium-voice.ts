@@ -14,25 +14,26 @@ export type PremiumSetup = {
     /** Asked before each request, so that consent taken back stops the very next one. */
     hasConsent(): boolean;
     castOf: CastReader;
+    language: string;
     clock: Clock;
 };
 
 const BUSY_WAIT_MS = 1000;
 
 function notice(error: unknown): string {
-    const kind = error instanceof ProviderError ? error.kind : 'other';
-    const cause =
-        kind === 'quota' ? 'The premium voice is out of credit' : 'The premium voice is not available right now';
+    const isSpent = error instanceof ProviderError && error.kind === 'quota';
+    const cause = isSpent ? 'The premium voice is out of credit' : 'The premium voice is unavailable';
     return `${cause}, so the local voice reads the rest of this chapter. ${errorMessage(error)}`;
 }
 
-export function createPremiumVoice({ account, hasConsent, castOf, clock }: PremiumSetup): RenderedVoice {
+export function createPremiumVoice({ account, hasConsent, castOf, language, clock }: PremiumSetup): RenderedVoice {
     async function* speak({ service }: PremiumAccount, { sentence, voiceId }: SpeechRequest, signal: AbortSignal) {
         if (!hasConsent()) {
             throw new Error('It is not allowed on this device.');
         }
         const timeWords = createWordTimer(sentence);
-        for await (const { samples, characters } of service.speak(sentence.systemText, voiceId, signal)) {
+        const segment = { text: sentence.systemText, voiceId, language };
+        for await (const { samples, characters } of service.speak(segment, signal)) {
             yield { samples, words: timeWords(characters) } satisfies SpeechChunk;
         }
     }

@@ -1,0 +1,1 @@
+export const WHERE_KEYS_LIVE = 'Keys stay in this device’s secure storage.';
