@@ -163,6 +163,14 @@ test('"coming soon" is no chapter, and the chapter that takes its place is found
     expect(await app.check(storyId)).toBe(1);
 });
 
+test('a server that answers every address with one chapter gives one chapter', async () => {
+    const site = plainSerial(serialChapters(1, 9));
+    const app = testImporter((request) => site({ ...request, path: '/tale/chapter-6' }));
+    const { storyId } = await app.importLink('/saved.html');
+
+    expect(await app.marks(storyId)).toEqual([6]);
+});
+
 test('a locked chapter keeps its place, and its teaser is never saved', async () => {
     const chapters = serialChapters(1, 7);
     const teaser = `${proseOf('teaser', 2)}<p>This chapter is locked. Unlock this chapter for 5 coins.</p>`;

@@ -1,5 +1,6 @@
 import { parentFolderOf } from '../links/folders';
 import { isSamePage, sourceKeyOf } from '../links/source-key';
+import { isSameSite } from '../page/addresses';
 import { differingNumber, likelyFirstPage } from './address-numbers';
 import { type Entry, numberInTitle, toEntry } from './entry';
 import { linksOf, type ReadChapter, readChapter, type Visit } from './read-chapter';
@@ -12,6 +13,8 @@ const PLACEHOLDER =
     /coming soon|check back|caught up|stay tuned|no more chapters|not (?:yet )?(?:out|available|released|published|posted|written)/i;
 
 export type Direction = 'next' | 'previous';
+
+const OPPOSITE = { next: 'previous', previous: 'next' } as const;
 
 /**
  * What lies along a link: a new chapter, or the key of a known one. `locked` are the chapters in between that could
@@ -72,12 +75,17 @@ export async function followLink(
         if (knownKey) {
             return { locked, knownKey };
         }
-        if (locked.some((entry) => isSamePage(entry.url, url))) {
+        if (!isSameSite(url, links.url) || locked.some((entry) => isSamePage(entry.url, url))) {
             break;
         }
         try {
             const chapter = await (direction === 'next' ? readChapter : readFromFirstPage)(url, visit);
-            if (isPlaceholder(chapter)) {
+            // A site that answers any address with one page gives the same title and the same links again.
+            const isSamePageAgain =
+                chapter.title === links.title &&
+                links[OPPOSITE[direction]] !== null &&
+                chapter[OPPOSITE[direction]] === links[OPPOSITE[direction]];
+            if (isPlaceholder(chapter) || isSamePageAgain) {
                 break;
             }
             knownKey = findKnown(chapter.url);

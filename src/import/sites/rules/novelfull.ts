@@ -1,4 +1,11 @@
+import type { SitePage } from '../site-page';
 import type { SiteRule } from '../site-rule';
+
+// The link may name another of the site's aliases.
+function linkedStoryUrl(page: SitePage) {
+    const url = page.link('a.novel-title, a.truyen-title');
+    return page.resolve(url && new URL(url).pathname);
+}
 
 export const novelFull: SiteRule = {
     name: 'NovelFull and its clones',
@@ -14,13 +21,12 @@ export const novelFull: SiteRule = {
         chapterLinks: ['ul.list-chapter a'],
     },
     storyUrl: (page) =>
-        page.link('a.novel-title, a.truyen-title') ??
-        (page.has('[data-novel-id]') ? page.resolve(page.url.pathname) : undefined),
+        linkedStoryUrl(page) ?? (page.has('[data-novel-id]') ? page.resolve(page.url.pathname) : undefined),
     listRequests(page) {
         const id = page.attribute('[data-novel-id]', 'data-novel-id');
         return [
             page.request(id && `/ajax/chapter-archive?novelId=${encodeURIComponent(id)}`),
-            page.request(page.link('a.novel-title, a.truyen-title')),
+            page.request(linkedStoryUrl(page)),
         ];
     },
 };
