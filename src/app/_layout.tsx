@@ -4,8 +4,6 @@ import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FailureScreen } from '@/components/shell/FailureScreen';
@@ -16,6 +14,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { ChoicesProvider } from '@/context/choices-context';
 import { useAppStart } from '@/hooks/use-app-start';
 import { useTheme } from '@/hooks/use-theme';
+import { KeyboardProvider } from '@/platform/keyboard';
 import { applyThemeChoice } from '@/platform/color-scheme';
 import { useSettingsStore } from '@/stores/settings-store';
 
@@ -30,7 +29,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 
 export default function RootLayout() {
     const { isReady, failure } = useAppStart();
-    const { scheme, colors } = useTheme();
+    const { scheme } = useTheme();
     const themeChoice = useSettingsStore((settings) => settings.theme);
 
     useLayoutEffect(() => applyThemeChoice(themeChoice), [themeChoice]);
@@ -48,7 +47,7 @@ export default function RootLayout() {
         );
     }
     return (
-        <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+        <View className="flex-1 bg-background">
             <SafeAreaProvider>
                 <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
                 <KeyboardProvider>
@@ -58,6 +57,6 @@ export default function RootLayout() {
                 </KeyboardProvider>
                 <Notices />
             </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </View>
     );
 }

@@ -1,16 +1,16 @@
-import { useState } from 'react';
-import { Text } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { lazy, Suspense, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ShelfList } from '@/components/shelves/ShelfList';
 import { ShelfNameSheet } from '@/components/shelves/ShelfNameSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/FloatingButton';
+import { FloatingButton } from '@/components/ui/FloatingButton';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import type { Shelf } from '@/models/shelf';
 import { useShelves } from '@/stores/library-queries';
+
+// Only this list needs the gesture and animation libraries, which would slow every start.
+const ShelfList = lazy(() => import('@/components/shelves/ShelfList'));
 
 export default function ShelvesScreen() {
     const shelvesQuery = useShelves();
@@ -27,17 +27,9 @@ export default function ShelvesScreen() {
                             message="Tap + to make one. Each shelf becomes a tab in the Library."
                         />
                     ) : (
-                        <ScrollView
-                            contentContainerStyle={{
-                                padding: 14,
-                                paddingBottom: FLOATING_BUTTON_CLEARANCE + insets.bottom,
-                            }}
-                        >
+                        <Suspense>
                             <ShelfList shelves={shelves} onRename={(shelf) => setNaming({ shelf })} />
-                            <Text className="px-1 text-detail text-muted">
-                                Tap a shelf to rename or delete it. Drag its handle to reorder.
-                            </Text>
-                        </ScrollView>
+                        </Suspense>
                     )
                 }
             </Loaded>

@@ -1,7 +1,10 @@
 import { useEffect } from 'react';
 import { Pressable, Text, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView, ScrollView } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { useChoices, type Choice } from '@/hooks/use-choices';
 import type { Shelf } from '@/models/shelf';
 import { database } from '@/runtime/database';
@@ -12,8 +15,9 @@ import { countOf } from '@/utils/count-of';
 
 import { DraggableRow } from './DraggableRow';
 
-export function ShelfList({ shelves, onRename }: { shelves: Shelf[]; onRename(shelf: Shelf): void }) {
+export default function ShelfList({ shelves, onRename }: { shelves: Shelf[]; onRename(shelf: Shelf): void }) {
     const ask = useChoices();
+    const insets = useSafeAreaInsets();
     const stories = useStories().data;
     const rowHeight = Math.round(28 + 40 * useWindowDimensions().fontScale);
     const order = useSharedValue(shelves.map(({ id }) => id));
@@ -41,34 +45,43 @@ export function ShelfList({ shelves, onRename }: { shelves: Shelf[]; onRename(sh
     ];
 
     return (
-        <View style={{ height: shelves.length * rowHeight }}>
-            {shelves.map((shelf, position) => (
-                <DraggableRow
-                    key={shelf.id}
-                    id={shelf.id}
-                    order={order}
-                    height={rowHeight}
-                    onDrop={(to) => move(shelf, to)}
-                >
-                    <Pressable
-                        role="button"
-                        onPress={() => ask({ title: shelf.name, choices: choicesFor(shelf, position) })}
-                        className="flex-1 justify-center pl-4 active:bg-pressed"
-                    >
-                        <Text numberOfLines={1} className="text-label font-semibold text-fg">
-                            {shelf.name}
-                        </Text>
-                        <Text className="text-detail text-muted">
-                            {stories &&
-                                countOf(
-                                    stories.filter(({ shelfIds }) => shelfIds.includes(shelf.id)).length,
-                                    'story',
-                                    'stories',
-                                )}
-                        </Text>
-                    </Pressable>
-                </DraggableRow>
-            ))}
-        </View>
+        <GestureHandlerRootView style={{ flex: 1 }}>
+            <ScrollView
+                contentContainerStyle={{ padding: 14, paddingBottom: FLOATING_BUTTON_CLEARANCE + insets.bottom }}
+            >
+                <View style={{ height: shelves.length * rowHeight }}>
+                    {shelves.map((shelf, position) => (
+                        <DraggableRow
+                            key={shelf.id}
+                            id={shelf.id}
+                            order={order}
+                            height={rowHeight}
+                            onDrop={(to) => move(shelf, to)}
+                        >
+                            <Pressable
+                                role="button"
+                                onPress={() => ask({ title: shelf.name, choices: choicesFor(shelf, position) })}
+                                className="flex-1 justify-center pl-4 active:bg-pressed"
+                            >
+                                <Text numberOfLines={1} className="text-label font-semibold text-fg">
+                                    {shelf.name}
+                                </Text>
+                                <Text className="text-detail text-muted">
+                                    {stories &&
+                                        countOf(
+                                            stories.filter(({ shelfIds }) => shelfIds.includes(shelf.id)).length,
+                                            'story',
+                                            'stories',
+                                        )}
+                                </Text>
+                            </Pressable>
+                        </DraggableRow>
+                    ))}
+                </View>
+                <Text className="px-1 text-detail text-muted">
+                    Tap a shelf to rename or delete it. Drag its handle to reorder.
+                </Text>
+            </ScrollView>
+        </GestureHandlerRootView>
     );
 }

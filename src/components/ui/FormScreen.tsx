@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { KeyboardAwareScrollView } from '@/platform/keyboard';
 
 import { ScreenHeader, type ScreenProps } from './Screen';
 

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, type StyleProp, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+
+import { useReducedMotion } from '@/platform/reduced-motion';
 
 type Props = { from: number; to: number; duration: number; style?: StyleProp<ViewStyle>; children: ReactNode };
 

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, Modal, Platform, Pressable, ScrollView, Text, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChoices } from '@/hooks/use-choices';
 import { discardQuestion } from '@/hooks/use-discard-guard';
+import { KeyboardAvoidingView } from '@/platform/keyboard';
+import { useReducedMotion } from '@/platform/reduced-motion';
 
 import { IconButton } from './IconButton';
 
