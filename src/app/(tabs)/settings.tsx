@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 
 import { AccountRow } from '@/components/account/AccountRow';
+import { KeysSection } from '@/components/keys/KeysSection';
 import { LibrarySection } from '@/components/settings/LibrarySection';
 import { ListeningSection } from '@/components/settings/ListeningSection';
 import { ProSection } from '@/components/settings/ProSection';
@@ -18,6 +19,7 @@ export default function SettingsScreen() {
             </Section>
             <ListeningSection />
             <LibrarySection />
+            <KeysSection />
             <ThemeSection />
             <ProSection />
             <Section title="About">

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { Text } from 'react-native';
 
 import { ShelfChoices } from '@/components/shelves/ShelfChoices';
+import { SpeakerSections } from '@/components/speakers/SpeakerSections';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -45,6 +46,7 @@ export function StorySettings({ story }: { story: StorySummary }) {
                 {story.title}
             </Text>
             <StoryVoiceSection story={story} />
+            <SpeakerSections story={story} />
             {story.sourceType === 'url' && (
                 <Section title="New chapters" footer="The site is checked at most every 6 hours.">
                     <SwitchRow
