@@ -1,11 +1,11 @@
 import type { Reader } from '@/storage/database';
+import { codesByPart } from '@/storage/search-codes';
 import {
     chapterIdsByStory,
     chaptersWithAnyCode,
-    codesOfWords,
     unindexedChapters,
+    wordsThatFit,
     type IndexId,
-    type PartCodes,
 } from '@/storage/search-storage';
 
 import type { Query } from './query';
@@ -19,11 +19,11 @@ const TOO_MANY_WORDS = 500;
 const FEW_CHAPTERS = 8;
 const MOST_PATTERNS = 8;
 
-async function chaptersWithAny(db: Reader, parts: PartCodes[], signal: AbortSignal): Promise<Set<IndexId>> {
+async function chaptersWithAny(db: Reader, wordIds: number[], signal: AbortSignal): Promise<Set<IndexId>> {
     const found = new Set<IndexId>();
     // One short statement for each part, so that the player's reads get their turn in between.
-    for (const part of parts) {
-        const indexIds = signal.aborted ? [] : await chaptersWithAnyCode(db, part);
+    for (const [part, codes] of codesByPart(wordIds).entries()) {
+        const indexIds = codes && !signal.aborted ? await chaptersWithAnyCode(db, part, codes) : [];
         indexIds.forEach((indexId) => found.add(indexId));
     }
     return found;
@@ -39,9 +39,9 @@ export async function findCandidates(db: Reader, query: Query, signal: AbortSign
         if (signal.aborted || (indexed && indexed.length <= FEW_CHAPTERS)) {
             break;
         }
-        const parts = await codesOfWords(db, pattern, TOO_MANY_WORDS);
-        if (parts.reduce((count, { wordCount }) => count + wordCount, 0) < TOO_MANY_WORDS) {
-            const found = await chaptersWithAny(db, parts, signal);
+        const wordIds = await wordsThatFit(db, pattern, TOO_MANY_WORDS);
+        if (wordIds.length < TOO_MANY_WORDS) {
+            const found = await chaptersWithAny(db, wordIds, signal);
             indexed = ((indexed ?? [...found]) as IndexId[]).filter((indexId) => found.has(indexId));
         }
     }

@@ -1,9 +1,8 @@
-import type { Database, Reader } from './database';
-import { WORD_CODE, WORD_PART } from './search-codes';
+import type { Database, Reader, Transaction } from './database';
+import { codesByPart } from './search-codes';
 
 export type SearchableStory = { id: string; title: string; author: string | null };
 export type SearchableChapter = { id: string; title: string; text: string };
-export type PartCodes = { part: number; codes: string; wordCount: number };
 
 /** A chapter's id in `searchChapters`, which stands for one version of its title and text. */
 export type IndexId = number;
@@ -23,18 +22,27 @@ export function chaptersToIndex(db: Reader, limit: number) {
     );
 }
 
+async function addWords(tx: Transaction, words: string[]): Promise<Map<string, number>> {
+    const list = JSON.stringify(words);
+    await tx.run('INSERT OR IGNORE INTO searchWords (word) SELECT value FROM json_each(?)', [list]);
+    const ids = await readList<number>(
+        tx,
+        'SELECT json_group_array((SELECT id FROM searchWords WHERE word = value)) AS list FROM json_each(?)',
+        [list],
+    );
+    return new Map(words.map((word, place) => [word, ids[place]!]));
+}
+
 /** A chapter that has changed since it was read is passed over. */
 export function saveChapterWords(db: Database, chapters: { indexId: IndexId; words: string[] }[]): Promise<void> {
-    const allWords = JSON.stringify([...new Set(chapters.flatMap(({ words }) => words))]);
+    const allWords = [...new Set(chapters.flatMap(({ words }) => words))];
     return db.write([], async (tx) => {
-        await tx.run('INSERT OR IGNORE INTO searchWords (word) SELECT value FROM json_each(?)', [allWords]);
+        const ids = await addWords(tx, allWords);
         for (const { indexId, words } of chapters) {
             await tx.run(
-                `INSERT INTO searchCodes (part, chapter, codes)
-                 SELECT ${WORD_PART}, ?1, group_concat(${WORD_CODE}, '')
-                 FROM json_each(?2) CROSS JOIN searchWords ON word = value
-                 WHERE EXISTS (SELECT 1 FROM searchChapters WHERE id = ?1 AND isIndexed = 0) GROUP BY 1`,
-                [indexId, JSON.stringify(words)],
+                `INSERT INTO searchCodes (part, chapter, codes) SELECT key, ?1, value FROM json_each(?2)
+                 WHERE value != '' AND EXISTS (SELECT 1 FROM searchChapters WHERE id = ?1 AND isIndexed = 0)`,
+                [indexId, JSON.stringify(codesByPart(words.map((word) => ids.get(word)!)))],
             );
         }
         await tx.run('UPDATE searchChapters SET isIndexed = 1 WHERE id IN (SELECT value FROM json_each(?))', [
@@ -47,17 +55,18 @@ export function unindexedChapters(db: Reader): Promise<IndexId[]> {
     return readList(db, 'SELECT json_group_array(id) AS list FROM searchChapters WHERE isIndexed = 0');
 }
 
-/** The codes of at most `limit` words that fit a GLOB pattern. */
-export function codesOfWords(db: Reader, pattern: string, limit: number): Promise<PartCodes[]> {
-    return db.all<PartCodes>(
-        `SELECT ${WORD_PART} AS part, group_concat(${WORD_CODE}, '') AS codes, COUNT(*) AS wordCount
-         FROM (SELECT id FROM searchWords WHERE word ${pattern.includes('*') ? 'GLOB' : '='} ? LIMIT ?) AS searchWords
-         GROUP BY 1`,
-        [pattern, limit],
+/** The ids of at most `limit` words that fit a GLOB pattern. */
+export function wordsThatFit(db: Reader, pattern: string, limit: number): Promise<number[]> {
+    // The first test narrows the words down sooner than GLOB alone would.
+    const narrowed = pattern.startsWith('*') ? 'instr(word, ?1)' : 'word BETWEEN ?1 AND ?1 || char(0xffff)';
+    return readList(
+        db,
+        `SELECT json_group_array(id) AS list FROM (SELECT id FROM searchWords WHERE ${narrowed} AND word GLOB ?2 LIMIT ?3)`,
+        [pattern.replaceAll('*', ''), pattern, limit],
     );
 }
 
-export function chaptersWithAnyCode(db: Reader, { part, codes }: PartCodes): Promise<IndexId[]> {
+export function chaptersWithAnyCode(db: Reader, part: number, codes: string): Promise<IndexId[]> {
     const test = codes.length === 1 ? 'instr(codes, ?)' : "codes GLOB '*[' || ? || ']*'";
     return readList(db, `SELECT json_group_array(chapter) AS list FROM searchCodes WHERE part = ? AND ${test}`, [
         part,
