@@ -3,9 +3,12 @@ import { loadSettings } from '@/stores/settings-store';
 import { lastListenedStoryId } from '@/storage/story-storage';
 
 import { startAutoImport } from './auto-import';
+import { startCacheAhead } from './cache-ahead';
 import { clock } from './clock';
 import { database } from './database';
 import { player, warmUpPlayer } from './player';
+import { startSearchIndexing } from './search';
+import { startSpeakerDetection } from './speaker-detection';
 import { sync } from './sync';
 
 // Long enough for the first screen to be drawn before the voice starts to compete with it.
@@ -21,13 +24,20 @@ async function reopenLastStory(): Promise<void> {
     }
 }
 
+/** What only uses the processor when playback does not. */
+function startSpareWork(): void {
+    startSearchIndexing();
+    startCacheAhead();
+}
+
 async function start(): Promise<void> {
     await Promise.all([database.ready(), loadSettings()]);
     void sync.start();
     reopenLastStory().catch(showFailure);
     void clock.sleep(WARM_UP_DELAY_MS).then(() => {
         startAutoImport();
-        return warmUpPlayer();
+        startSpeakerDetection();
+        return warmUpPlayer().then(startSpareWork);
     });
 }
 
