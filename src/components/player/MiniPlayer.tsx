@@ -32,7 +32,7 @@ export function MiniPlayer() {
             <View className="w-full max-w-page flex-row items-center gap-1 self-center pr-4">
                 <Pressable
                     role="button"
-                    aria-label={`Open the player: ${chapterTitle ?? storyTitle}`}
+                    aria-label={`Open the player: ${chapterTitle}, ${error ?? storyTitle}`}
                     onPress={() => router.push('/player')}
                     className="min-h-[60px] flex-1 flex-row items-center gap-3 pl-4 active:opacity-60"
                 >
