@@ -2,6 +2,7 @@ import type { Chapter, ChapterSummary } from '@/models/chapter';
 import type { Story } from '@/models/story';
 import { getChapter, resumeChapterId } from '@/storage/chapter-storage';
 import { getChapterSummary } from '@/storage/queue-storage';
+import { speakerMapStamp } from '@/storage/speaker-storage';
 import { getStory } from '@/storage/story-storage';
 
 import { hasText, isAtEnd, isSameContent, savedPlace, within } from './chapter-state';
@@ -17,6 +18,7 @@ type Parts = { store: PlayerStore; transport: Transport; navigation: Navigation;
 export function followLibrary({ database }: PlayerSetup, { store, transport, navigation, inTurn }: Parts): () => void {
     /** The loaded chapter's row, as it was at the last look. */
     let seen: { chapter: Chapter; summary: ChapterSummary } | null = null;
+    let seenSpeakers: { chapterId: string; stamp: number } | null = null;
     let isQueued = false;
 
     const isAtRest = () => !isListening(store.getState()) && transport.progress.isSettled();
@@ -42,6 +44,13 @@ export function followLibrary({ database }: PlayerSetup, { store, transport, nav
         }
     }
 
+    /** Only the loaded chapter's map counts, so that paid sound is not dropped for another chapter's. */
+    async function haveSpeakersChanged(story: Story, chapterId: string): Promise<boolean> {
+        const before = seenSpeakers;
+        seenSpeakers = { chapterId, stamp: await speakerMapStamp(database, chapterId) };
+        return story.speakerDetection && before?.chapterId === chapterId && before.stamp !== seenSpeakers.stamp;
+    }
+
     async function look(): Promise<void> {
         isQueued = false;
         const { story: oldStory, chapter } = store.getState();
@@ -49,17 +58,18 @@ export function followLibrary({ database }: PlayerSetup, { store, transport, nav
             return;
         }
         const wasAtRest = isAtRest();
-        const [story, summary, around, isNextStale] = await Promise.all([
+        const [story, summary, around, isNextStale, isRecast] = await Promise.all([
             getStory(database, oldStory.id),
             getChapterSummary(database, chapter.id),
             navigation.neighbours(chapter),
             transport.nextChapters.recheck(chapter),
+            haveSpeakersChanged(oldStory, chapter.id),
         ]);
         if (!story) {
             transport.close();
             return;
         }
-        if (isNextStale) {
+        if (isNextStale || isRecast) {
             transport.playhead.revise();
         }
         if (store.getState().chapter !== chapter) {
@@ -99,6 +109,6 @@ export function followLibrary({ database }: PlayerSetup, { store, transport, nav
         }
     }
 
-    database.subscribe(['stories', 'chapters', 'progress', 'dictionary'], lookSoon);
+    database.subscribe(['stories', 'chapters', 'progress', 'dictionary', 'speakers'], lookSoon);
     return lookSoon;
 }

@@ -17,6 +17,12 @@ export async function getSpeakerMap(db: Reader, { id, text }: ChapterText): Prom
     return row && row.textHash === hashText(text) ? fromRow<SpeakerMap>(row) : null;
 }
 
+/** It changes whenever the chapter's map does. 0 where there is none. */
+export async function speakerMapStamp(db: Reader, chapterId: string): Promise<number> {
+    const sql = 'SELECT updatedAt FROM speakerMaps WHERE chapterId = ?';
+    return (await db.first<{ updatedAt: number }>(sql, [chapterId]))?.updatedAt ?? 0;
+}
+
 /** Does nothing if the chapter was deleted meanwhile. `speakers` reads inside the write, so it sees every edit. */
 export function saveSpeakerMap(db: Database, { id, text }: ChapterText, speakers: (tx: Reader) => Promise<Speakers>) {
     return db.write(['speakers'], async (tx) => {

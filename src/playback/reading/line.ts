@@ -1,5 +1,6 @@
 import type { Chapter } from '@/models/chapter';
-import type { ScriptSentence, ScriptWord } from '@/narration/script';
+import type { ScriptSentence } from '@/narration/script';
+import { sliceSentence } from '@/narration/slice-sentence';
 
 /** One thing that a voice is asked to say. */
 export type Line = {
@@ -37,30 +38,8 @@ function lastFittingWord(sentence: ScriptSentence, first: number): number {
     return last;
 }
 
-function spokenForm(word: ScriptWord): string {
-    return word.said.map(({ spelling }) => spelling).join(' ') + word.phraseEnd;
-}
-
 /** As much of the sentence as fits in a line, from the first word that ends after `offset`. Null if none is said. */
 export function partFrom(sentence: ScriptSentence, offset: number): ScriptSentence | null {
     const first = offset <= sentence.start ? 0 : sentence.words.findIndex((w) => w.end > offset && w.said.length > 0);
-    if (!sentence.words[first]) {
-        return null;
-    }
-    const last = lastFittingWord(sentence, first);
-    const following = sentence.words[last + 1];
-    if (first === 0 && !following) {
-        return sentence;
-    }
-    const words = sentence.words.slice(first, last + 1);
-    const textStart = first === 0 ? 0 : words[0]!.systemStart;
-    return {
-        ...sentence,
-        start: first === 0 ? sentence.start : words[0]!.start,
-        end: following ? following.start : sentence.end,
-        spoken: words.map(spokenForm).join(' '),
-        systemText: sentence.systemText.slice(textStart, following?.systemStart),
-        pauseAfter: following ? 'sentence' : sentence.pauseAfter,
-        words: words.map((word) => ({ ...word, systemStart: word.systemStart - textStart })),
-    };
+    return sentence.words[first] ? sliceSentence(sentence, first, lastFittingWord(sentence, first)) : null;
 }
