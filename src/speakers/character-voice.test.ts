@@ -2,7 +2,11 @@ import { expect, test } from 'vitest';
 
 import { createWorld, linesOf } from '@/playback/testing/listening-world';
 import { changeCharacter, saveSpeakerMap } from '@/storage/speaker-storage';
+import { createNeuralVoice } from '@/voices/neural/create-neural-voice';
+import { sentenceOf, soundOf, take } from '@/voices/neural/testing/real-voice';
 
+import { nodeModels } from '../../scripts/voices/node-models';
+import { prepareVoice } from '../../scripts/voices/prepare-voice';
 import { createCastReader } from './cast-reader';
 import { createCharacterVoice } from './character-voice';
 
@@ -26,4 +30,21 @@ test('a map that arrives during playback, and then a changed voice, are heard fr
     const heard = world.ear.whole().filter(({ text }) => text.startsWith('c1s'));
     expect(world.firstWords(heard)).toEqual(linesOf(1));
     expect(heard.map(({ voice }) => voice)).toEqual(['kristin', 'kristin', 'wren', 'wren', 'odile', 'kristin']);
+});
+
+test('the neural engine says a man’s words in a man’s voice, within the narrator’s sentence', async () => {
+    await Promise.all(['kristin', 'john'].map((id) => prepareVoice(id)));
+    const text = '“Hold the rope and wait,” the old ferryman warned them.';
+    const part = { start: 0, end: text.indexOf('”') + 1, character: { voiceId: 'bram' } };
+    const voice = createCharacterVoice(
+        createNeuralVoice(nodeModels()),
+        async () => [part],
+        ({ voiceId }) => voiceId,
+    );
+    const { samples, words, seconds } = await take(voice, await sentenceOf(text), { chapterId: 'c' });
+
+    expect(words.map(({ start, end }) => text.slice(start, end))).toEqual(text.match(/\w+/g));
+    const his = soundOf(samples, { from: 0, to: words[4].to });
+    const hers = soundOf(samples, { from: words[5].from, to: seconds });
+    expect(hers.pitch - his.pitch, 'semitones').toBeGreaterThan(3);
 });

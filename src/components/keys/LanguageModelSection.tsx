@@ -46,7 +46,12 @@ export function LanguageModelSection({ savedProvider, ...typing }: Typing & { sa
         <View testID="language-model-key">
             <Section title="Language model" footer="Works out who says each line. Turn it on in a story’s settings.">
                 <RowFrame>
-                    <Segments label="Provider" options={PROVIDER_OPTIONS} value={provider} onChange={setPicked} />
+                    <Segments
+                        label="Provider"
+                        options={PROVIDER_OPTIONS}
+                        value={provider}
+                        onChange={(value) => setPicked(value)}
+                    />
                     <KeyForm
                         key={provider}
                         providerName={PROVIDER_NAMES[provider]}
