@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-export { CACHE_FOLDER, DATA_FOLDER } from './bootstrap/user-folders.mjs';
+export { CACHE_FOLDER, DATA_FOLDER } from './bootstrap/user-folders.cjs';
 
 /** This file and the bundled command line both sit one folder below the root. */
 export const PROJECT_ROOT = join(__dirname, '..');

@@ -12,7 +12,7 @@ export async function workingCopyOf(root) {
     if (!root.split(sep).includes('node_modules')) {
         return root;
     }
-    const { CACHE_FOLDER } = await import('./user-folders.mjs');
+    const { CACHE_FOLDER } = await import('./user-folders.cjs');
     const entries = readdirSync(root).filter((name) => name !== 'node_modules');
     const contents = hashFiles(root, entries);
     const copy = join(CACHE_FOLDER, `app-${contents.slice(0, 12)}`);

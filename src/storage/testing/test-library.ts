@@ -1,5 +1,5 @@
 import { openNodeSqlite } from '../../../cli/node-sqlite';
-import { createDatabase } from '../database';
+import { createDatabase, type Database } from '../database';
 import { putRow } from '../rows';
 
 export function createTestDatabase(deviceTime?: () => number) {
@@ -7,7 +7,7 @@ export function createTestDatabase(deviceTime?: () => number) {
 }
 
 /** Saves a story whose chapters are `${id}-0`, `${id}-1` and so on. A null text is a chapter not yet downloaded. */
-export function addTestStory(db, id: string, texts: (string | null)[], storyFields = {}) {
+export function addTestStory(db: Database, id: string, texts: (string | null)[], storyFields = {}) {
     return db.write(['stories', 'chapters'], async (tx) => {
         const now = tx.now();
         const story = { id, title: `Story ${id}`, sourceType: 'paste', language: 'en', createdAt: now, updatedAt: now };
