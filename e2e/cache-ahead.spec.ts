@@ -4,14 +4,14 @@ import { expect, test } from './support/fixtures';
 import { takeUtterances, watchPlayback } from './support/playback-probe';
 import { audibleSeconds } from './support/recording';
 import { seedLibrary } from './support/seeded-library';
-import { button, openStory, openTab } from './support/steps';
+import { button, openStory } from './support/steps';
 
 // The second chapter opens with its title, so that the player has nothing to announce in the live voice.
 const TEXTS = ['The ferry left.', 'Chapter 2\n\nThe lantern was lit. Aelwyn took the road north.'];
 
 test('Pro renders the next chapter, which plays after a restart without the model', async ({ page, sound }) => {
     await seedLibrary(page, (db) => addTestStory(db, 'a', TEXTS, { currentChapterId: 'a-0', listenedAt: 1 }));
-    await openTab(page, 'Settings');
+    await page.goto('/settings');
     await expect(page.getByTestId('cache-status')).toBeHidden();
     await button(page, /^Get Pro/).click();
     await button(page, 'Unlock Pro').click();

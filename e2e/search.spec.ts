@@ -12,6 +12,7 @@ test('search finds titles and text, and a snippet opens the Player at its match'
         await addTestStory(db, 'a', [...Array(5).fill(FILLER), MEETING], { title: 'Winter Gate', createdAt: 2 });
         await addTestStory(db, 'b', ['少年林动走了。'], { title: 'The Long Road', createdAt: 1 });
     });
+    await page.goto('/');
     await chooseSystemVoice(page);
     await openTab(page, 'Search');
     const field = page.getByLabel('Search titles and text');
