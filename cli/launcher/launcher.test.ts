@@ -139,10 +139,10 @@ describe('the launcher', () => {
         expect((await fetch(`${launcher.origin}/generated/missing.onnx`)).status).toBe(404);
     });
 
-    test('has the browser fetch and keep the code that loads late', async () => {
+    test('lists the code that loads late, and lets the browser keep it', async () => {
         const script = await fetch(launcher.origin + LATE_SCRIPT);
 
-        expect((await fetch(launcher.origin)).headers.get('link')).toBe(`<${LATE_SCRIPT}>; rel=prefetch`);
+        expect(await (await fetch(`${launcher.origin}/scripts`)).json()).toEqual([LATE_SCRIPT]);
         expect(await script.text()).toBe('late code');
         expect(script.headers.get('cache-control')).toContain('immutable');
     });

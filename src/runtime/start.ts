@@ -1,3 +1,4 @@
+import { fetchLateCode } from '@/platform/late-code';
 import { showFailure } from '@/stores/notice-store';
 import { loadSettings } from '@/stores/settings-store';
 import { lastListenedStoryId } from '@/storage/story-storage';
@@ -35,6 +36,7 @@ async function start(): Promise<void> {
     void sync.start();
     reopenLastStory().catch(showFailure);
     void clock.sleep(WARM_UP_DELAY_MS).then(() => {
+        void fetchLateCode();
         startAutoImport();
         startSpeakerDetection();
         return warmUpPlayer().then(startSpareWork);
