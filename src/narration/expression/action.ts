@@ -1,7 +1,9 @@
 import {
     BEFORE_A_NOUN,
     CALM,
+    DEADLY_VERBS,
     FIGURES_OF_SPEECH,
+    HOUSEWORK,
     isSoundEffect,
     NOT_DONE,
     PERILS,
@@ -13,15 +15,26 @@ import {
 /** `force` is how much of a blow, chase or fall one sentence tells; `calm` is how much speaks against it. */
 export type Stir = { force: number; calm: number };
 
-const WEIGHTS = { violent: 1, quick: 0.5, peril: 0.25, sudden: 0.3, sound: 1.2, calm: 0.4 };
+const WEIGHTS = { violent: 1, quick: 0.5, peril: 0.25, sudden: 0.3, sound: 1.2, calm: 0.4, chore: 0.7 };
 const MOST_FORCE = 2.5;
 const MOST_PERILS = 3;
 /** A sentence this long has room for a stirring word or two without being stirring. */
 const ORDINARY_LENGTH = 22;
 
+/** What is left of a sentence's verbs where nothing and nobody in it is at risk. */
+const HARMLESS = 0.7;
+
+function plainWeight(word: string): number {
+    return DEADLY_VERBS.has(word) || VIOLENT_VERBS.has(word)
+        ? WEIGHTS.violent
+        : QUICK_VERBS.has(word)
+          ? WEIGHTS.quick
+          : 0;
+}
+
 function verbWeight(words: string[], at: number): number {
     const word = words[at] ?? '';
-    const weight = VIOLENT_VERBS.has(word) ? WEIGHTS.violent : QUICK_VERBS.has(word) ? WEIGHTS.quick : 0;
+    const weight = plainWeight(word);
     if (weight === 0) {
         return 0;
     }
@@ -49,22 +62,25 @@ export function measureStir(sentence: string): Stir {
     if (isSoundEffect(sentence)) {
         return { force: WEIGHTS.sound, calm: 0 };
     }
-    const calm = (sentence.match(CALM)?.length ?? 0) * WEIGHTS.calm;
     const wordsOf = (text: string) => text.match(/[a-z]+(?:'[a-z]+)?/g) ?? [];
     const sudden = (sentence.match(SUDDENNESS)?.length ?? 0) * WEIGHTS.sudden;
     const written = wordsOf(sentence);
-    const hasVerb = written.some((word) => VIOLENT_VERBS.has(word) || QUICK_VERBS.has(word));
+    const chores = written.filter((word) => HOUSEWORK.has(word)).length;
+    const calm = (sentence.match(CALM)?.length ?? 0) * WEIGHTS.calm + chores * WEIGHTS.chore;
+    const hasVerb = written.some(plainWeight);
     const words = hasVerb ? wordsOf(sentence.replace(FIGURES_OF_SPEECH, ' it ')) : written;
     const verbs = words.reduce((sum, _, at) => sum + verbWeight(words, at), 0);
     const perils = Math.min(MOST_PERILS, words.filter((word) => PERILS.has(word)).length) * WEIGHTS.peril;
     const support =
-        (perils + sudden + (/!\W*$/.test(sentence) ? WEIGHTS.sudden : 0)) * (verbs >= WEIGHTS.quick ? 1 : 0.4);
+        (perils + sudden + (/!\W*$/.test(sentence) ? WEIGHTS.sudden : 0)) *
+        (verbs >= WEIGHTS.quick || (perils > 0 && sudden > 0) ? 1 : 0.4);
+    const hasStakes = support > 0 || words.some((word) => DEADLY_VERBS.has(word) || /^(?:him|me|us)$/.test(word));
     const isRecollected =
         /(?<!where \S+ \S+ )\b(?:had|'d) (?:been|once|\w+ed|seen|fallen|thrown|broken|torn)\b|\bwould\b|^if\b/.test(
             sentence,
         );
     const force =
-        (verbs + support) *
+        (verbs * (hasStakes ? 1 : HARMLESS) + support) *
         Math.min(1, Math.sqrt(ORDINARY_LENGTH / Math.max(1, words.length))) *
         (isRecollected ? 0.6 : 1);
     return { force: Math.min(MOST_FORCE, Math.max(0, force - calm)), calm };

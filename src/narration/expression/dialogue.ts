@@ -11,6 +11,7 @@ export type Surroundings = { action: number; heat: number; hush: number };
 export const QUIET_SURROUNDINGS: Surroundings = { action: 0, heat: 0, hush: 0 };
 
 const SHORT_CALL = 60;
+const LONG_SPEECH = 320;
 
 /** The mood that a line's own tag, words and surroundings give it, or null where they leave it open. */
 export function moodOfLine({ cues, wording, isTagged, length }: Line, around: Surroundings): Mood | null {
@@ -34,7 +35,8 @@ export function moodOfLine({ cues, wording, isTagged, length }: Line, around: Su
             cues.calls * 0.6 +
             (wording.exclaimed === 1 && length < SHORT_CALL ? 0.3 : 0);
         const isHeldBack = isTagged && cues.calls === 0;
-        if (urgency - wording.cheer * 0.7 - (isHeldBack ? 0.7 : 0) >= 1) {
+        const isOutburst = wording.alarm + cues.calls === 0 && heat >= 1;
+        if (!isOutburst && urgency - wording.cheer * 0.7 - (isHeldBack ? 0.7 : 0) >= 1) {
             return 'shout';
         }
     }
@@ -62,7 +64,12 @@ export function inheritMood(line: Line, neighbour: Mood | null, isSameSentence: 
     if (neighbour === 'shout') {
         return line.wording.exclaimed > 0 ? 'shout' : null;
     }
-    return line.isTagged || (neighbour === 'intense' && line.wording.cheer > line.wording.heat) ? null : neighbour;
+    // Nobody keeps up a whisper or a snarl through a lecture.
+    return line.isTagged ||
+        line.length > LONG_SPEECH ||
+        (neighbour === 'intense' && line.wording.cheer > line.wording.heat)
+        ? null
+        : neighbour;
 }
 
 /** An untagged answer in a whispered exchange is whispered too. */

@@ -1,6 +1,7 @@
 import type { TextRange } from '@/models/text-range';
 
 import type { Mood } from '../script';
+import { isSpeechVerb } from '../text/speech-verbs';
 import { isAction } from './action';
 import { inheritMood, type Line, moodOfLine, moodOfOpenLine, QUIET_SURROUNDINGS, type Surroundings } from './dialogue';
 import type { BlockReading, Passage } from './passages';
@@ -63,7 +64,11 @@ function announcedMood(previous: Heard | undefined, block: BlockReading, line: L
         return null;
     }
     const told = plainText(previous.block.outline.text, previous.passage);
-    const announces = /\b(?:spoke|speaks|voice)\b|[:,]$/.test(told) && previous.block.outline.quotations.length === 0;
+    const endsInSpeechVerb =
+        isSpeechVerb(/([a-z]+ed)(?: [a-z]+ly)?\.$/.exec(told)?.[1] ?? '') && told.length < LONGEST_TAG / 2;
+    const announces =
+        (endsInSpeechVerb || /\b(?:spoke|speaks|voice|ear|whisper\w*)\b|[:,]$/.test(told)) &&
+        previous.block.outline.quotations.length === 0;
     return announces ? moodOfLine({ ...line, cues: readCues(told, true) }, QUIET_SURROUNDINGS) : null;
 }
 

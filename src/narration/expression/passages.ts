@@ -24,6 +24,8 @@ export type Passage = TextRange &
 export type BlockReading = { outline: Outline; passages: Passage[]; stressed: TextRange[] };
 
 const STILL: Stir = { force: 0, calm: 0 };
+const SAID_ALOUD = /\b(?:aloud|out loud|(?:mutter|murmur|whisper|mumbl|laugh|chuckl)ed to|said to)/;
+const MAY_BE_ALOUD = /\b(?:mused|decided|reasoned|prayed|reflected|wondered\.)/;
 const WORDY = /[\p{L}\p{N}]/u;
 
 function sentenceAt({ sentences }: Outline, offset: number): TextRange | undefined {
@@ -51,9 +53,8 @@ function readQuotation(outline: Outline, quotation: Quotation, narration: TextRa
     const isThought =
         (after?.isJoined &&
             opensWithThoughtTag(written(after.range).replace(/^[,*_ ]+/, '')) &&
-            !/\b(?:aloud|out loud|mused|decided|reasoned|prayed|reflected|wondered\.|(?:mutter|murmur|whisper|mumbl|laugh|chuckl)ed to|said to)/.test(
-                written(after.range),
-            )) ||
+            !SAID_ALOUD.test(written(after.range)) &&
+            (quotation.style !== 'double' || !MAY_BE_ALOUD.test(written(after.range)))) ||
         (before?.isJoined &&
             endsWithThoughtTag(written(before.range)) &&
             !/\b(?:mused|(?:mutter|murmur|whisper|mumbl)ed to)/.test(written(before.range)));
@@ -76,7 +77,8 @@ function readQuotation(outline: Outline, quotation: Quotation, narration: TextRa
     // In `he said. His voice shook.` the sentence after the tag still speaks of this quotation.
     const sequel =
         after?.isJoined && isEnglish ? narration.find((range) => range.start === after.range.end + 1) : undefined;
-    const describesVoice = sequel && /\b(?:voice|tone|words)\b/.test(written(sequel));
+    const describesVoice =
+        sequel && /\b(?:voice|tone|words)\b|^(?:His|Her|My) (?:eyes|face|hands?|jaw|fists?)\b/.test(written(sequel));
     const cues = describesVoice ? addCues(beside, readCues(plainText(text, sequel), false)) : beside;
     const wording = readWording(
         written(quotation),
@@ -90,10 +92,13 @@ function readNarration(outline: Outline, range: TextRange, voiced: TextRange[], 
     const plain = plainText(outline.text, range);
     const sentence = sentenceAt(outline, range.start);
     const sharesSentence = sentence !== undefined && voiced.some((other) => overlaps(other, sentence));
+    // Beside speech, a scream or a roar is a voice and not an event.
     const stir =
         isEnglish && !outline.isHeading
             ? measureStir(
-                  sharesSentence ? plain.replace(/[a-z]+/g, (word) => (isSpeechVerb(word) ? 'said' : word)) : plain,
+                  sharesSentence || outline.quotations.length > 0
+                      ? plain.replace(/[a-z]+/g, (word) => (isSpeechVerb(word) ? 'said' : word))
+                      : plain,
               )
             : STILL;
     const isTag = sharesSentence && (stir.force < 1.5 || (plain.length < 50 && openingTagVerb(plain.trim()) !== null));

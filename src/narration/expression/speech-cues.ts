@@ -16,7 +16,7 @@ export const NO_CUES: Cues = { shout: 0, whisper: 0, heat: 0, cheer: 0, calls: 0
 
 const OWN = '(?:his|her|my|their|its|our)';
 const DENIED =
-    /\b(?:mock|feigned|pretend) \w+|\b(?:not|never|without|didn't|don't|no need to|wanted to|wanting to|urge to|instead of|rather than|stopped|no longer|too tired to)(?: \w+){0,2}? (?:shout|yell|scream|rais|whisper|lower|snap|cry|smil|laugh|sob|growl)\w*/g;
+    /\b(?:mock|feigned|pretend) \w+|\b(?:cupp|clasp)\w+ \w+ fists?|\b(?:not|never|without|didn't|don't|no need to|wanted to|wanting to|urge to|instead of|rather than|stopped|no longer|too tired to)(?: \w+){0,2}? (?:shout|yell|scream|rais|whisper|lower|snap|cry|smil|laugh|sob|growl)\w*/g;
 
 const LOUD = anyPhrase(`
     at the top of ${OWN} (?:voice|lungs), rais(?:ed|ing|es) ${OWN} voice, voice (?:rose|rising|boomed|rang|carried|thundered|echoed|cracked like), cupp(?:ed|ing) ${OWN} hands,
@@ -24,8 +24,8 @@ const LOUD = anyPhrase(`
     loud enough (?:to|for|that), (?:megaphone|bullhorn), filled ${OWN} lungs, (?:exploded|erupted)(?=[.,])
 `);
 const HUSHED = anyPhrase(`
-    under ${OWN} breath, (?:lower|dropp?)(?:ed|ing|s) ${OWN} (?:voice|tone), voice (?:\\w+ )?(?:dropp?(?:ed|ing|s)|lowered|down|sank), (?:kept|keeping|pitched|pitching) ${OWN} voice \\w+,
-    (?:barely|scarcely|hardly|almost in) ?(?:audibl[ey]|a sound|above a \\w+|moving ${OWN} lips|a breath), hushed, undertone, sotto voce, in a (?:low|small|tiny) voice, voice (?:was )?so (?:low|small|soft|quiet|faint),
+    under ${OWN} breath, (?:lower|dropp?)(?:ed|ing|s) ${OWN} (?:voice|tone), voice (?:\\w+ )?(?:dropp?(?:ed|ing|s)|lowered|sank), (?:kept|keeping|pitched|pitching) ${OWN} voice \\w+,
+    (?:barely|scarcely|hardly|almost in) ?(?:audibl[ey]|(?:making )?a sound|above a \\w+|moving ${OWN} lips|a breath), hushed, undertone, sotto voce, in a (?:low|small|tiny) voice, voice (?:was )?so (?:low|small|soft|quiet|faint),
     (?:in|into|against|to|by|at|beside) (?:${OWN}|\\w+'s) ear, (?:so|that) only \\w+(?: \\w+)? (?:could|would) hear, too (?:low|quiet\\w*|soft\\w*) (?:for|to), so (?:quietly|softly|low) (?:that|he|she|i|they),
     (?:corner|side) of ${OWN} mouth, behind ${OWN} (?:hand|fan), finger to ${OWN} lips, lips barely mov\\w+, so as not to (?:wake|be heard), conspiratorially, inaudibly, very (?:quietly|softly)
 `);
@@ -42,7 +42,7 @@ const HEATED = anyPhrase(`
 `);
 const UPSET = anyPhrase(
     `
-    sharply, hoarsely, darkly, grimly, thickly, tightly, glar(?:ed|ing|es), glower\\w+, tears, crying, trembl\\w+, (?:was|were|hands?) shaking, hands? shook, fists?, knuckles, rounded on,
+    sharply, hoarsely, darkly, grimly, thickly, tightly, glar(?:ed|ing|es), glower\\w+, tears, crying, trembl\\w+, (?:was|were|hands?|stop) shaking, (?:very|too) (?:evenly|calmly), no (?:warmth|humou?r), (?:jaw|throat) (?:\\w+ )?(?:tight\\w*|clench\\w+|closed), ashen, hands? shook, fists?, knuckles, rounded on,
     (?:went|gone|turned|face) (?:\\w+ )?(?:white|pale|purple|cold|hard), eyes (?:\\w+ )?(?:blaz\\w+|burn\\w+|narrow\\w+|flash\\w+|wild|hard\\w*), (?:face|expression) (?:\\w+ )?(?:twist\\w+|darken\\w+|contort\\w+|crumpl\\w+),
     slamm\\w+, (?:grabbed|seized|gripped|clutched) (?:\\w+ ){1,3}(?:collar|throat|wrist|arm|shoulders|sleeve), (?:to|at|against) (?:${OWN}|\\w+'s) throat, back(?:ed|ing) away, (?:gun|pistol|knife|dagger|blade|sword) (?:in|at|against|pressed|level\\w+), (?:level+ed|pointed|aimed|drew|cocked) (?:\\w+ ){1,2}(?:gun|pistol|knife|dagger|blade|sword),
     (?:eyes|cheeks|face) (?:was |were )?(?:wet|red|streaming), couldn't (?:breathe|finish|look at), shook, angry, anger, rage, panic\\w*, afraid

@@ -18,7 +18,7 @@ const HARM =
 /** Threats, rage, terror and grief that are hardly said any other way. */
 const FIERCE = anyPhrase(
     `
-    ${WILL} (?:\\w+ )?${HARM}, you(?:'ll| will| shall|'re going to| are going to) (?:all )?(?:die|pay|regret|suffer|burn|hang|beg|rot), how dare, you dare, (?:don't|do not) you (?:dare|ever),
+    ${WILL} (?:\\w+ )?${HARM}, you(?:'ll| will| shall|'re going to| are going to) (?:all )?(?:die|pay|regret|suffer|burn|hang|beg|rot), how dare, you (?:\\w+ )?dare, dares? to (?:\\w+ ){1,3}(?:me|my|this), tired of living, seeking death, know your place, wipe out your, or i(?:'ll| will) \\w+ your?, left (?:me|us|him|her|them) to (?:die|burn|rot|drown|starve), (?:put|drop) (?:the|your|that) (?:gun|knife|weapon|sword)s?, (?:don't|do not) you (?:dare|ever), (?:don't|do not) ever (?:\\w+ ){1,5}again,
     court(?:ing)? death, (?:i )?hate you, never forgive, (?:damn|curse|fuck|screw) you, go to hell, (?<!(?:could|to|would) )shut (?:up|your), (?<![a-z'] )get (?:out|away from), get (?:your hands off|off me), (?:don't|do not) touch (?:me|her|him),
     you (?:\\w+ )?(?:killed|murdered|poisoned|stabbed|cheated|deceived|framed|betrayed|lied|abandoned|butchered|ruined|destroyed|used me|left (?:me|us|him|her)|let (?:him|her|them) die),
     you (?:\\w+ ){0,2}(?:bastard|bitch|coward|traitor|monster|murderer|liar|scum|filth|trash|wretch|worm|swine|snake)s?, (?:all )?(?:your|my) fault,
@@ -45,7 +45,7 @@ const DARK = anyPhrase(
 
 /** Calls that are made at full voice. Each stands at the start of a sentence or after a name. */
 const ALARM = new RegExp(
-    `(?:^\\W*|[.!?,—] )(?:${`run, move, go, now, duck, jump, fire, charge, attack, retreat, halt, stop, freeze, help, no+, wait, hey, oi, hurry, faster, loose, shoot, incoming, grenade, ambush, medic, guards?, archers?, shields?, thief,
+    `(?:^\\W*|[.!?,—] )(?:${`run, move, go, now, duck, jump, fire, charge, attack, retreat, halt, stop, freeze, help, no+, wait, hey, oi, hurry, faster, loose, shoot, incoming, grenade, ambush, raiders, bandits, pirates, intruders?, enem(?:y|ies), monsters?, murder, assassins?, police, sniper, alarm, medic, guards?, archers?, shields?, thief,
     die, silence, enough, brace, pull, heave, push, row, down, back, out, inside, forward, hold, scatter, careful, contact, clear, kill, seize, catch, grab, drop, cut, open, close, bring, cover, protect, abandon, surrender, form, stand, everyone, everybody, somebody, someone,
     (?:look|watch) out, get (?:down|back|out|up|off|in|inside|away|over|to|clear|him|her|them|the), (?:fall|stay|come|keep) (?:back|down|out|moving|going|away), take cover, behind (?:you|us), to (?:arms|me|the \\w+), on (?:your|the) (?:left|right|feet|knees|ground),
     over here, this way, let go, hang on, man overboard, all hands, they're (?:coming|here|through), it's (?:coming|going to), after (?:him|her|them), don't (?:let|move|shoot|stop)`
@@ -55,7 +55,7 @@ const ALARM = new RegExp(
 
 const HUSH = anyPhrase(`
     s+h{2,}, ps+t, hush, keep (?:your voice|it) down, (?:be|keep|stay) (?:quiet|still|low), not so loud, lower your voice, (?:'ll|will|might|can|could) hear (?:you|us), you'll wake, don't wake,
-    (?:don't make|not) a sound, ^\\W*quiet
+    (?:don't make|not) a sound, (?<=^\\W{0,3})quiet(?:ly)?(?= now|\\W*$|[.,]), don't (?:look|turn) (?:now|a?round), (?:is|are) (?:asleep|sleeping)\\W+(?:so|don't|be)
 `);
 
 const FRIENDLY = anyPhrase(`
@@ -68,7 +68,11 @@ function isMostlyCapitals(written: string): boolean {
     const loud = words.filter(
         (word) => word === word.toUpperCase() && /[AEIOUY]/.test(word) && !/^(?:OK|AI|ID|FBI|USA)$/.test(word),
     );
-    return loud.length > words.length * 0.6 && (loud.length > 1 || written.includes('!') || (loud[0]?.length ?? 0) > 3);
+    // A call that is repeated in capitals: "Yui! YUI!"
+    const share = words.length === 2 && /!.*[A-Z]!/.test(written) ? 0.4 : 0.6;
+    return (
+        loud.length > words.length * share && (loud.length > 1 || written.includes('!') || (loud[0]?.length ?? 0) > 3)
+    );
 }
 
 export function readWording(written: string, plain: string): Wording {

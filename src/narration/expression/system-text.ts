@@ -10,7 +10,11 @@ const FIELD =
 const NUMBERED_FIELD =
     /^\W{0,4}\p{Lu}[\p{L}.'’ ()]{0,28} ?[:|=] ?[+-]?(?:\d[\d,.]*|[A-FS]{1,3}[+-]?|\?+)(?![\p{L}\d:])(?: ?[^\p{L}]| \p{L}+){0,12}$/u;
 const ANNOUNCEMENT =
-    /^\W{0,4}(?:ding\W{1,4}(?:$|(?:you|congrat|host|the host|system|new|quest|skill|level)\w*\b)|level(?:ed)? up\W*$|congratulations,? (?:to the )?(?:host|player|user)\b|(?:new )?(?:skill|quest|title|achievement|class|ability|item|perk|trait|mission|spell) (?:\w+ )?(?:acquired|unlocked|gained|learned|learnt|completed?|updated|failed|accepted|received|obtained|earned|available)\b|new (?:skill|quest|title|achievement|class)\W|you (?:have )?(?:gained|earned|received|defeated|slain|killed|reached|learned|acquired|unlocked|obtained|leveled|levelled)\b.*(?:\d|\b(?:skill|level|title|class|experience|xp)\b)|[+-]\d[\d,.]*%? \p{L}+(?: \p{L}+)?\W*$|(?:hp|mp|sp|xp|exp|lvl?\.?) ?\d)/iu;
+    /^\W{0,4}(?:ding\W{1,4}(?:$|(?:you|congrat|host|the host|system|new|quest|skill|level)\w*\b)|level(?:ed)? up\W*$|congratulations,? (?:to the )?(?:host|player|user)\b|(?:new )?(?:skill|quest|title|achievement|class|ability|item|perk|trait|mission|spell) (?:\w+ )?(?:acquired|unlocked|gained|learned|learnt|completed?|updated|failed|accepted|received|obtained|earned|available)\b|new (?:skill|quest|title|achievement|class)\W|you (?:have )?(?:gained|earned|received|defeated|slain|killed|reached|learned|acquired|unlocked|obtained|leveled|levelled)\b.*(?:\d|\b(?:skill|level|title|class|experience|xp)\b)|[+-]\d[\d,.]*%? \p{L}+(?: \p{L}+)?\W*$|(?:hp|mp|sp|xp|exp|lvl?\.?) ?\d|[^.!]{1,40}[.!:] [+-]\d[\d,]* ?(?:hp|mp|xp|exp|gold)\W*$)/iu;
+
+/** "You have slain a rat!", "Mana Sense (Common)" and "Grants night vision." */
+const GAME_WORDING =
+    /^You have (?:been )?(?:slain|defeated|killed|gained|earned|received|learned|acquired|unlocked|obtained|entered|discovered|poisoned|died)\b[^.!?]{0,60}[.!]$|^[^.!?]{1,50} \((?:Common|Uncommon|Rare|Epic|Legendary|Unique|Mythic|Passive|Active|Lvl?\.? ?\d+)\)(?:$| ?[:–—-])|^(?:Allows|Grants|Increases|Reduces|Restores|Deals|Enables|Boosts|Summons) (?!of\b|in\b|were\b|are\b|like\b)[a-z\d+]/;
 
 /** What a story's "System" says aloud, in quotation marks. */
 export const SYSTEM_SPEECH = /^\W{0,3}(?:ding\b\W+\w|congratulations,? (?:to the )?host\b|host (?:has|detected)\b)/i;
@@ -19,7 +23,13 @@ function isStatusLine({ text, quotations, isHeading }: Outline): boolean {
     if (isHeading || quotations.length > 0 || text.length > 240) {
         return false;
     }
-    return FIELD.test(text) || ANNOUNCEMENT.test(text) || NUMBERED_FIELD.test(text) || /\S \| \S/.test(text);
+    return (
+        FIELD.test(text) ||
+        ANNOUNCEMENT.test(text) ||
+        GAME_WORDING.test(text) ||
+        NUMBERED_FIELD.test(text) ||
+        /\S \| \S/.test(text)
+    );
 }
 
 /** A bracket is a message where it stands alone. Inside a sentence it is a name, as in "he cast [Fireball] twice". */

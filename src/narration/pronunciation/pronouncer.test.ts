@@ -73,13 +73,16 @@ describe('pinyin and romaji', () => {
         ['dantian', 'D AA2 N T Y EH1 N', 'dahnt-yen'],
         ['Sasuke', 'S AA1 S K EY0', 'sahss-kay'],
         ['Itachi', 'IY0 T AA1 CH IY0', 'ee-tah-chee'],
+        ['Hyun', 'HH Y AH1 N', 'hee-un'],
+        ['Seoyeon', 'S AH2 Y AH1 N', 'suh-yun'],
         ['Hokage', 'HH OW0 K AA1 G EY0', 'hoh-kah-gay'],
     ])('says %s as %s, and respells it %s', (word, phonemes, respelling) => {
         expect([pronouncer.phonemesOf(word), pronouncer.respellingOf(word)]).toEqual([phonemes, respelling]);
     });
 
     test('leaves English words and Western names alone', () => {
-        const words = 'he she long change queen China make shine Elara Torin Amara Lexia Maxian Joren Darian Xander';
+        const words =
+            'he she long change queen China make shine Elara Torin Amara Lexia Maxian Joren Darian Xander Theon Kaelen Jaeden Hyperion';
         expect(words.split(' ').filter((word) => pronouncer.respellingOf(word) !== null)).toEqual([]);
     });
 });

@@ -1,13 +1,14 @@
 import { rememberRecent } from '../text/recent';
 import { createDeriver } from './derived-words';
 import { CLITICS } from './endings';
+import { isLikelyKorean, isSurelyKorean, readKorean } from './korean';
 import { isCommonWord, type Lexicon } from './lexicon';
 import { demoteStress, joinPhonemes } from './phonemes';
 import { isLikelyPinyin, isSurelyPinyin, readPinyin } from './pinyin';
 import { isLikelyRomaji, isSurelyRomaji, readRomaji } from './romaji';
 import { plainSpelling } from './spelling';
 
-/** `foreign` is pinyin or romaji, which system voices need respelt. */
+/** `foreign` is pinyin, romaji or romanised Korean, which system voices need respelt. */
 export type WordSound = { phonemes: string; source: 'lexicon' | 'foreign' | 'guess' };
 
 const REMEMBERED_WORDS = 20_000;
@@ -34,7 +35,10 @@ export function createWordSounds(lexicon: Lexicon, letterToSound: (spelling: str
     }
 
     function listed(word: string): WordSound | undefined {
-        const foreign = (isSurelyPinyin(word) && readPinyin(word)) || (isSurelyRomaji(word) && readRomaji(word));
+        const foreign =
+            (isSurelyPinyin(word) && readPinyin(word)) ||
+            (isSurelyRomaji(word) && readRomaji(word)) ||
+            (isSurelyKorean(word) && readKorean(word));
         return from('foreign', foreign) ?? from('lexicon', lexicon(word)?.phonemes);
     }
 
@@ -55,6 +59,7 @@ export function createWordSounds(lexicon: Lexicon, letterToSound: (spelling: str
         return (
             listed(word) ??
             from('lexicon', withDroppedG(word) ?? derive(word)) ??
+            from('foreign', isLikelyKorean(word) && readKorean(word)) ??
             from('guess', compound(word)) ??
             from('foreign', foreign(word)) ?? {
                 phonemes: (/[aeiouy]/.test(word) && letterToSound(word)) || spellOut(word),

@@ -8,24 +8,39 @@ const AFTER_MONTH = new RegExp(`\\b${MONTH} $`);
 const BEFORE_YEAR = new RegExp(
     String.raw`(?:\b${MONTH}(?: \d+\w{0,2})?,?|\b(?:[Ii]n|[Ss]ince|[Yy]ear|[Uu]ntil|till|circa|[Bb]efore|[Aa]fter|early|late|mid|AD|A\.D\.|Anno|(?:spring|summer|autumn|fall|winter|class|war|flood|fire) of))[ -]$`,
 );
-const COUNTED_THING = /^[ -](?:[a-z]+[^s ]s|gold|silver|copper|men|people|feet|li|yuan|yen|damage|more|of)\b/;
+const COUNTED_THING =
+    /^[ -](?:[a-z]+[^s ]s|gold|silver|copper|men|people|feet|li|yuan|yen|damage|more|of|left|each|total|apiece)\b/;
+const COUNTDOWN_BEFORE = /\b(?:timer|countdown|cooldown|duration|remaining|time (?:left|limit))\W{1,3}$/i;
+/** These come before a year or a quantity alike, so only a number that is not round is taken for a year. */
+const MAYBE_BEFORE_YEAR =
+    /(?:(?:^|[.,"“] ?)(?:By|From|It was|It['’]s|Around)|\b(?:born|died|built|founded|dated|from \d{4} to|From \d{4} to|between \d{4} and)) $/;
 const HALF_OF_DAY = String.raw`(?: ?([AaPp])(?:\.[Mm]\.?|[Mm](?![A-Za-z])))`;
 
 const withoutZero = (digits: string) => String(Number(digits));
 const halfOfDay = (letter?: string) => (letter ? ` ${letter.toUpperCase()} M` : '');
 
-function clockTime([, hours = '', minutes = '', half]: string[], { before }: Place): string {
+function clockTime([, hours = '', minutes = '', half]: string[], { before, after }: Place): string {
     const hour = cardinal(withoutZero(hours));
     if (/\b(?:odds|ratio|scale)\b[^.]*$/i.test(before)) {
         return `${hour} to ${cardinal(minutes)}`;
     }
+    if (
+        !half &&
+        !/\bat $/i.test(before) &&
+        (COUNTDOWN_BEFORE.test(before) || /^ (?:left|remaining|to go)\b/.test(after))
+    ) {
+        return duration(['', '0', hours, minutes]);
+    }
     if (minutes !== '00') {
         return `${hour} ${lastPair(minutes)}${halfOfDay(half)}`;
     }
-    if (half) {
+    if (Number(hours) === 0) {
+        return 'midnight';
+    }
+    if (half || /^ (?:noon|midnight|o['’]clock)/.test(after)) {
         return hour + halfOfDay(half);
     }
-    return Number(hours) > 12 || Number(hours) === 0 ? `${hour} hundred` : `${hour} o’clock`;
+    return Number(hours) > 12 ? `${hour} hundred` : `${hour} o’clock`;
 }
 
 function duration([, ...amounts]: string[]): string {
@@ -56,8 +71,13 @@ function isYear(digits: string, { before, after, sentence }: Place): boolean {
     const isQuantity =
         sentence.isSystem ||
         ENDS_WITH_GAUGE.test(before) ||
-        /(?:[+#×-]|\b(?:chapter|rank|number|cost|paid|only|about) )$/i.test(before);
-    return BEFORE_YEAR.test(before) || (isRecent && !isQuantity) || /\b(?:[Rr]oom|[Ff]light) $/.test(before);
+        /(?:[+#×-]|\b(?:chapter|rank|number|costs?|paid|only|about|had|has|have|owed?|scored?|dealt|earned|gained|lost|spent|worth|took) )$/i.test(
+            before,
+        );
+    const isLikely = !digits.endsWith('00') && !sentence.isSystem && MAYBE_BEFORE_YEAR.test(before);
+    return (
+        BEFORE_YEAR.test(before) || isLikely || (isRecent && !isQuantity) || /\b(?:[Rr]oom|[Ff]light) $/.test(before)
+    );
 }
 
 export const CALENDAR_RULES: Rule[] = [
@@ -86,12 +106,16 @@ export const CALENDAR_RULES: Rule[] = [
         const [a = '', b = '', digits = ''] = match.slice(1).filter(Boolean);
         return sentence.isSystem && digits.length === 2 ? null : (date(a, b, digits) ?? date(b, a, digits));
     }),
+    rule(/(10{1,2}|1,?000|1,000,000)['’]?s(?= (?:of|more|upon)\b)/, ([, digits = '']) =>
+        plural(cardinal(digits).replace(/^one /, '')),
+    ),
     rule(/(\d{1,3}0)['’]?s/, ([, digits = ''], { before }) => {
         const isDecade =
             digits.length === 4 ||
             /(?:\b(?:the|his|her|their|my|your|our|early|late|mid|and|or|in) |mid-|['’‘])$/i.test(before);
-        return isDecade && !/\bin $/.test(before) ? plural(year(digits)) : null;
+        return isDecade && !/\bin $/i.test(before) ? plural(year(digits)) : null;
     }),
+    rule(/0\d/, ([digits = ''], { before }) => (/ ['’‘]$/.test(before) ? lastPair(digits) : null)),
     rule(/(1\d{3}|20\d\d)[–-](1\d{3}|20\d\d)/, ([, from = '', to = ''], place) =>
         isYear(from, place) ? `${year(from)} to ${year(to)}` : null,
     ),

@@ -19,6 +19,11 @@ const NOISES: [RegExp, string, string, string][] = [
     [/^t+s+k+$/, 'tsk', 'tisk', 'T IH1 S K'],
     [/^gr{2,}$/, 'grr', 'gur', 'G ER1'],
     [/^br{2,}$/, 'brr', 'burr', 'B ER1'],
+    [/^[pf]s+h+$/, 'psh', 'pish', 'P SH'],
+    [/^b+z{2,}t*$/, 'bzz', 'buzz', 'B Z'],
+    [/^h+s{2,}$|^t+s{2,}$/, 'hiss', 'hiss', 'HH IH1 S'],
+    [/^h+r+m+$/, 'hrm', 'hmm', 'HH ER1 M'],
+    [/^h+n+g+h*$|^n{2,}g*h*$/, 'hng', 'ung', 'AH1 NG'],
     [/^z{3,}$/, 'zzz', 'zuh', 'Z'],
     [/^a+h{2,}$|^a{2,}h*$/, 'ah', 'ah', 'AA1'],
     [/^a+r+g+h*$|^a{2,}g+h+$/, 'argh', 'arg', 'AA1 R G'],
@@ -33,12 +38,10 @@ const MAY_BE_NOISE = /^[aeou]*[^aeiouy]*$/;
 const DOUBLED = wordSet(`
     good too cool look soon need see feel sleep sweet deep food all well will off kill hell miss boo moo whee free boom
     doom fool moon oops ooh woo whoo been keep meet seen three speed tell still fall call small full kiss boss less hiss
-    buzz purr please sweetie poor door blood smooth loose choose eek wee yippee really sorry hello hurry little pretty
+    buzz purr please sweetie poor door blood smooth loose choose eek oof wee yippee really sorry hello hurry little pretty
 `);
 
-const NOT_STAMMERED = wordSet(
-    're de co un no to in on ex so go do be by pre non out off all one sub mid pro an as at we he',
-);
+const NOT_STAMMERED = wordSet('re de co un no to in on ex by pre non out off all one sub mid pro');
 const GRADED =
     /^(?:class|grade|rank|tier|type|cup|shaped|day|test|series|section|side|suite|boy|bomb|ray|level|word|note)s?$/;
 
@@ -83,5 +86,7 @@ export function isStammer(tokens: readonly Token[], index: number): boolean {
     if (start.key.length === 1) {
         return !GRADED.test(word.key) || start.text === start.key;
     }
-    return !hasVowel || (word.key !== start.key && !NOT_STAMMERED.has(start.key));
+    // "re-read" and "no-nonsense" are words, but no prefix is followed by "not" or "don’t".
+    const isPrefix = NOT_STAMMERED.has(start.key) && !/^(?:not|nothing|really|come|today|please)$|'/.test(word.key);
+    return !hasVowel || (word.key !== start.key && !isPrefix);
 }

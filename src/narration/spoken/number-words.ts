@@ -1,7 +1,12 @@
 import { toCardinal, toOrdinal } from 'n2words/en-US';
 
+import { wordMap } from '../text/vocabulary';
+
 /** A whole or decimal number, with or without commas between its thousands. */
 export const NUMBER = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d+)?`;
+
+export const END = '(?![A-Za-z0-9])';
+export const SCALES = wordMap('k:thousand, m:million, mil:million, b:billion, bn:billion, t:trillion');
 
 const MOST_DIGITS = 24;
 const DIGITS = 'zero one two three four five six seven eight nine'.split(' ');

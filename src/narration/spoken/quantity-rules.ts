@@ -1,41 +1,22 @@
 import { wordMap } from '../text/vocabulary';
 import { ENDS_WITH_GAUGE, STARTS_WITH_GAUGE } from './game-terms';
-import { cardinal, counted, digitByDigit, fraction, NUMBER, ordinal, plural } from './number-words';
+import { cardinal, counted, digitByDigit, END, fraction, NUMBER, ordinal, SCALES } from './number-words';
 import { type Place, type Rule, rule } from './saying';
 
-const END = '(?![A-Za-z0-9])';
-const SCALES = wordMap('k:thousand, m:million, mil:million, b:billion, bn:billion, t:trillion');
-const CURRENCIES = wordMap('$:dollar cent, £:pound penny, €:euro cent, ¥:yen, ￥:yen, ₩:won, ₹:rupee, ₽:ruble, ¢:cent');
 const UNITS = wordMap(`
     mm:millimeter, cm:centimeter, m:meter, km:kilometer, mi:mile, ft:foot, yd:yard, yds:yard, mg:milligram, g:gram,
     kg:kilogram, kgs:kilogram, lb:pound, lbs:pound, oz:ounce, ml:milliliter, mL:milliliter, L:liter, ms:millisecond,
     s:second, sec:second, secs:second, min:minute, mins:minute, h:hour, hr:hour, hrs:hour, d:day, yr:year, yrs:year,
     mph:mile per hour, kph:kilometer per hour, km/h:kilometer per hour, m/s:meter per second, KB:kilobyte, MB:megabyte,
-    GB:gigabyte, TB:terabyte, Hz:hertz, kHz:kilohertz, MHz:megahertz, kW:kilowatt, pt:point, pts:point, pcs:piece,
+    GB:gigabyte, TB:terabyte, Hz:hertz, kHz:kilohertz, MHz:megahertz, kW:kilowatt, pt:point, pts:point, pcs:piece, wk:week, wks:week, kcal:kilocalorie,
+    kmh:kilometer per hour, ft/s:foot per second, GHz:gigahertz, MW:megawatt, kV:kilovolt, dB:decibel, ly:light year, nm:nanometer,
+    tsp:teaspoon, tbsp:tablespoon, gal:gallon, Kg:kilogram, KG:kilogram, KM:kilometer, Km:kilometer, MPH:mile per hour,
     °C:degree Celsius, °F:degree Fahrenheit, ℃:degree Celsius, ℉:degree Fahrenheit, °:degree, º:degree
 `);
 const UNIT = [...UNITS.keys()].sort((a, b) => b.length - a.length).join('|');
 const RICHES =
     /^ ?(?:gold|coins?|credits?|dollars?|yuan|yen|won|people|views|followers|subscribers|points|spirit|xp|exp)\b/i;
 const VULGAR_FRACTIONS = '[¼½¾⅐-⅞]';
-
-function money(symbol: string, amount: string, scale: string | undefined, { after, before }: Place): string {
-    const [unit = '', small] = CURRENCIES.get(symbol)?.split(' ') ?? [];
-    if (scale) {
-        const word = scale.trim().toLowerCase();
-        return `${cardinal(amount)} ${SCALES.get(word) ?? word} ${plural(unit)}`;
-    }
-    const [whole = '', cents = ''] = amount.split('.');
-    if (small && cents.length === 2) {
-        const parts = [
-            Number(whole) === 0 ? '' : counted(whole, unit),
-            cents === '00' ? '' : counted(String(Number(cents)), small),
-        ];
-        return parts.filter(Boolean).join(' and ') || counted('0', unit);
-    }
-    // "a $20 bill"
-    return /\ban? $/i.test(before) && /^ [a-z]/.test(after) ? `${cardinal(amount)} ${unit}` : counted(amount, unit);
-}
 
 function measure(
     [, amount = '', space, symbol = '', power]: string[],
@@ -73,19 +54,6 @@ function ratio([, above = '', below = '']: string[], { before, after, sentence }
 
 export const QUANTITY_RULES: Rule[] = [
     rule(
-        String.raw`([$£€¥])(${NUMBER})[-–]\1?(${NUMBER})${END}`,
-        ([, symbol = '', from = '', to = ''], place) => `${cardinal(from)} to ${money(symbol, to, undefined, place)}`,
-    ),
-    rule(String.raw`US\$(${NUMBER})`, ([, amount = '']) => counted(amount, 'U S dollar')),
-    rule(/([1-9]\d?)p/, ([, amount = '']) => counted(amount, 'penny')),
-    rule(
-        String.raw`([$£€¥￥₩₹₽]) ?(${NUMBER})([kKmMbBT]|bn| (?:thousand|million|billion|trillion))?${END}`,
-        ([, symbol = '', amount = '', scale], place) => money(symbol, amount, scale, place),
-    ),
-    rule(String.raw`(${NUMBER}) ?([$£€¥₩₽¢])(?!\d)`, ([, amount = '', symbol = ''], place) =>
-        money(symbol, amount, undefined, place),
-    ),
-    rule(
         String.raw`(\d{1,3}(?:,\d{3})+|\d+)(?:st|nd|rd|th|ST|ND|RD|TH)(s?)${END}`,
         ([, digits = '', ending]) => ordinal(digits) + ending,
     ),
@@ -93,6 +61,24 @@ export const QUANTITY_RULES: Rule[] = [
         /(\d)['’′] ?(\d{1,2})(?:["”″]|['’]{2})?(?!\w)/,
         ([, feet = '', inches = '']) => `${cardinal(feet)} foot ${cardinal(inches)}`,
     ),
+    rule(/(\d+)(["”″'’′])(?= [a-z])/, ([, amount = '', mark = ''], { before }) =>
+        /[″′]/.test(mark) || /\b[Aa]n? $/.test(before)
+            ? `${cardinal(amount)} ${/["”″]/.test(mark) ? 'inch' : 'foot'}`
+            : null,
+    ),
+    rule(
+        String.raw`(${NUMBER})(?:in${END}\.?| in\.(?= [a-z])| in(?= (?:tall|long|wide|deep|high|thick)\b))`,
+        ([, amount = '']) => counted(amount, 'inch'),
+    ),
+    rule(
+        /(\d) ?ft\.? (\d\d?) ?in\b\.?/,
+        ([, feet = '', inches = '']) => `${counted(feet, 'foot')} ${counted(inches, 'inch')}`,
+    ),
+    rule(String.raw`(${NUMBER}) ?sq\.? ?(ft|m|km|mi|yd|cm)${END}\.?`, ([, amount = '', unit = '']) =>
+        counted(amount, `square ${UNITS.get(unit)}`),
+    ),
+    rule(/\d{1,3}(?:\.\d{3}){2,}|\d{1,3}(?: \d{3})* 000(?!\d)/, ([whole = '']) => cardinal(whole.replace(/\D/g, ','))),
+    rule(/50-50/, () => 'fifty fifty'),
     rule(String.raw`(\d+)\/(\d+)(?:th|rd)s?${END}`, ([, above = '', below = '']) => fraction(above, below)),
     rule(String.raw`(${NUMBER}) ?\/ ?(${NUMBER})${END}`, ratio),
     rule(String.raw`(\d*) ?(${VULGAR_FRACTIONS})`, ([, whole, part = ''], { after }) => {

@@ -1,32 +1,46 @@
 import { readNotation } from '../pronunciation/phonetic-notations';
 import { type Token, UNSPACED_SCRIPT } from '../text/tokens';
+import { ADDRESS_RULES } from './address-rules';
 import { CALENDAR_RULES } from './calendar-rules';
 import { isInCapitals } from './capitals';
 import type { Dictionary, TermMatch } from './dictionary';
 import { isStammer } from './drawn-out-words';
+import { CENSORED_WORD, FACE_RULES } from './face-rules';
+import { MONEY_RULES } from './money-rules';
 import { QUANTITY_RULES } from './quantity-rules';
+import { ROMAN_NUMERAL_RULES } from './roman-numerals';
 import { sayWord } from './say-word';
 import { type Rule, type Said, type Saying, type Sentence, toSaid, withEnding } from './saying';
 import { isShortForm, SHORT_FORM_RULES } from './short-form-rules';
 import { SYMBOL_RULES } from './symbol-rules';
 
 const CONTEXT = 40;
-const NUMBER_RULES = [...CALENDAR_RULES, ...QUANTITY_RULES];
-const WORD_RULES = [...SHORT_FORM_RULES, ...QUANTITY_RULES];
-const OTHER_RULES = [...QUANTITY_RULES, ...SYMBOL_RULES];
+const NUMBER_RULES = [...ADDRESS_RULES, ...CALENDAR_RULES, ...MONEY_RULES, ...QUANTITY_RULES];
+const WORD_RULES = [
+    ...ADDRESS_RULES,
+    ...FACE_RULES,
+    CENSORED_WORD,
+    ...ROMAN_NUMERAL_RULES,
+    ...SHORT_FORM_RULES,
+    ...MONEY_RULES,
+    ...QUANTITY_RULES,
+];
+const OTHER_RULES = [...FACE_RULES, ...MONEY_RULES, ...QUANTITY_RULES, ...SYMBOL_RULES];
 const NON_LATIN_WORD = /^[^\0-ɏḀ-ỿ]/;
 
 function rulesFor({ text }: Sentence, token: Token): Rule[] {
     const following = text.slice(token.end, token.end + 2);
     if (!token.isWord) {
-        return /^[,"“”‘’';!—]$|^\.$/.test(token.text) && !/^[\dDP)]/.test(following) ? [] : OTHER_RULES;
+        return /^[,"“”‘’';!—]$|^\.$/.test(token.text) && !/^[\dDP)_]/.test(following) ? [] : OTHER_RULES;
     }
     if (/^\d/.test(token.text)) {
         return NUMBER_RULES;
     }
     // Nearly every word leaves here, without a rule being tried.
     const isOrdinary =
-        /^[A-Za-z][a-z][a-z'’]*$/.test(token.text) && !/^[./@*_:+-]\S/.test(following) && !isShortForm(token.key);
+        /^[A-Za-z][a-z][a-z'’]*$/.test(token.text) &&
+        !/^[./@*_:+#$%-]\S|^![a-z]/.test(following) &&
+        !isShortForm(token.key);
     return isOrdinary ? [] : NON_LATIN_WORD.test(token.text) ? SYMBOL_RULES : WORD_RULES;
 }
 

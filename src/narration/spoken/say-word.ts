@@ -3,6 +3,7 @@ import { UNSPACED_SCRIPT } from '../text/tokens';
 import { wordMap } from '../text/vocabulary';
 import { isAmongCapitals, isInCapitals, readCapitals } from './capitals';
 import { sayNoise, unstretch } from './drawn-out-words';
+import { STATS } from './game-terms';
 import { cardinal } from './number-words';
 import { type Said, type Saying, type Sentence, spellOut, toSaid } from './saying';
 
@@ -47,6 +48,9 @@ function sayCode(word: string, sentence: Sentence): Said[] {
         }
         if (/^['’]?s$/.test(part) && at === parts.length - 1 && at > 0) {
             return '\b’s';
+        }
+        if (STATS.has(part.toLowerCase()) && (isInCapitals(part) || sentence.isSystem)) {
+            return STATS.get(part.toLowerCase());
         }
         const isWord =
             part.length > 3 || (part.length === 3 && /[aeiou]/.test(part) && sentence.pronouncer.isKnown(part));

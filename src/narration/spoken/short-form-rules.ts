@@ -1,4 +1,5 @@
 import {
+    CALENDAR_NAMES,
     LABELS_NEEDING_STOP,
     NUMBER_LABELS,
     SHORT_FORMS,
@@ -6,70 +7,16 @@ import {
     TITLES,
     TITLES_NEEDING_STOP,
 } from '../text/abbreviations';
-import { SENTENCE_STARTERS, wordMap, wordSet } from '../text/vocabulary';
+import { SENTENCE_STARTERS, wordMap } from '../text/vocabulary';
 import { STATS, STATS_NEEDING_NUMBER } from './game-terms';
-import { cardinal, NUMBER, ordinal, romanValue } from './number-words';
+import { cardinal, NUMBER } from './number-words';
 import { type Place, type Rule, rule, spellOut } from './saying';
 
-const NUMBERED =
-    /\b(?:chapter|ch\.|book|part|act|scene|volume|vol\.|arc|episode|section|article|appendix|canto|tier|rank|level|lv\.?|stage|phase|class|grade|type|mark|mk\.?|war|round|floor|circle|form|version|sector) $/i;
-const RULER_TITLE =
-    /\b(?:King|Queen|Emperor|Empress|Pope|Prince|Princess|Duke|Tsar|Czar|Sultan|Pharaoh|Lord|Count|Baron)(?: \p{Lu}\p{L}+){1,3} $/u;
-const RULERS = wordSet(`
-    Henry Edward George William Richard Charles James Elizabeth Mary Louis Philip Napoleon Frederick Wilhelm Peter Ivan
-    Nicholas Alexander Catherine Leo Pius Paul John Benedict Gregory Ramses Ramesses Otto Ferdinand Francis Constantine
-    Aegon Aerys Robert Arthur Harold Leopold Gustav Alfonso Darius Ptolemy Mehmed Victor Albert Edmund Joseph Thomas
-`);
+const EVERY_SHORT_FORM = new Set(
+    [TITLES, NUMBER_LABELS, SHORT_FORMS, CALENDAR_NAMES, STATS].flatMap((forms) => [...forms.keys()]),
+);
 const DOTTED = wordMap('e.g:for example, i.e:that is, o.k:okay, ph.d:P H D');
-const SLASHED = wordMap('w/o:without, w/:with, n/a:N A, b/c:because, y/n:yes or no, and/or:and or');
-
-function address(host: string): string {
-    return host
-        .replace(/^www\./i, '')
-        .toLowerCase()
-        .split('.')
-        .join(' dot ')
-        .replace(/[-_+]/g, ' ')
-        .replace(/\d+/g, (digits) => ` ${cardinal(digits)} `);
-}
-
-function romanNumeral([, numeral = '', possessive = '']: string[], { before, after, sentence }: Place): string | null {
-    const value = romanValue(numeral);
-    const name = /(\p{Lu}[\p{L}’']+) $/u.exec(before)?.[1];
-    if (!value || /^-[A-Za-z]/.test(after)) {
-        return null;
-    }
-    const endsHere =
-        /^(?:$|[:.,;)\]!?”"]| [—–-]| (?:of|and|was|is|to)\b)/.test(after) || sentence.isHeading || sentence.isSystem;
-    const isSmall = /^[IVX]+$/.test(numeral);
-    if (NUMBERED.test(before) && (isSmall || numeral.length > 1)) {
-        // "the book I read" and "Rank X" are no numerals.
-        const isNumeral =
-            numeral === 'I'
-                ? name !== undefined && endsHere && !/^ was/.test(after)
-                : numeral !== 'X' || !/(?:rank|class|type|grade|sector) $/i.test(before);
-        return isNumeral ? cardinal(value) + possessive : null;
-    }
-    if (!isSmall) {
-        return null;
-    }
-    if (name && (RULER_TITLE.test(before) || RULERS.has(name))) {
-        // "I told Henry I was late."
-        const isSubject = RULER_TITLE.test(before) || /(?:^|\b(?:of|under|when) )\S+ $/.test(before);
-        const isFirst =
-            /^(?:[.,]| of)/.test(after) ||
-            (isSubject && (!!possessive || /^ (?:was|had|ruled|reigned|died|and|in)\b/.test(after)));
-        return numeral === 'I' && !isFirst ? null : `the ${ordinal(value)}${possessive}`;
-    }
-    if (numeral.length === 1) {
-        const isSkillRank =
-            sentence.isSystem && name !== undefined && numeral !== 'X' && /^(?:$|[\]),:]| ?[→(-])/.test(after);
-        return isSkillRank || (sentence.isHeading && before === '' && /^(?:[.:]|$)/.test(after))
-            ? cardinal(value)
-            : null;
-    }
-    return /^XXX?$/.test(numeral) && !sentence.isHeading ? null : cardinal(value) + possessive;
-}
+const SLASHED = wordMap('w/o:without, w/:with, n/a:N A, b/c:because, y/n:yes or no, y/o:years old, and/or:and or');
 
 function stat(key: string, written: string, { before, after, sentence }: Place): string | null {
     const isBesideNumber = /^\.? ?[:|=]? ?[+(-]?\d/.test(after) || /\d%? ?(?:to |in )?$/.test(before);
@@ -93,16 +40,28 @@ function title(key: string, hasStop: boolean, { before, after }: Place): string 
     return isTitle ? (TITLES.get(key) ?? null) : null;
 }
 
+/** "Jan" and "Sun" are also names, which may end a sentence. */
+function isCalendarName(key: string, hasStop: boolean, { before, after }: Place): boolean {
+    if ((hasStop && /^[ ,]/.test(after)) || /^ \d+(?:st|nd|rd|th|,)/.test(after)) {
+        return true;
+    }
+    const isDated = hasStop || /^ \d/.test(after) || /(?:\b(?:in|on|of|by|until|since)|\d\w{0,2}) $/i.test(before);
+    return isDated && !/^(?:sun|sat|wed|mon|thu|jan|mar|jun)$/.test(key);
+}
+
 function shortForm([, written = '', stop]: string[], place: Place): string | null {
     const key = written.toLowerCase();
-    const isNumbered = /^ ?#?(?:\d|[IVX]{2,}\b)/.test(place.after);
+    const isNumbered = /^ ?#?(?:\d|[IVX]{2,}\b|[IV]\b(?![ '’][a-z]))/.test(place.after);
     if (
         NUMBER_LABELS.has(key) &&
         isNumbered &&
-        (stop || !LABELS_NEEDING_STOP.has(key)) &&
+        (stop || !LABELS_NEEDING_STOP.has(key) || (written === 'No' && /[a-z] $/.test(place.before))) &&
         !/\d ?$/.test(place.before)
     ) {
         return NUMBER_LABELS.get(key) ?? null;
+    }
+    if (CALENDAR_NAMES.has(key) && /^[A-Z][a-z]/.test(written)) {
+        return isCalendarName(key, !!stop, place) ? (CALENDAR_NAMES.get(key) ?? null) : null;
     }
     if (
         TITLES.has(key) &&
@@ -114,29 +73,16 @@ function shortForm([, written = '', stop]: string[], place: Place): string | nul
     if (STATS.has(key)) {
         return stat(key, written, place);
     }
-    return stop || !SHORT_FORMS_NEEDING_STOP.has(key) ? (SHORT_FORMS.get(key) ?? null) : null;
+    return (stop && written !== key) || !SHORT_FORMS_NEEDING_STOP.has(key) ? (SHORT_FORMS.get(key) ?? null) : null;
 }
 
 export function isShortForm(key: string): boolean {
-    return TITLES.has(key) || NUMBER_LABELS.has(key) || SHORT_FORMS.has(key) || STATS.has(key);
+    return EVERY_SHORT_FORM.has(key);
 }
 
 export const SHORT_FORM_RULES: Rule[] = [
     rule(
-        /(?:https?:\/\/|(?=www\.))([\w.-]{1,80}\w)(?:[/:?#][^\s"”<>]*[^\s"”’<>.,;:!?)\]])?\/?/,
-        ([, host = '']) => address(host),
-        'i',
-    ),
-    rule(
-        /([\w.+-]{1,40})@((?:[\w-]{1,40}\.){1,4}[a-z]{2,})/,
-        ([, user = '', host = '']) => `${address(user)} at ${address(host)}`,
-        'i',
-    ),
-    rule(/((?:[\w-]{1,40}\.){1,3}(?:com|org|net|io|gg|edu|gov|co\.uk))\b(?:\/[^\s"”<>]*[\w/])?/, ([, host = '']) =>
-        address(host),
-    ),
-    rule(
-        /w\/o|w\/(?= )|n\/a|b\/c|y\/n|and\/or/,
+        /w\/o|w\/(?= )|n\/a|b\/c|y\/n|y\/o|and\/or/,
         ([whole = ''], { sentence }) =>
             /y\/n/i.test(whole) && !sentence.isSystem && !sentence.text.includes('?')
                 ? 'Y N'
@@ -152,14 +98,11 @@ export const SHORT_FORM_RULES: Rule[] = [
         ([, label = '', amount = '']) => `${NUMBER_LABELS.get(label.toLowerCase())} ${cardinal(amount)}`,
         'i',
     ),
-    rule(/WW(I{1,3}|[123])/, ([, war = '']) => `World War ${cardinal(romanValue(war) ?? war)}`),
-    rule(/([IVXLCDM]+)(['’]s)?/, romanNumeral),
+    rule(/([A-Z]{1,3})&([A-Z]{1,3})/, ([, left = '', right = '']) => `${spellOut(left)} and ${spellOut(right)}`),
+    rule(/([A-G])[#♯](?![\w#$%@])/, ([, note = '']) => `${note} sharp`),
+    rule(/([A-Z][a-z]{2,}[a-df-hj-np-z])x(\d+)/, ([, item = '', amount = '']) => `${item} times ${cardinal(amount)}`),
     rule(/([A-Za-z]{1,6})(\.(?!\.))?/, shortForm),
     rule(/([A-Z])\.(?= ?[A-Z])/, ([, initial = '']) => initial),
-    rule(/[A-Za-z]{1,3}\*+[a-z]+|[A-Za-z]\*{3,}/, (_, { after }) => (after.startsWith('*') ? null : 'bleep')),
-    rule(/x[dD]+|XD+|[oO0T;xXuU^>][_.w][oO0T;xXuU^<]|orz/, ([face = '']) =>
-        /^(?:owo|uwu|Two|TWO)$/.test(face) ? null : '',
-    ),
     // "No-o-o"
     rule(/([A-Za-z]+([a-z]))(?:-\2){2,}/, ([, word = '']) => word),
     // "S-P-E-L-L"

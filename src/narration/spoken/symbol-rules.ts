@@ -40,14 +40,10 @@ function arrow(_: string[], place: Place): string | null {
 }
 
 export const SYMBOL_RULES: Rule[] = [
-    // Faces come first, because they are made of the symbols below.
-    rule(/<\/?3+(?![\d%]| [a-z]+s\b)|[:;=][-']?[DPpOo3()/](?![A-Za-z\d])/, (_, { before, after }) =>
-        /(?:^|[ .!?])$/.test(before) && !/^[.,]\d/.test(after) ? '' : null,
-    ),
     rule(/[-=—–]{1,3}>{1,2}|[→⇒➔➜➝➞⟶➡⇨]/, arrow),
-    rule(/>{1,3}/, ([signs], { before, after }) => {
+    rule(/>{1,3}/, ([signs], { before, after, sentence }) => {
         if (/\d%? ?$/.test(before) && /^ ?\d/.test(after) && !before.includes('<')) {
-            return 'to';
+            return sentence.isSystem || signs !== '>' ? 'to' : 'is greater than';
         }
         return signs === '>' && /(?:^| )$/.test(before) && /^\d/.test(after) ? 'more than' : null;
     }),
@@ -68,6 +64,15 @@ export const SYMBOL_RULES: Rule[] = [
     rule(/@/, (_, { before, after }) => (/(?:^|[ "“])$/.test(before) && /^ ?\w/.test(after) ? 'at' : null)),
     rule(/=/, (_, place) => (isBetweenWords(place) ? 'equals' : null)),
     rule(/[×*]/, (_, { before, after }) => (/\d ?$/.test(before) && /^ ?\d/.test(after) ? 'times' : null)),
+    rule(/√/, () => 'the square root of'),
+    rule(/≠/, () => 'is not'),
+    rule(/[↑↓▲▼]/, ([sign = ''], { before, sentence }) =>
+        sentence.isSystem && /[A-Za-z\d] ?\(?$/.test(before) ? ('↑▲'.includes(sign) ? 'up' : 'down') : null,
+    ),
+    rule(/[♂♀]/, ([sign], { before }) => (/[:|] ?$/.test(before) ? (sign === '♂' ? 'male' : 'female') : null)),
+    rule(/\*{3,}/, (_, { before, after }) =>
+        /[a-z] $/.test(before) && /^(?:[,.!?]| [a-z])/.test(after) ? 'bleep' : null,
+    ),
     rule(/÷/, () => 'divided by'),
     rule(/∞/, () => 'infinity'),
     rule(/\^/, (_, { before, after }) => (/\d$/.test(before) && /^\d/.test(after) ? 'to the power of' : null)),
@@ -77,7 +82,15 @@ export const SYMBOL_RULES: Rule[] = [
             /\d%? ?[A-Za-z]*$/.test(before) ? `per ${PERIODS.get(period.toLowerCase()) ?? period}` : null,
         'i',
     ),
-    rule(/\//, (_, { before, after }) => (/\d[kKM%] ?$/.test(before) && /^ ?\d/.test(after) ? 'out of' : null)),
+    rule(/\//, (_, { before, after }) => {
+        if (!/\d(?:%| ?[A-Za-z]{1,5})? ?$/.test(before) || !/^ ?\d/.test(after)) {
+            return null;
+        }
+        // "1 HP/5s" is a rate, and "HP120/150" a gauge.
+        return /^ ?\d+ ?(?:s|sec|min|h|hr|seconds|minutes|hours)\b/.test(after) && !/\d ?$/.test(before)
+            ? 'per'
+            : 'out of';
+    }),
     rule(/\?{2,}/, (_, { before }) => (/(?:[:|] ?|\b(?:lvl?\.?|level) )$/i.test(before) ? 'unknown' : null)),
     rule(/[★⭐]{1,10}☆*/, ([stars = ''], { before }) => {
         const count = stars.replace(/☆/g, '').length;

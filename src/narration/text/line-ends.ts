@@ -9,7 +9,7 @@ const LINES_COMPARED = 8;
 
 const LINE_END = /\r\n|[\n\r\f\v\u0085\u2028\u2029]/;
 const EDGE_SPACE = /^[\s\u200b\u2060]+|[\s\u200b\u2060]+$/g;
-const CLOSED = /[.!?…:。！？\]】>~♪*"”’」』»)—]$/;
+const CLOSED = /[.!?…:。！？\]】>~♪*"”’」』»)}—–-]$/;
 const LABELLED = /^[^\s:][^:.!?"“]{0,24}: ?\S/;
 
 const trim = (line: string) => line.replace(EDGE_SPACE, '');
@@ -23,7 +23,12 @@ function breaksMidSentence(line: string, next: string): boolean {
     }
     const lastWord = line.slice(line.lastIndexOf(' ') + 1);
     const isTitle = /^\W?[A-Z][a-z]+\.$/.test(lastWord) && TITLES.has(lastWord.replace(/\W/g, '').toLowerCase());
-    return isTitle || DANGLING_WORDS.has(lastWord) || (line.length >= NARROWEST_WRAP && /\p{L}[,;]$/u.test(line));
+    return (
+        isTitle ||
+        DANGLING_WORDS.has(lastWord) ||
+        lastWord === '&' ||
+        (line.length >= NARROWEST_WRAP && /\p{L}[,;]$/u.test(line))
+    );
 }
 
 /** The width that these lines were wrapped to, or 0 where nothing shows that they were. */
@@ -54,6 +59,10 @@ export function startsParagraph(text: string, offset: number): boolean {
     const near = linesAround(text, offset, WIDEST_WRAP);
     const [rawLine = '', rawNext = ''] = [near.before.at(-1), near.after[0]];
     const [line, next] = [trim(rawLine), trim(rawNext)];
+    // The wrap may leave only the marks that close a quotation for the next line.
+    if (/^[—–….!?]*["”’]$/.test(next) && /[\p{L},]$/u.test(line)) {
+        return false;
+    }
     if (pauseOfDecoration(line) || pauseOfDecoration(next) || text[offset - 1] === '\u2029') {
         return true;
     }
@@ -79,6 +88,8 @@ export function startsParagraph(text: string, offset: number): boolean {
         return !(isLongAndOpen && /\p{Ll} \p{Ll}+ \p{Ll}/u.test(line));
     }
     const nextWordFitted = line.length + 1 + (next.split(' ')[0]?.length ?? 0) <= width;
-    const isNewSpeaker = /["”’]$/.test(line) && /^["“‘]/.test(next) && !lines.slice(1, -1).includes('');
+    const isNewSpeaker =
+        ((/["”’]$/.test(line) && /^["“‘]/.test(next)) || (CLOSED.test(line) && /^\p{Lu}\S*(?: \S+)?: /u.test(next))) &&
+        !lines.slice(1, -1).includes('');
     return nextWordFitted || isNewSpeaker;
 }

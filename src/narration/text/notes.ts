@@ -1,12 +1,12 @@
 import type { TextRange } from '@/models/text-range';
 
-const LABEL = String.raw`(?:(?:T\/?L|T\/?N|TLN|E\/N|ED|PR|A\/N|[Tt]ranslator|[Ee]ditor|[Aa]uthor)(?:['’]s)?\s+[Nn]otes?|T\/?L|T\/?N|TLN|TL\/N|E\/N|A\/N)\s*\d*\s*[:：]`;
+const LABEL = String.raw`(?:(?:T\/?L|T\/?N|TLN|E\/N|ED|PR|A\/N|[Tt]ranslator|[Ee]ditor|[Aa]uthor)(?:['’]s)?\s+[Nn]otes?|T\/?L|T\/?N|TLN|TL\/N|E\/N|A\/N|(?<=[([])(?:ED|PR|AN|EN))\s*\d*\s*[:：]`;
 const NOTE_PARAGRAPH = new RegExp(String.raw`^\s*(?:\[\d{1,3}\]|\d{1,3}[.)]|[*¹²³⁴-⁹]+)?\s*${LABEL}`);
 const INLINE_NOTE = new RegExp(String.raw`\(${LABEL}[^()]*\)|\[${LABEL}[^[\]]*\]`, 'g');
 
 /** "noon.[2]" and "thirty li [1] before", but not "Level [5]" or "Charges: [3]". */
 const REFERENCE =
-    /(?<=[^\s\d:[\]])\[(?:\d{1,3}|\*{1,3})\]|(?<=(?:\b[a-z]{2,20}|[.,!?”"])\s)(?<!\b(?:level|rank|tier|to|of|at|is|was|by|the|read|number)\s)\[\d{1,2}\]/g;
+    /(?<=\b[a-z]{3,20})\(\d\)|(?<=[^\s\d:[\]])\[(?:\d{1,3}|\*{1,3})\]|(?<=(?:\b[a-z]{2,20}|[.,!?”"])\s)(?<!\b(?:level|rank|tier|to|of|at|is|was|by|the|read|number)\s)\[\d{1,2}\]/g;
 const FARTHEST_REFERENCE = 40_000;
 
 /** "[1] A unit of length" is a footnote where the text referred to it. Otherwise it may be a choice in a game's menu. */

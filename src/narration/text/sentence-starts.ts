@@ -1,7 +1,7 @@
 import type { TextRange } from '@/models/text-range';
 import { isEnglish } from '@/utils/language';
 
-import { FOREIGN_TITLES, NUMBER_LABELS, OTHER_SHORT_FORMS, SHORT_FORMS, TITLES } from './abbreviations';
+import { CALENDAR_NAMES, FOREIGN_TITLES, NUMBER_LABELS, OTHER_SHORT_FORMS, SHORT_FORMS, TITLES } from './abbreviations';
 import { openingTagVerb } from './speech-verbs';
 import { DANGLING_WORDS, SENTENCE_STARTERS } from './vocabulary';
 
@@ -44,6 +44,9 @@ function endsAtEnglishStop({ word, before, next, opening, rest }: Ending): boole
         // "She said no. 4 of them left."
         return word === 'no' && /\b(?:said|say|says|was|is|but|oh),? no$/i.test(before);
     }
+    if ((CALENDAR_NAMES.has(key) && word !== key) || (key === 'in' && /\d in$/.test(before))) {
+        return !/^(?:[a-z\d]|(?:Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec)\. )/.test(rest);
+    }
     if (TITLES.has(key) && word !== key) {
         const isStreet = /^(?:st|dr)$/.test(key) && /[a-z\d,] (?:[A-Z][a-z]+|\d+\w\w) \w\w$/.test(before);
         return isStarter && !isNextAnInitial && (isStreet || opening === '' || !/^(?:mr|mrs|ms)$/.test(key));
@@ -52,7 +55,11 @@ function endsAtEnglishStop({ word, before, next, opening, rest }: Ending): boole
         return false;
     }
     if (/^\p{Lu}$/u.test(word)) {
-        const isNoInitial = word === 'I' || /\b(?:plan|rank|grade|class|tier|type|an?|vitamin|block) .$/i.test(before);
+        const isNoInitial =
+            word === 'I' ||
+            /\b(?:plan|rank|grade|class|tier|type|an?|vitamin|block|point|chapter|section|team|group|option|letter|room|gate)[ -].$/i.test(
+                before,
+            );
         return !isNextAnInitial && !isLowerCase(next) && (isStarter || isNoInitial);
     }
     if (/^(?:[a-z]{1,2}\.)+[a-z]$/.test(key) || SHORT_FORMS.has(key) || OTHER_SHORT_FORMS.has(key)) {
@@ -97,8 +104,8 @@ function isSentenceEnd(ending: Ending, language: string): boolean {
     }
     if (
         opening === '' &&
-        /^(?:[A-Z][\w’'-]+ ){1,2}(?:thought|wondered)(?: to \w+self| \w+ly)?[.,]/.test(rest) &&
-        !isStarter(next)
+        /^(?:I |(?:[A-Z][\w’'-]+ ){1,2})(?:thought|wondered)(?: to \w+self| \w+ly)?[.,]/.test(rest) &&
+        (next === 'I' || !isStarter(next))
     ) {
         return false;
     }
@@ -115,7 +122,7 @@ function endsWithoutSpace({ stop, isQuoted, word, rest, next, opening }: Ending)
         const isTag = /^(?:と|って|[，、])|^[^，。！？“「]{0,8}[说說道问問喊叫答][。，]/.test(rest);
         return !(isQuoted && isTag);
     }
-    if (/[\]】]/.test(stop) || (isQuoted && /^[“「]/.test(opening))) {
+    if (/[\]】]/.test(stop) || (isQuoted ? /^[“「]/.test(opening) : opening === '“' && /^[A-Z]/.test(next))) {
         return true;
     }
     return (

@@ -20,15 +20,22 @@ const PLAIN_VERBS = inflectedSet(`
     order command instruct advise remind correct conclude finish greet tease joke quip drawl chirp sing sang chant
     recite read intone stammer stutter splutter sputter blurt grumble complain whine groan moan grunt huff scoff chide
     scold croak squeak squeal yelp wheeze pant purr coo cheer gush prompt press venture guess speak spoke apologize
-    apologise lie report proclaim boast taunt mock jeer deadpan amend clarify lament manage chime pipe rumble slur
+    apologise lie report proclaim boast taunt mock jeer deadpan amend clarify lament manage counsel caution rant ramble babble prod wheedle coax commiserate marvel enthuse summarize summarise interpose rejoin snipe gripe grouse trill crow
+    rebuke reprimand admonish berate praise compliment affirm acknowledge elaborate challenge cajole chime pipe rumble slur
 `);
 
 /** Not ways of speaking, but web fiction tags with them. */
 const GESTURE_VERBS = inflectedSet('laugh chuckle giggle sigh snort snicker cackle');
 
+/** Tags of several words, which count as "said". */
+const PHRASAL_TAG =
+    /\b(?:(?:cut|broke|butted|jumped|chipped) in(?= ?$| [a-z]+ly| before| with)|(?:shot|fired|bit) back|(?:went|pressed|carried) on(?= ?$| [a-z]+ly)|(?:ground|bit|forced|got) out(?= ?$| through| between)|trailed off|put in$|wanted to know$|(?:couldn['’]t|could not) help (?:but )?(?:ask|say|exclaim|shout|mutter|blurt|curse|remark|add)(?:ing)?)/;
+/** "Ada and Bo", as one subject. */
+const JOINT_SUBJECT = /^[A-Z]\S*(?: [A-Z]\S*)? and (?=[A-Z])/;
+
 const AFTER_A_TAG_VERB = wordSet(`
     to in with as while and but from at back out again aloud through before after when under without over into across
-    for on up once between around instead then him her them me us himself herself myself themselves loud
+    for on up once between around instead then him her them me us himself herself myself themselves loud together simultaneously next first now too anyway
 `);
 const NOT_IN_A_SUBJECT = wordSet(`
     had has have was were is are to not never didn't would could nobody no none nothing when as if before after and but
@@ -50,7 +57,8 @@ function isFiniteTagVerb(word: string, allowGestures: boolean): boolean {
 /** The verb, where `text` opens like a speech tag: "Maren asked.", "the old man said softly", "said Mei". */
 export function openingTagVerb(text: string, allowGestures = false): string | null {
     const clause = /^[^,;:!?…—"“”]*/.exec(text.slice(0, 100).replace(/\b([A-Z][a-z]{0,3})\. (?=[A-Z])/g, '$1 '));
-    const written = (clause?.[0] ?? '').split('.')[0]?.trim().split(' ') ?? [];
+    const [opening = ''] = (clause?.[0] ?? '').split('.');
+    const written = opening.trim().replace(PHRASAL_TAG, 'said').replace(JOINT_SUBJECT, '').split(' ');
     const words = written.map((word) => word.toLowerCase().replace('’', "'"));
     for (let at = 0; at <= LONGEST_SUBJECT && at < words.length; at++) {
         const word = words[at] ?? '';

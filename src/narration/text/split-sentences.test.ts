@@ -24,6 +24,9 @@ describe('English', () => {
         'It cost 2.5 gold. |(That was a lot.) |He paid.',
         'He left.|She stayed. |then it rained.',
         '[Level up!] |[Skill gained] |[Rest now.]',
+        'She stayed.|“Why?”he asked.',
+        'Who knew? I wondered. |It was Type-A. |Tom knew.',
+        '“No!” Ada and Bo said together. |“Why?” Lin couldn’t help but ask. |“So!” Kit cut in. |“Go!” |Jon went on foot.',
         '1. Find the key. |Use it.',
     ])('%s', (marked) => expectSplit(marked));
 });
@@ -38,6 +41,9 @@ test.each([
 
 test('a single line end parts paragraphs unless it is a hard wrap', () => {
     expect(split('Name: Lin\nLevel: 5\nHe shut the box\n***\nMorning came')).toHaveLength(5);
+    expect(
+        split('He had seen what he wished to see, and so had the rest of them but Vi-\nSuddenly he fell.'),
+    ).toHaveLength(2);
     expect(split('The carter, who had been up since four, gave it to\nMarta and went home.')).toHaveLength(1);
 });
 

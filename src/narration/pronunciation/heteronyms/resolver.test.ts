@@ -16,7 +16,7 @@ test.each([
     ['She had read the map, but he could not read at all.', ['R EH1 D', 'R IY1 D']],
     ['The healer wound linen around the open wound.', ['W AW1 N D', 'W UW1 N D']],
     ['The archer lowered his bow and gave the duke a stiff bow.', ['B OW1', 'B AW1']],
-    ['A tear slid down as she tried to tear the seal.', ['T IY1 R', 'T EH1 R']],
+    ['A tear slid down as she tried to tear the seal.', ['T IH1 R', 'T EH1 R']],
     ['Stay close, and close the hatch.', ['K L OW1 S', 'K L OW1 Z']],
     ['He dove behind the cart, startling a dove.', ['D OW1 V', 'D AH1 V']],
     ['We used to sleep here, until they used the barn for pigs.', ['Y UW1 S T', 'Y UW1 Z D']],
