@@ -20,7 +20,8 @@ export type Findings = {
 const LONGEST_BLURB_WORDS = 600;
 /** A caption, a footer or "Loading" has no more words than this. */
 const STRAY_WORDS = 20;
-const SERVER_ERROR = /^(?:error )?50\d [a-z -]*(?:error|gateway|unavailable|time-?out)$/i;
+const SERVER_ERROR =
+    /(?:^|\| )(?:error )?5[02]\d:? [a-z -]*(?:error|gateway|unavailable|time-?out|timed out|is down|unreachable)$|^(?:database error|(?:site )?(?:under|down for) maintenance|account suspended)$/i;
 
 function isTitledAsChapter({ title }: Page): boolean {
     return findChapterLabel(title) !== null && !/latest|最新|\d ?- ?\d/i.test(title);

@@ -7,6 +7,7 @@ import { findAuthor } from './about/author';
 import { findBlock, findProceedUrl } from './about/blocked';
 import { findChapterTitle } from './about/chapter-title';
 import { findStoryTitle } from './about/story-title';
+import { titleMatcher } from './about/title-parts';
 import { isJsonReply } from './embedded-json';
 import { chapterLinks } from './links/chapter-links';
 import { findChapterList, listsWholeStory } from './links/chapter-list';
@@ -67,7 +68,11 @@ export function readPage(parsed: ParsedPage, hints: PageHints = {}): PageReading
 
     // In a whole book, the first heading is no repeated title: it opens chapter 1.
     const mayBeBook = around.length === 0 && !list.current && lengthOf(page.layout.lines) > SHORTEST_BOOK;
-    const clean = readText(page, stretches, { chapterTitle: mayBeBook ? null : chapterTitle, storyTitle: serialTitle });
+    const clean = readText(page, stretches, {
+        chapterTitle: mayBeBook ? null : chapterTitle,
+        storyTitle: serialTitle,
+        isInPageTitle: titleMatcher(page),
+    });
     const content = toContent(clean.paragraphs, clean.supportLinks);
     const words = countWords(content.text);
     const storyLinks = findStoryLinks(page, serialTitle);

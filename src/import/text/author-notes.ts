@@ -1,41 +1,14 @@
-import { cutMatches, type Paragraph } from './paragraph';
+import { hasNoteLabel, isBareLabel, isSystemDisclaimer, withoutBracketedNotes } from './note-labels';
+import type { Paragraph } from './paragraph';
 import { startsWithSpeech } from './sentence-ends';
 
-const WRITER = "(?:author|writer|translator|translation|editor|proofreader|beta|tl|tr|ed|pr)(?:['’]?s|s['’])?";
-const SPELLED_LABELS = [
-    `${WRITER} ?(?:notes?(?: and \\w+)?|n|comments?|thoughts?|corner|afterword)`,
-    '(?:a )?notes? from (?:the )?(?:author|translator|editor)',
-    'disclaimers?|(?:content|trigger) warnings?',
-    '[ate] ?/ ?n|(?:tl|pr|ed)/n|a\\.n|t/l(?: note)?|n/[at]',
-    "notes? (?:de l['’]aut(?:eure?|rice)|d[ue] (?:la )?traduct\\w+)|nd[at]",
-    'notas? d(?:el?|[oa]) (?:la )?(?:autora?|traduc?tora?)|anmerkung de[rs] (?:autor|übersetzer)\\w*',
-    'прим(?:ечани[ея]|\\.) ?(?:авт|пер)[а-я]*|от (?:автора|переводчика)',
-    '作者有[话話][要想]?[说說]|作者的[话話]|[译譯]者?[注註]|作者[注註]|[题題]外[话話]|あとがき|[前後]書き|작가의 말',
-].join('|');
-const DECORATION = '[\\s([{<【（*_~=#—–-]{0,8}';
-const LABEL = new RegExp(
-    `^${DECORATION}(?:(?:end|final|quick|important) )?(?:${SPELLED_LABELS})(?: ?#?\\d{1,2})?[*_]{0,2}\\.?(?: ?[:：\\])】）—–-]|[\\s*_~=.!]*$)`,
-    'i',
-);
-// In any other case these are words, or the names in a chat log.
-const CAPITAL_LABEL = new RegExp(`^${DECORATION}(?:(?:AN|TN|TL)(?: ?\\d)? ?[:：]|[AT]/N\\b)`);
-const BRACKETED_NOTE = new RegExp(
-    `[([【（] ?(?:${SPELLED_LABELS}|an|tn|tl|ed|pr)\\.? ?[:：](?:[^()[\\]【】（）]|\\([^()]{0,200}\\)){0,1000}[)\\]】）]`,
-    'gi',
-);
 const NOTE_END = /^\W*end (?:of )?(?:a\/?n|(?:author['’]?s? )?notes?)\W*$/i;
-const CREDIT =
-    /^\W?(?:translat(?:or|ed by)|edit(?:or|ed by)|proofread(?:er|ed by)|tlc?|traducteur|traductor)s? ?[:：]/i;
-const ASIDE = /^\((?=.*\b(?:the author|the translator|hiatus)\b).*\)$/i;
 /** What writers talk about and characters seldom do. */
 const SHOP_TALK =
     /\b(?:chapters?|(?:this|the|my) (?:story|fic|novel|series|arc)|fanfic\w*|readers|review\w*|updat\w+|(?:been|for|was|of) writing|post(?:ed|ing)|upload\w*|comments?|kudos|feedback|beta|translat\w+|patreon|discord|hiatus|thank(?:s| you)|enjoy|you (?:guys|all)|see you|next (?:week|time)|p+\.?s|chapitres?|cap[ií]tulos?|kapitel|merci|gracias)\b|глав[аыуе]|спасибо|更新|[读讀]者|收藏|月票|推荐票|感[谢謝]|評価|ブックマーク/i;
 const LONGEST_NOTE = 30;
+const LONGEST_OPENING_NOTE = 15;
 const EDGE = 4;
-
-function hasLabel(text: string): boolean {
-    return LABEL.test(text) || CAPITAL_LABEL.test(text);
-}
 
 function readsAsStory({ text }: Paragraph): boolean {
     return startsWithSpeech(text) || /^(?:He|She|His|Her) /.test(text);
@@ -45,34 +18,63 @@ function isDivider({ role }: Paragraph): boolean {
     return role === 'sceneBreak' || role === 'heading';
 }
 
+function isChatter(paragraph: Paragraph): boolean {
+    return SHOP_TALK.test(paragraph.text) && !readsAsStory(paragraph);
+}
+
+/** Where a site has no markup for notes, many writers set all of a note in bold. */
+function isAllBold({ text, marks }: Paragraph): boolean {
+    return marks.some(({ kind, start, end }) => kind === 'bold' && end - start >= text.length - 1);
+}
+
+/** Whether `rest`, which is all that the chapter has left, belongs to the note that `label` opens. */
+function isClosingNote(label: Paragraph, rest: Paragraph[]): boolean {
+    const chatter = rest.filter(isChatter).length;
+    const storyLike = rest.filter(readsAsStory).length;
+    if (rest.every(isAllBold) && isAllBold(label)) {
+        return true;
+    }
+    if (!isBareLabel(label.text)) {
+        return storyLike === 0 && chatter * 3 >= rest.length;
+    }
+    // Under a heading of its own, a note may well talk about the characters.
+    return chatter > 0 ? storyLike * 3 <= rest.length : storyLike === 0 && rest.length <= 6;
+}
+
+/** Whether `between`, which lies between the label and a rule, belongs to the note. */
+function isFencedNote(label: Paragraph, between: Paragraph[], opensChapter: boolean): boolean {
+    const chatter = between.filter(isChatter).length;
+    if (between.every(isAllBold) && isAllBold(label)) {
+        return true;
+    }
+    if (chatter === between.length) {
+        return true;
+    }
+    const hasStory = between.some((paragraph) => readsAsStory(paragraph) || /[,?!]["”] /.test(paragraph.text));
+    return opensChapter && !hasStory && chatter > 1 && chatter * 3 >= between.length;
+}
+
 /** The index after the note that opens at `start`. Paragraphs after the label go only on evidence that they are its. */
-function noteEnd(paragraphs: Paragraph[], start: number): number {
-    const { text } = paragraphs[start]!;
+function noteEnd(paragraphs: Paragraph[], start: number, opensChapter: boolean): number {
+    const label = paragraphs[start]!;
     const following = paragraphs.slice(start + 1, start + 1 + LONGEST_NOTE);
-    const isUnclosed = /^[([【（]/.test(text) && !/[)\]】）]/.test(text);
+    const isUnclosed = /^[([【（]/.test(label.text) && !/[)\]】）]/.test(label.text);
     const closing = following.findIndex(
         (next) => NOTE_END.test(next.text) || (isUnclosed && /^[^([]*[)\]】）]$/.test(next.text)),
     );
     if (closing >= 0) {
         return start + closing + 2;
     }
-
-    const isBareLabel = text.length < 40 && !/[0-9A-Za-z\u00c0-\u1fff\u3040-\ud7af]/.test(text.replace(LABEL, ''));
-    const isChatter = (next: Paragraph) => SHOP_TALK.test(next.text) && !readsAsStory(next);
     const prose = following.filter((next) => !isDivider(next));
-    const closesChapter = following.length < LONGEST_NOTE && start > following.length;
-    if (closesChapter && !prose.some(readsAsStory)) {
-        const chatter = prose.filter(isChatter).length;
-        if (chatter * 3 >= prose.length || (isBareLabel && (prose.length <= 6 || chatter > 0))) {
-            return paragraphs.length;
-        }
+    if (following.length < LONGEST_NOTE && start > following.length && isClosingNote(label, prose)) {
+        return paragraphs.length;
     }
 
     const first = following[0];
-    const body = isBareLabel && first && !isDivider(first) && !startsWithSpeech(first.text) ? 1 : 0;
+    const body = isBareLabel(label.text) && first && !isDivider(first) && !startsWithSpeech(first.text) ? 1 : 0;
     const divider = following.findIndex(isDivider);
-    const isFenced = divider >= body && divider <= EDGE && following.slice(body, divider).every(isChatter);
-    return start + 1 + (isFenced ? divider : body);
+    const isNear = divider >= body && divider <= (opensChapter ? LONGEST_OPENING_NOTE : EDGE);
+    return start + 1 + (isNear && isFencedNote(label, following.slice(body, divider), opensChapter) ? divider : body);
 }
 
 /** Removes notes that a typed label marks, whole or in brackets inside a paragraph. Unmarked chatter stays. */
@@ -80,15 +82,14 @@ export function withoutAuthorNotes(paragraphs: Paragraph[]): Paragraph[] {
     const kept: Paragraph[] = [];
     for (let index = 0; index < paragraphs.length;) {
         const whole = paragraphs[index]!;
-        const paragraph = /[:：]/.test(whole.text) ? cutMatches(whole, BRACKETED_NOTE) : whole;
-        if (hasLabel(paragraph.text)) {
-            index = paragraph === whole ? noteEnd(paragraphs, index) : index + 1;
+        const paragraph = withoutBracketedNotes(whole);
+        const isNote = hasNoteLabel(paragraph.text);
+        if ((isNote || paragraph !== whole) && isSystemDisclaimer(whole)) {
+            kept.push(whole);
+        } else if (isNote && paragraph === whole) {
+            index = noteEnd(paragraphs, index, kept.length < EDGE);
             continue;
-        }
-        const isAtEdge = index < EDGE || index >= paragraphs.length - EDGE;
-        const isCredit =
-            isAtEdge && paragraph.text.length < 300 && (CREDIT.test(paragraph.text) || ASIDE.test(paragraph.text));
-        if (paragraph.text && !isCredit) {
+        } else if (!isNote && paragraph.text) {
             kept.push(paragraph);
         }
         index += 1;

@@ -1,14 +1,35 @@
-import { numeralValue, openingChapterLabel, ROMAN_NUMERAL, UNNUMBERED_CHAPTER } from './chapter-number';
+import {
+    findChapterLabel,
+    numeralValue,
+    openingChapterLabel,
+    ROMAN_NUMERAL,
+    UNNUMBERED_CHAPTER,
+} from './chapter-number';
 import type { Paragraph } from './paragraph';
 
 const LONGEST_HEADING = 140;
+/** Old books sum a chapter up in its heading. */
+const LONGEST_SUMMARY_HEADING = 400;
+const LONGEST_PREFIX = 60;
 /** Headings with less than this between them are the entries of a list. */
 const FEWEST_CHAPTER_WORDS = 25;
-const ROMAN_HEADING = new RegExp(`^(${ROMAN_NUMERAL})(?:\\.?$|(?:[.:]| [—–-]) ?(?=[^a-z ]))`);
-const DECORATION = /^[#*_=~[\s-]+|[#*_=~\]\s]+$/g;
+const ROMAN_HEADING = new RegExp(`^([A-Z][A-Za-z]{2,11} )??(${ROMAN_NUMERAL})(?:\\.?$|(?:[.:]| [—–-]) ?(?=[^a-z ]))`);
+const DECORATION = /^[#*_=~[\s—–-]+|[#*_=~\]\s—–-]+$/g;
+const VOLUME = /^(?:(?:book|part|volume|vol\.|arc) (?:the )?\w+\b|第.{1,4}[卷部])/i;
+const BEFORE_CHAPTER = new RegExp(`(?:${VOLUME.source}|^\\d{1,4}\\.)[,:. —–-]{0,3}`, 'i');
 
-/** `form` is what follows the number: nothing, a title, or words that could as well be a sentence. */
-type Candidate = { index: number; number: number; isRoman: boolean; form: 'bare' | 'titled' | 'sentence' };
+/**
+ * `family` is equal for the headings of one style: "chapter", "roman", or the words before the number.
+ * `form` is what follows the number: nothing, a title, or words that could as well be a sentence.
+ */
+type Candidate = { index: number; number: number; family: string; form: 'bare' | 'titled' | 'sentence' };
+
+/** A line such as "BOOK II", which belongs with the chapter heading below it. */
+export function isVolumeHeading({ text }: Paragraph): boolean {
+    const title = text.length <= LONGEST_HEADING ? headingTitle(text) : '';
+    const label = VOLUME.exec(title);
+    return label !== null && /^(?:\.?$|[.:]? ?[^a-z.!?]*$|(?::| [—–-]) .*[^.!?]$)/.test(title.slice(label[0].length));
+}
 
 export function headingTitle(text: string): string {
     return text.replace(DECORATION, '');
@@ -27,15 +48,42 @@ function formOf(rest: string, isMarked: boolean): Candidate['form'] | null {
     return /[.!?]["”’]?$/.test(rest) && / \p{Ll}/u.test(rest) ? 'sentence' : 'titled';
 }
 
+/** Spells a heading's variants one way: "Ⅱ", "ii.", "C H A P T E R 2", "Chapter: 2" and "The Second Chapter". */
+function respelled(title: string): string {
+    return title
+        .replace(/[\u2160-\u216f]+/, (numeral) => numeral.normalize('NFKC'))
+        .replace(/^[ivxl]+\.?$/, (numeral) => numeral.toUpperCase())
+        .replace(/^(?:C H A P T E R|chapter:)/i, 'Chapter')
+        .replace(/^(?:the )?(\w+) chapter\.?$/i, 'Chapter $1');
+}
+
+function numberingOf(title: string): (Pick<Candidate, 'number' | 'family'> & { rest: string }) | null {
+    const unprefixed = title.replace(BEFORE_CHAPTER, '');
+    const label = openingChapterLabel(unprefixed);
+    if (label) {
+        return { number: label.number, family: 'chapter', rest: unprefixed.slice(label.end) };
+    }
+    const roman = ROMAN_HEADING.exec(title);
+    if (roman) {
+        return { number: numeralValue(roman[2]!), family: roman[1] ?? 'roman', rest: title.slice(roman[0].length) };
+    }
+    // "Ch. 2", or the story's name and then "Chapter 2".
+    const later = /[,.!?”"。]$/.test(title) && title.length > 16 ? null : findChapterLabel(title);
+    const isHeading = later && later.start < LONGEST_PREFIX && !/^\W?[a-z]/.test(title.slice(later.start));
+    return isHeading
+        ? { number: later.number, family: title.slice(0, later.start), rest: title.slice(later.end) }
+        : null;
+}
+
 function candidateAt({ text, role }: Paragraph, index: number): Candidate[] {
     if (text.length > LONGEST_HEADING) {
-        return [];
+        const label = text.length <= LONGEST_SUMMARY_HEADING ? openingChapterLabel(text) : null;
+        const isSummary = label && /^(?:[.:]| [—–-]) /.test(text.slice(label.end));
+        return isSummary ? [{ index, number: label.number, family: 'chapter', form: 'sentence' }] : [];
     }
-    const title = headingTitle(text);
-    const label = openingChapterLabel(title);
-    const roman = label ? null : ROMAN_HEADING.exec(title);
-    const form = (label || roman) && formOf(title.slice(label?.end ?? roman?.[0].length), role === 'heading');
-    return form ? [{ index, form, isRoman: !label, number: label?.number ?? numeralValue(roman![1]!) }] : [];
+    const numbering = numberingOf(respelled(headingTitle(text)));
+    const form = numbering && formOf(numbering.rest, role === 'heading');
+    return form ? [{ index, form, family: numbering.family, number: numbering.number }] : [];
 }
 
 /** Drops a table of contents: a rising run of entries with next to nothing between them. */
@@ -59,14 +107,14 @@ function withoutContents(candidates: Candidate[], wordsBefore: number[]): Candid
 function inSequence(candidates: Candidate[]): Candidate[] {
     const kept: Candidate[] = [];
     candidates.forEach((candidate, at) => {
-        const { number, form, isRoman } = candidate;
+        const { number, form, family } = candidate;
         const last = kept.at(-1);
         const next = candidates[at + 1];
         const yieldsToNext = next?.number === number && form === 'sentence' && next.form !== 'sentence';
         const follows = last !== undefined && number === last.number + 1;
         const opens = !last ? number === 1 || next?.number === number + 1 : number === 1 && last.number > 1;
         const restartHolds = !last || (next?.number === 2 && next.form === form);
-        if ((!isRoman && form !== 'sentence') || (!yieldsToNext && (follows || (opens && restartHolds)))) {
+        if ((family === 'chapter' && form !== 'sentence') || (!yieldsToNext && (follows || (opens && restartHolds)))) {
             kept.push(candidate);
         }
     });
@@ -75,16 +123,16 @@ function inSequence(candidates: Candidate[]): Candidate[] {
 
 /** The indexes of the paragraphs that open chapters. `wordsBefore[i]` counts the words before paragraph `i`. */
 export function findChapterHeadings(paragraphs: Paragraph[], wordsBefore: number[]): number[] {
-    const candidates = paragraphs.flatMap(candidateAt);
-    const [labelled, roman] = [false, true].map((isRoman) =>
-        inSequence(
-            withoutContents(
-                candidates.filter((candidate) => candidate.isRoman === isRoman),
-                wordsBefore,
-            ),
-        ).map(({ index }) => index),
-    ) as [number[], number[]];
-    const numbered = labelled.length > 1 ? labelled : roman;
+    const families = new Map<string, Candidate[]>();
+    for (const candidate of paragraphs.flatMap(candidateAt)) {
+        families.set(candidate.family, families.get(candidate.family) ?? []);
+        families.get(candidate.family)!.push(candidate);
+    }
+    const headingsOf = (family: string) =>
+        inSequence(withoutContents(families.get(family) ?? [], wordsBefore)).map(({ index }) => index);
+    const labelled = headingsOf('chapter');
+    const others = labelled.length > 1 ? [] : [...families.keys()].map(headingsOf);
+    const numbered = others.sort((a, b) => b.length - a.length)[0] ?? labelled;
     if (numbered.length < 2) {
         return [];
     }

@@ -13,12 +13,13 @@ export const ROMAN_NUMERAL = '(?=[IVXLC])C{0,3}(?:XC|XL|L?X{0,3})(?:IX|IV|V?I{0,
 export const CHAPTER_WORD =
     'chapter|chapitre|cap[ií]tulo|capitolo|kapitel|hoofdstuk|rozdział|глава|розділ|chương|bab|bölüm|ตอนที่|الفصل';
 const NUMBER = `\\d+(?:\\.\\d+)?|${ROMAN_NUMERAL}(?![a-zà-ÿ'’])|(?:the )?${NUMBER_WORD}(?:[ -](?:and )?${NUMBER_WORD}){0,3}`;
-const UNSPACED_LABEL = '[第제] ?([\\d０-９零〇一二两三四五六七八九十百千]{1,8}) ?[章話话回节節화장]';
+const UNSPACED_LABEL = '(?:[第제] ?|(?=\\d{1,4}화))([\\d０-９零〇一二两三四五六七八九十百千]{1,8}) ?[章話话回节節화장]';
 
 const LABEL = new RegExp(
     `(?:^|[^a-zà-ÿ])(?:${CHAPTER_WORD}|episode|épisode|episodio|chap|ch|ep|cap)[ .#-]{0,3}(${NUMBER})|${UNSPACED_LABEL}`,
     'i',
 );
+const PART_LABEL = new RegExp(`^part (?:${NUMBER})`, 'i');
 const HEADING_LABEL = new RegExp(`^(?:(?:${CHAPTER_WORD}) ?(${NUMBER})|${UNSPACED_LABEL})`, 'i');
 
 export const UNNUMBERED_CHAPTER =
@@ -81,5 +82,10 @@ export function openingChapterLabel(text: string): ChapterLabel | null {
 }
 
 export function looksLikeChapter(title: string): boolean {
-    return /^#?\d+(?:[.:)、 -]|$)/.test(title) || LABEL.test(title) || UNNUMBERED_CHAPTER.test(title);
+    return (
+        /^#?\d+(?:[.:)、 -]|$)/.test(title) ||
+        PART_LABEL.test(title) ||
+        LABEL.test(title) ||
+        UNNUMBERED_CHAPTER.test(title)
+    );
 }

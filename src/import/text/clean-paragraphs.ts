@@ -1,6 +1,7 @@
 import type { SupportLink } from '@/models/chapter';
 
 import { withoutAuthorNotes } from './author-notes';
+import { withoutCredits } from './credits';
 import { silenceFootnotes } from './footnotes';
 import { breakLongParagraph } from './long-paragraphs';
 import type { Paragraph } from './paragraph';
@@ -31,7 +32,7 @@ export function cleanParagraphs(written: Paragraph[]): CleanText {
         }
     }
     return {
-        paragraphs: withoutSpareBreaks(withoutAuthorNotes(silenceFootnotes(paragraphs))),
+        paragraphs: withoutSpareBreaks(withoutAuthorNotes(withoutCredits(silenceFootnotes(paragraphs)))),
         supportLinks: uniqueSupportLinks(supportLinks),
     };
 }

@@ -23,5 +23,8 @@ export function detectLanguage(text: string, declared?: string): string {
     }
     const sample = sampleOf(text);
     const result = eld.detect(sample);
+    if (result.language === 'ja' && !/[\u3041-\u30fa]/.test(sample)) {
+        return fallback === 'ja' ? 'ja' : 'zh';
+    }
     return result.language && (!isPlainAscii(sample) || result.isReliable()) ? result.language : fallback;
 }

@@ -11,6 +11,8 @@ export type Paragraph = {
     role: 'heading' | 'sceneBreak' | 'system' | 'unspoken' | null;
     marks: Mark[];
     links: LinkRange[];
+    /** The numbers of footnotes that markup referred to here. Their marks are not in `text`. */
+    noteMarks?: string[];
 };
 
 export function plainParagraph(text: string): Paragraph {
@@ -27,7 +29,7 @@ export function linkedLength({ links }: Paragraph): number {
 
 /** The part of a paragraph that `ranges` cover, with its marks and links moved to match. `ranges` are in order. */
 export function keepRanges(paragraph: Paragraph, ranges: TextRange[]): Paragraph {
-    const kept: Paragraph = { ...plainParagraph(''), role: paragraph.role };
+    const kept: Paragraph = { ...plainParagraph(''), role: paragraph.role, noteMarks: paragraph.noteMarks };
     for (const range of ranges) {
         const piece = paragraph.text.slice(range.start, range.end);
         const words = piece.trim();

@@ -1,8 +1,7 @@
 import type { TextRange } from '@/models/text-range';
+import { sentenceStarts } from '@/narration/text/sentence-starts';
 
 const LAST_MARKS = '.!?…。！？"”’\'»」』';
-const SENTENCE_END =
-    /(?<!\b(?:[A-Z]|Mrs?|Ms|Dr|St|Lv|No|vs|Prof|Capt|Sgt|Lt))[.!?…]["”’'»)\]]? (?![a-zà-ÿа-я])|[。！？][」』”’）]?(?![」』”’）。！？])/g;
 
 export function endsSentence(text: string): boolean {
     return text !== '' && LAST_MARKS.includes(text.charAt(text.length - 1));
@@ -12,14 +11,13 @@ export function startsWithSpeech(text: string): boolean {
     return /^(?:["“‘«„「『]|[—–] ?\S)/.test(text);
 }
 
-/** Places where text may safely be cut. It misses some sentence ends on purpose, which narration must not. */
+/** Whether a sentence tells of a character, which a site's notices and a writer's pleas do not. */
+export function tellsOfCharacter(text: string): boolean {
+    return /\b(?:[Ss]he|[Hh]e|His|Her)\b|(?<!其)[他她]/.test(text);
+}
+
+/** The narrator's sentences, each with the space after it. The language is not known yet, and matters little here. */
 export function sentenceRanges(text: string): TextRange[] {
-    const ranges: TextRange[] = [];
-    let start = 0;
-    for (const match of text.matchAll(SENTENCE_END)) {
-        const end = match.index + match[0].length;
-        ranges.push({ start, end });
-        start = end;
-    }
-    return start < text.length ? [...ranges, { start, end: text.length }] : ranges;
+    const starts = text ? [0, ...sentenceStarts(text, 'en')] : [];
+    return starts.map((start, index) => ({ start, end: starts[index + 1] ?? text.length }));
 }

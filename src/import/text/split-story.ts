@@ -2,7 +2,7 @@ import type { SupportLink } from '@/models/chapter';
 
 import { checkChapterCount } from '../page/limits';
 import type { ChapterDraft } from '../page/page-reading';
-import { findChapterHeadings, headingTitle } from './chapter-headings';
+import { findChapterHeadings, headingTitle, isVolumeHeading } from './chapter-headings';
 import { type CleanText, withoutSpareBreaks } from './clean-paragraphs';
 import { countWords } from './count-words';
 import { type Paragraph, toContent } from './paragraph';
@@ -29,7 +29,10 @@ function evenCuts(wordsBefore: number[]): Cut[] {
 }
 
 function headingCuts(paragraphs: Paragraph[], headings: number[], wordsBefore: number[]): Cut[] {
-    const cuts = headings.map((index) => ({ index, title: headingTitle(paragraphs[index]!.text) }));
+    const cuts = headings.map((index, at) => {
+        const hasVolume = index - 1 > (headings[at - 1] ?? -1) && isVolumeHeading(paragraphs[index - 1]!);
+        return { index: hasVolume ? index - 1 : index, title: headingTitle(paragraphs[index]!.text) };
+    });
     const [first, ...rest] = cuts as [Cut, ...Cut[]];
     if (wordsBefore[first.index]! < FEWEST_OPENING_WORDS) {
         return [{ ...first, index: 0 }, ...rest];

@@ -2,7 +2,7 @@ import type { TextRange } from '@/models/text-range';
 
 import { countWords } from './count-words';
 import { cutRanges, type Paragraph } from './paragraph';
-import { sentenceRanges, startsWithSpeech } from './sentence-ends';
+import { sentenceRanges, startsWithSpeech, tellsOfCharacter } from './sentence-ends';
 
 const SERVICE_NAME = /p[a@]tr[e3]on\b|\bko-?fi\b|paypal|buy me a coffee|subscribestar|liberapay|gumroad|tipeee/i;
 const MAY_NAME_SERVICE = /tr[e3]on|TRE|o-?[fF]i|ay[pP]al|offee|ribe[sS]|rapay|umroad|peee/;
@@ -16,7 +16,10 @@ function isUnlinkedPlea(text: string): boolean {
         MAY_NAME_SERVICE.test(text) &&
         SERVICE_NAME.test(text) &&
         PLEA.test(text) &&
-        !startsWithSpeech(text)
+        !startsWithSpeech(text) &&
+        !tellsOfCharacter(text) &&
+        // People in stories pay with it too.
+        (!/paypal/i.test(text) || /donat|support|\btips?\b|patreon|ko-?fi/i.test(text))
     );
 }
 

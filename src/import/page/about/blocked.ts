@@ -22,23 +22,23 @@ const NOT_FOUND_TITLE = /^(?:error )?404\b(?![:.] \w)|^(?:(?:page|story|chapter|
 const WORDINGS: [BlockReason, RegExp][] = [
     [
         'challenge',
-        /checking (?:your browser|if the site connection)|verify(?:ing)? (?:that )?you(?: are|['’]re) (?:a )?(?:human|not a (?:ro)?bot)|enable javascript and cookies|complete the (?:security check|captcha)|unusual traffic from your|making sure you['’]re not a bot|人[机機][验驗][证證]/i,
+        /checking (?:your browser|if the site connection)|verify(?:ing)? (?:that )?you(?: are|['’]re) (?:a )?(?:human|not a (?:ro)?bot)|enable javascript and cookies|complete the (?:security check|captcha)|unusual traffic from your|(?:made|sent|sending) too many requests|^retry later$|making sure you['’]re not a bot|人[机機][验驗][证證]/i,
     ],
     [
         'adult-gate',
-        /(?:could|may|might) (?:have|contain) (?:adult|mature|explicit|sensitive) content|(?:are you|you must be|confirm (?:that )?you are) (?:over |at least )?(?:18|eighteen)\b|age verification|only suitable for adults|年齢確認|18歳以上ですか|[满滿] ?18 ?[岁歲]|вам (?:уже )?(?:есть|исполнилось) 18|avez-vous (?:plus de )?18/i,
+        /(?:could|may|might) (?:have|contain) (?:adult|mature|explicit|sensitive) content|(?:are you|you must be|confirm (?:that )?you are) (?:over |at least )?(?:18|eighteen)\b|age verification|only (?:be )?(?:suitable|appropriate) for adults|^adult content (?:notice|warning)$|年齢確認|18歳以上ですか|[满滿] ?18 ?[岁歲]|вам (?:уже )?(?:есть|исполнилось) 18|avez-vous (?:plus de )?18/i,
     ],
     [
         'login',
-        /only available to (?:registered|logged)|(?:must|need to|have to|please) (?:be )?(?:log|sign)(?:ged|ed)?[ -]?in(?: or \w+(?: up)?)? to (?:read|view|see|access|continue|do that)|^(?:log|sign) ?in to (?:read|view|continue)(?! (?:the )?comments)|(?:content|post) is password[ -]protected|[请請]先?登[录錄入][后後].{0,6}[阅閱]|ログインが必要|connectez-vous pour lire|inicia sesión para leer/i,
+        /only available to (?:registered|logged)|(?:must|need to|have to|please) (?:be )?(?:log|sign)(?:ged|ed)?[ -]?in(?: or \w+(?: up)?)? to (?:read|view|see|access|continue|do that)|^(?:log|sign) ?in to (?:read|view|continue)(?! (?:the )?comments)|(?:content|post) is password[ -]protected|^this (?:site|blog|journal) is (?:marked |currently )?private|open to invited readers only|[请請]先?登[录錄入][后後].{0,6}[阅閱]|ログインが必要|connectez-vous pour lire|inicia sesión para leer/i,
     ],
     [
         'not-found',
-        /^(?:error )?404(?: error| not found|$)|\b(?:page|story|chapter|work|fiction|novel|thread|post)\b[\w ]{0,30} (?:not (?:be )?found|(?:doesn['’]t|does not|no longer) exists?|can(?:['’]|no)t be found|(?:has been|was) (?:deleted|removed))|^nothing (?:was )?found|(?:couldn['’]t|could not|can['’]t) find (?:the|that) (?:page|work|story)|page (?:introuvable|non trouvée)|página no encontrada|seite nicht gefunden|страница не найдена|(?:[页頁]面|章[节節]|文章|小[说說])不存在|(?:ページ|作品|小説)が見つかりません/i,
+        /^(?:error )?404(?: error| not found|$)|\b(?:page|story|chapter|work|fiction|novel|thread|post)\b[\w ]{0,30} (?:not (?:be )?found|(?:doesn['’]t|does not|no longer) exists?|can(?:['’]|no)t be found|(?:has been|was) (?:deleted|removed))|^nothing (?:was )?found|\bdomain (?:name )?(?:is|may be) for sale|\bdomain has expired|\b(?:blog|site|journal) has been (?:deleted|removed|archived or suspended)|have deleted this site|(?:couldn['’]t|could not|can['’]t) find (?:the|that) (?:page|work|story)|page (?:introuvable|non trouvée)|página no encontrada|seite nicht gefunden|страница не найдена|(?:[页頁]面|章[节節]|文章|小[说說])不存在|(?:ページ|作品|小説)が見つかりません/i,
     ],
 ];
 const PAYWALL =
-    /\b(?:this|the) (?:chapter|episode|post|content) is (?:currently )?(?:locked|premium|(?:only )?(?:available )?(?:for|to) (?:paid|paying|premium|vip|patrons|subscribers|members))|unlock (?:this|the(?: full)?) (?:chapter|episode|post)|^(?:locked|premium) (?:chapter|episode)\W*$|^unlock (?:chapter|episode|for|with)\b.{0,20}(?:coins?|\d|$)|(?:subscribe|upgrade|pay|purchase|become a (?:patron|member))[\w ]{0,30} to (?:continue reading|keep reading|read (?:the (?:rest|full)|this))|(?:buy|purchase) this (?:chapter|episode)|^keep reading with a|本章[为為是].{0,4}(?:vip|付[费費]|收[费費])|[订訂][阅閱]本章|[购購][买買]本章|続きを読むには|chapitre (?:est )?(?:verrouillé|réservé)|cap[ií]tulo (?:está )?bloqueado|купить главу/i;
+    /\b(?:this|the) (?:chapter|episode|post|content) is (?:currently )?(?:locked|premium|(?:only )?(?:available )?(?:for|to) (?:paid|paying|premium|vip|patrons|subscribers|members))|unlock (?:this|the(?: full)?) (?:chapter|episode|post)|^(?:locked|premium) (?:chapter|episode)\W*$|^unlock (?:chapter|episode|for|with)\b.{0,20}(?:coins?|\d|$)|(?:subscribe|upgrade|pay|purchase|become a (?:patron|member))[\w ]{0,30} to (?:continue reading|keep reading|read (?:the (?:rest|full)|this))|(?:buy|purchase) this (?:chapter|episode)|^keep reading with a|^this content is for [\w, ]{0,40}members only|^to view this content, you must be a (?:member|patron)|^(?:download|open|get) (?:the|our) app to (?:continue|keep|read the (?:rest|full))|本章[为為是].{0,4}(?:vip|付[费費]|收[费費])|[订訂][阅閱]本章|[购購][买買]本章|続きを読むには|chapitre (?:est )?(?:verrouillé|réservé)|cap[ií]tulo (?:está )?bloqueado|купить главу/i;
 const SOLD = /"isAccessibleForFree" ?: ?"?[Ff]alse/;
 const PROCEED =
     /^(?:proceed|continue|enter|yes|i (?:am|m|agree|understand|accept)|confirm|agree|accept|はい|是|我已|да|oui|s[ií])(?![a-z])/;

@@ -2,6 +2,7 @@ import { findChapterLabel } from '../../text/chapter-number';
 import { comparable } from '../../text/tidy-text';
 import { folderOf, pathOf, resolveUrl } from '../addresses';
 import { textOf } from '../dom';
+import type { Line } from '../layout/layout';
 import { LINK_WORDS, linkWords } from '../links/link-words';
 import { hintedText, type Page } from '../page';
 import {
@@ -15,6 +16,7 @@ import {
 } from './title-parts';
 
 const STORY_META = ['og:novel:book_name', 'og:novel:novel_name', 'og:novel:name'];
+const PART_NUMBER = / (?:[([]?(?:part|pt\.?) (?:\d+|[IVX]+)\b|\(\d+\/[\d?]+\)).*/i;
 const INDEX_HEADING = /^(?:chapter index|table of contents) (?:for|of) (.+?)(?: by \S+)?$/i;
 
 /** A link back to the story is named after it, and so is a piece of the page's `title`. */
@@ -43,19 +45,38 @@ function linkedTitle(page: Page, written: string[]): string | undefined {
     return rated.sort((a, b) => b.score - a.score)[0]?.text.split(' | ')[0];
 }
 
+/** In "Rain - Salt Road", where both are headings, the one that stands above the other is the story's. */
+function upperHeading(headings: Line[], [first = '', second = '']: string[]): string | undefined {
+    const placeOf = (part: string) => headings.findIndex(({ text }) => comparable(text) === comparable(part));
+    const upper = placeOf(second);
+    return upper >= 0 && upper < placeOf(first) && !isChapterName(second) ? headings[upper]!.text : undefined;
+}
+
+/** "Salt Road by Wren" loses its byline only where the page links to Wren, or "Death by Water" would too. */
+function withoutByline({ layout }: Page, part: string): string {
+    const [, title, writer] = /^(.+) by (.+?)(?: at \S+| on \S+)?$/.exec(part) ?? [];
+    const isCredited = (line: Line) => line.text === `by ${writer}`;
+    const isNamed =
+        title &&
+        (layout.links.some(({ text }) => text === writer) ||
+            layout.lines.some((line) => isCredited(line) || (isTitleLine(line) && line.text === title)));
+    return isNamed ? title : part;
+}
+
 function isBlog({ meta }: Page): boolean {
     return meta.has('article:published_time') || /wordpress|blogger|ghost/i.test(meta.get('generator') ?? '');
 }
 
 /** `pageIs` says whether the page is one chapter of the story or stands for all of it. */
 export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story', hasNeighbours = false): string | null {
-    const written = titleParts(page);
+    const written = titleParts(page).map((part) => withoutByline(page, part));
     const headings = page.layout.lines.filter(isTitleLine);
     const stated =
         hintedText(page, 'storyTitle') ??
         STORY_META.map((name) => page.meta.get(name)).find(Boolean) ??
         (pageIs === 'chapter'
-            ? linkedTitle(page, written)
+            ? (linkedTitle(page, written) ??
+              (isSiteName(page, written[1] ?? '') || written.length < 2 ? undefined : upperHeading(headings, written)))
             : headings.map(({ text }) => INDEX_HEADING.exec(text)?.[1]).find(Boolean));
     if (stated) {
         return stated;
@@ -64,7 +85,9 @@ export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story', hasNeigh
     const isStory = (text: string) =>
         text !== '' && !isSiteName(page, text) && !isChapterName(text) && !LINK_WORDS.contents.test(linkWords(text));
     // "The Tale Chapter 3: The Toll" names the story before the chapter.
+    const isNumberedByPart = pageIs === 'chapter' && !written.some(isChapterName);
     const [part] = written
+        .map((text) => (isNumberedByPart ? text.replace(PART_NUMBER, '') : text))
         .map((text) => text.slice(0, findChapterLabel(text)?.start).replace(/[\s,:–—-]+$/, ''))
         .filter(isStory);
     const namesOnlyPost = part === written[0] || (part !== written.at(-1) && /[–—]/.test(page.title));
@@ -95,7 +118,7 @@ export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story', hasNeigh
         written.length > 2 &&
         comparable(first) === comparable(h1 ?? '') &&
         !written.some(isChapterName) &&
-        isStory(second) &&
+        (isStory(second) || isSiteName(page, second)) &&
         !/^page \d/i.test(second)
     ) {
         return second;
@@ -103,5 +126,7 @@ export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story', hasNeigh
     // The page's own heading is the same title without the words added for search engines.
     const shown = withoutSalesWords(h1?.split(' | ')[0] ?? '');
     const agrees = comparable(shown).startsWith(comparable(part)) || comparable(part).startsWith(comparable(shown));
-    return isStory(shown) && agrees && titleMatcher(page)(shown) ? shown : part;
+    return isStory(shown) && !(isNumberedByPart && PART_NUMBER.test(shown)) && agrees && titleMatcher(page)(shown)
+        ? shown
+        : part;
 }

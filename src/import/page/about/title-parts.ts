@@ -11,7 +11,7 @@ export const NOT_A_TITLE_LINK = /\/(?:users?|u|authors?|profile|members?|tags?|g
 
 const SEPARATOR = / [|·•»«:/~-]{1,2} | ?[|｜_] ?| #| ?[＜【[]|, (?=by |an? .*fanfic|第)|[,-](?=[\u3400-\u9fff])/;
 const SALES_WORDS =
-    /^(?:read|lire|leer|читать) | (?:novel )?(?:online(?: for)? free|free online)$|(?:最新章[节節]|全文[阅閱][读讀]|[无無][弹彈]窗|在线阅读|免费阅读).*|^《|》$/gi;
+    /^(?:read|lire|leer|читать) | (?:novel )?(?:online(?: for)? free|free online)$|(?:最新章[节節]|全文[阅閱][读讀]|[无無][弹彈]窗|在线阅读|免费阅读).*|^《|》.*/gi;
 
 export function withoutSalesWords(title: string): string {
     return title.replace(SALES_WORDS, '').trim();
@@ -19,7 +19,11 @@ export function withoutSalesWords(title: string): string {
 
 /** The page's `title` in pieces: some of the chapter, the story, the author and the site, in any order. */
 export function titleParts({ title, meta }: Page): string[] {
-    const whole = (title || (meta.get('og:title') ?? '')).slice(0, LONGEST_TITLE * 2);
+    const post = meta.get('og:title') ?? '';
+    // Blogger writes "Blog: Post", the other way round from most sites.
+    const turned = post && title.endsWith(`: ${post}`) ? `${post} | ${title.slice(0, -post.length - 2)}` : title;
+    const isBlogger = /blogger/i.test(meta.get('generator') ?? '');
+    const whole = ((isBlogger ? turned : title) || post).slice(0, LONGEST_TITLE * 2);
     // A long dash is most often inside a chapter's name, so it parts a title only where nothing else does.
     const parts = whole.split(SEPARATOR.test(whole) ? SEPARATOR : / [–—] /);
     return parts.map(withoutSalesWords).filter((part) => part && !part.startsWith('by '));

@@ -44,7 +44,11 @@ export function writeSuperscript(writer: LineWriter, sup: Element): boolean {
         writer.write([...text].map((digit) => SUPERSCRIPTS.charAt(Number(digit))).join(''));
         return true;
     }
-    return /^[[(]?(?:\d{1,3}|[*†‡]+)[\])]?$/.test(text) || (isLinked && text.length < 8);
+    const isMark = /^[[(]?(?:\d{1,3}|[*†‡]+)[\])]?$/.test(text) || (isLinked && text.length < 8);
+    if (isMark) {
+        writer.writeNoteMark(text);
+    }
+    return isMark;
 }
 
 /** A link to a footnote, or from a footnote back to its place. */

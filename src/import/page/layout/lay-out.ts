@@ -141,6 +141,8 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
             writer.openSpan('link', href);
             visitChildren(element);
             writer.closeSpan();
+        } else if (!isMuted) {
+            writer.writeNoteMark(text);
         }
     }
 

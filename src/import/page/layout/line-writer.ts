@@ -18,6 +18,9 @@ export class LineWriter {
     private marks: Mark[] = [];
     private links: LinkRange[] = [];
     private readonly spans: Span[] = [];
+    private noteMarks: string[] | undefined;
+    private readonly notesReferredTo = new Set<string>();
+    private isFootnote = false;
 
     write(data: string): void {
         const words = data.trim();
@@ -45,6 +48,19 @@ export class LineWriter {
         this.write(punctuation);
     }
 
+    /** A footnote's mark is left out of its sentence, and written as `[1]` where it opens the footnote itself. */
+    writeNoteMark(mark: string): void {
+        const label = /\d+/.exec(mark)?.[0];
+        if (!label) {
+            this.isFootnote ||= mark.startsWith('↩') && this.text !== '' && this.notesReferredTo.size > 0;
+        } else if (this.text) {
+            this.notesReferredTo.add(label);
+            (this.noteMarks ??= []).push(label);
+        } else if (this.notesReferredTo.has(label)) {
+            this.write(`[${label}] `);
+        }
+    }
+
     openSpan(kind: Span['kind'], href = ''): void {
         this.spans.push({ kind, href, start: -1 });
     }
@@ -62,7 +78,17 @@ export class LineWriter {
             span.start = -1;
         }
         const isProse = role === 'heading' && this.text.length > LONGEST_HEADING;
-        this.lines.push({ text: this.text, role: isProse ? null : role, marks: this.marks, links: this.links, box });
+        const { text, marks, links, noteMarks } = this;
+        this.lines.push({
+            text,
+            role: this.isFootnote ? 'unspoken' : isProse ? null : role,
+            marks,
+            links,
+            noteMarks,
+            box,
+        });
+        this.noteMarks = undefined;
+        this.isFootnote = false;
         this.text = '';
         this.tail = '';
         this.marks = [];

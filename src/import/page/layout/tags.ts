@@ -31,7 +31,7 @@ export function holdsPassages(element: Element): boolean {
 /** A long run of text whose only structure is its line ends. A stylesheet in another file must be keeping them. */
 export function holdsTypedText({ name, children }: Element): boolean {
     let text = '';
-    for (const child of name === 'p' ? [] : children) {
+    for (const child of children) {
         if (isText(child)) {
             text += child.data;
         } else if ((child as Element).name === 'br' || TAGS.get((child as Element).name) === 'block') {
@@ -43,6 +43,6 @@ export function holdsTypedText({ name, children }: Element): boolean {
     }
     const lines = text.split('\n').map((line) => line.trim());
     const filled = lines.filter(Boolean);
-    const hasBlankLines = lines.length - filled.length > 4;
+    const hasBlankLines = name !== 'p' && lines.length - filled.length > 4;
     return filled.length > 3 && (hasBlankLines || filled.filter(endsSentence).length > filled.length * 0.6);
 }

@@ -1,6 +1,6 @@
 import type { Element } from 'domhandler';
 
-import { namesOf } from '../dom';
+import { namesOf, parentOf } from '../dom';
 import type { Zone } from './layout';
 
 function anyWord(words: string): RegExp {
@@ -24,11 +24,11 @@ const BY_NAME: [Zone, RegExp][] = [
         anyWord(
             [
                 'nav|navi|navbar|navigation|navlinks?|menu|breadcrumbs?|crumbs?|pager|pagination|toolbar|sidebar|footer|masthead|topbar',
-                'ads?|advert\\w*|adsbygoogle|adsense|adbox|ezoic|wordads|wpcnt|sponsor\\w*|promo\\w*|banner|code block',
-                'share|shares|sharing|sharedaddy|social|addtoany|likes|ratings?|reactions?|vote|related\\w*|recommend\\w*',
-                'subscribe|subscription|newsletter|cookies?|consent|modal|popup|tooltip ?(?:text|content|body|inner)|dropdown|btn|buttons?|actions',
-                'meta|metadata|byline|tags|posted on|author (?:box|bio|info)|(?:message|post) signature|copyright|donate|donation|patreon|support author',
-                'watermark|landmark|sr only|screen reader\\w*|visually ?hidden|assistive|skip link|pagenum|wp caption|thumbcaption|editsection|(?:expand|shrink) link|boilerplate|schedule',
+                'ads?|advert\\w*|adsbygoogle|adsense|adbox|ezoic|wordads|wpcnt|sponsor\\w*|promo\\w*|banner|(?<!bb )code block',
+                'share|shares|sharing|sharedaddy|social|addtoany|likes|wpulike|ratings?|rate (?:widget|box)|reactions?|vote|related\\w*|another category|recommend\\w*',
+                'subscribe|subscriptions?|sign ?up|newsletter|cookies?|consent|modal|popup|tooltip ?(?:text|content|body|inner)|dropdown|\\w*btn|buttons?|actions',
+                'meta|metadata|byline|tags|posted on|tagline|reading time|post views|author (?:box|bio|info)|about (?:the )?author|sabox\\w*|(?:message|post) signature|copyright|donate|donation|patreon|support author',
+                'watermark|noprint|speechify ignore|landmark|sr only|screen reader\\w*|visually ?hidden|assistive|skip link|pagenum|wp caption|thumbcaption|editsection|(?:expand|shrink) link|boilerplate|schedule',
             ].join('|'),
         ),
     ],
@@ -87,9 +87,19 @@ export function createZoneReader(): (element: Element) => Zone | null {
             return null;
         }
         const names = attribs.id ? namesOf(element).replace(/\d+/g, '0') : namesOf(element);
-        const byTag = Object.hasOwn(BY_TAG, name) ? BY_TAG[name] : null;
+        const signsQuotation = name === 'footer' && parentOf(element)?.name === 'blockquote';
+        const byTag = Object.hasOwn(BY_TAG, name) && !signsQuotation ? BY_TAG[name] : null;
         return (names && zoneOfNames(names)) || byTag || BY_ROLE.get(attribs.role) || null;
     };
+}
+
+/** A note's name that says nothing of whose note it is. In mid-story it is as likely a character's. */
+export function isNamedAsAnyNote(element: Element): boolean {
+    const words = nameWords(namesOf(element));
+    return (
+        / (?:notes|announcements?|disclaimer|wi news) /.test(words) &&
+        !/auth|transl|edit| tl | end |chapter/.test(words)
+    );
 }
 
 /** Names that authors also give to the parts of a letter or a screen inside their story. */
@@ -97,7 +107,7 @@ export function isWeaklyNamed(element: Element): boolean {
     const words = `${nameWords(namesOf(element))}${element.name} `;
     return (
         element.name !== 'a' &&
-        / (?:meta|footer|buttons?|actions|tags|byline|likes|reactions|menu) /.test(words) &&
+        / (?:meta|footer|buttons?|actions|tags|byline|likes|reactions|menu|social) /.test(words) &&
         !words.includes(' share ')
     );
 }

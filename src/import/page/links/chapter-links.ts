@@ -1,4 +1,5 @@
 import { findChapterLabel } from '../../text/chapter-number';
+import { LONGEST_TITLE } from '../about/title-parts';
 import { isSameSite, pathOf, placeOf, resolveUrl } from '../addresses';
 import type { Page } from '../page';
 import type { PageReading } from '../page-reading';
@@ -16,13 +17,21 @@ function hintedNext(page: Page): Neighbour[] {
     return url ? [{ url, score: Infinity, unit: 'chapter' }] : [];
 }
 
+/** The number in "Chapter 3", else in "Part Three" or "(3/9)". */
+function installmentOf(title: string): number | undefined {
+    const asChapter = title.replace(/\bpart\b|\((?=\d+\/[\d?]+\))/i, ' chapter ');
+    return (findChapterLabel(title) ?? findChapterLabel(asChapter))?.number;
+}
+
 /** A link that is named only by its chapter's title, where that is numbered one on from this page's. */
 function numberedNeighbour({ layout, base, url: pageUrl }: Page, wanted: number): string | undefined {
     const firstFolder = (url: string) => /^\/\D[^/]*\//.exec(pathOf(url))?.[0];
     return layout.links
         .filter(
             ({ text, box }) =>
-                text.includes(`${wanted}`) && box.zone !== 'comments' && findChapterLabel(text)?.number === wanted,
+                (text.includes(`${wanted}`) || /(?:chapter|part) [a-z]/i.test(text)) &&
+                box.zone !== 'comments' &&
+                installmentOf(text) === wanted,
         )
         .map(({ href }) => resolveUrl(href, base) ?? '')
         .find(
@@ -51,7 +60,7 @@ export function chapterLinks(
         pages.find((neighbour) => continuesChapter(neighbour, page.url))?.url ?? (isPost ? null : pagerNextPage(page));
 
     const place = list.current ? list.chapters.indexOf(list.current) : NaN;
-    const number = findChapterLabel(title ?? '')?.number;
+    const number = installmentOf(title ?? '') ?? installmentOf(page.title.slice(0, LONGEST_TITLE));
     const choose = ([best]: Neighbour[], step: number): string | null => {
         const listed = list.chapters[place + step]?.url;
         const found =

@@ -19,11 +19,11 @@ export type Candidate = {
 
 const LIST_NAME =
     / (?:toc|chapters?|chapter ?list|list ?chapter|episodes?|eplist\w*|threadmarks?|catalog\w*|volume|mulu|sublist) /;
-const CHAPTER_PATH = /(?:chapters?|chapitre|capitulo|chuong|episodes?|glava|\bch|\bc)[-_/=]?\d/i;
+const CHAPTER_PATH = /(?:chapters?|chap(?:ter)?_?id|chapitre|capitulo|chuong|episodes?|glava|\bch|\bc)[-_/=]?\d/i;
 const NOT_A_CHAPTER = new RegExp(
     [
         '^(?:#|javascript:|mailto:)|#(?:comment|respond|more)',
-        '/(?:tags?|category|genres?|authors?|users?|members?|profile|search|login|register|feed|reviews?|comments?|bookmarks|kudos|wp-admin|wp-content)(?:[/?]|$)',
+        '/(?:tags?|category|genres?|authors?|users?|members?|profile|search|login|register|feed|reviews?|comments?|bookmarks|kudos|downloads?|wp-admin|wp-content)(?:\\.php)?(?:[/?]|$)',
         '[?&](?:sort|order|reviews|comments?|share|replytocom)=',
         '\\.[a-z]+/20\\d\\d(?:/\\d\\d)?/?$|\\.(?:jpe?g|png|gif|webp|pdf|epub|mobi|zip|rss|xml)$',
     ].join('|'),

@@ -80,6 +80,22 @@ function listEntries(inBox: Candidate[]): Candidate[] {
     });
 }
 
+/** Drops the links that most rows carry after their chapter's, such as its reviews or its download. */
+function withoutRowActions(entries: Candidate[]): Candidate[] {
+    const opensRow = entries.map(({ link }, index) => link.line !== entries[index - 1]?.link.line);
+    const rows = opensRow.filter(Boolean).length;
+    if (rows < 2 || rows === entries.length) {
+        return entries;
+    }
+    const kinds = entries.map((entry) => `${shapeOf(entry)} ${/\w+\.php/.exec(entry.place)?.[0]}`);
+    const opening = new Set(kinds.filter((_, index) => opensRow[index]));
+    const counts = tally(kinds);
+    return entries.filter(
+        ({ link }, index) =>
+            opening.has(kinds[index]!) || counts.get(kinds[index]!)! * 2 < rows || findChapterLabel(link.text) !== null,
+    );
+}
+
 /** The entries that are not under a "latest chapters" heading or in a box so named. */
 function withoutLatest({ lines }: Layout, entries: Candidate[]): Candidate[] {
     const isNamedLatest = inherited(false, ({ element }, outer) => outer || LATEST.test(namesOf(element!)));
@@ -107,7 +123,8 @@ export function findLinkList(page: Page): { listed: ListedChapter[]; isAside: bo
     if (!box) {
         return null;
     }
-    const entries = listEntries(candidates.slice(box.firstLink, box.endLink).filter((candidate) => candidate !== null));
+    const inBox = candidates.slice(box.firstLink, box.endLink).filter((candidate) => candidate !== null);
+    const entries = withoutRowActions(listEntries(inBox));
     const settled = withoutLatest(page.layout, entries);
     const isFewLatest = entries.length - settled.length <= LONGEST_LATEST_BOX;
     const listed = (isFewLatest && settled.length > 1 ? settled : entries).map(({ link, url }) =>

@@ -1,6 +1,6 @@
 /** What links to neighbouring pages are called, in the languages that web fiction is mostly published in. */
 const NEXT =
-    'next|suivante?|siguiente|próximo|proximo|seguinte|successivo|prossimo|nächste[sr]?|weiter|volgende|następn[ya]|следующая|след|далее|дальше|впер[её]д|наступн[аи]й?|sau|tiếp(?: theo)?|selanjutnya|berikutnya|sonraki|التالي';
+    'next|forward|suivante?|siguiente|próximo|proximo|seguinte|successivo|prossimo|nächste[sr]?|weiter|volgende|następn[ya]|следующая|след|далее|дальше|впер[её]д|наступн[аи]й?|sau|tiếp(?: theo)?|selanjutnya|berikutnya|sonraki|التالي';
 const PREVIOUS =
     'previous|prev|précédente?|precedente?|anterior|vorherige[sr]?|zurück|vorige|poprzedni[a]?|предыдущая|пред|назад|попередн(?:я|ій)|trước|sebelumnya|önceki|السابق';
 const UNIT =

@@ -5,6 +5,7 @@ import { isPlainElement, isText, namesOf, parentOf } from '../dom';
 import { controlsOf } from '../layout/layout';
 import { nameWords } from '../layout/zones';
 import type { Page } from '../page';
+import { isNamedAsStory, withAncestors } from '../story/box-shapes';
 import type { Stretch } from '../story/stretch';
 import { type Clickable, clickables, clickTarget } from './clickables';
 import { LINK_WORDS, linkWords } from './link-words';
@@ -34,7 +35,8 @@ const NOT_A_CHAPTER =
 /** What a link says where it shows only a picture or an icon. */
 function silentLabel({ attribs, children }: Element): string {
     const picture = children.find(isPlainElement)?.attribs;
-    return attribs['aria-label'] ?? attribs.title ?? picture?.alt ?? picture?.title ?? '';
+    const fileName = /\b(?:next|prev(?:ious)?)(?=[^/]*$)/i.exec(picture?.src?.slice(-60) ?? '')?.[0];
+    return attribs['aria-label'] || attribs.title || picture?.alt || picture?.title || fileName || '';
 }
 
 /** The words just before a link, as in "Next chapter: <a>The Toll</a>". */
@@ -92,7 +94,7 @@ function unlinkedNeighbour({ layout, url }: Page, direction: Direction): string 
 
 /** Cheap signs that a link is worth rating, since a page may hold thousands. */
 const MAY_LEAD =
-    /^$|next|pr[eéoó]|suiv|s[ie]gu|succ|näch|weit|vo[lr]|nast|anter|zur|popr|след|дал|пер|наст|пред|назад|sau|tiếp|trước|se[lb]|berik|sonr|önce|ال|[下次다上前이>›»→⇒▶►<‹«←⇐◀◄]/i;
+    /^$|next|forw|pr[eéoó]|suiv|s[ie]gu|succ|näch|weit|vo[lr]|nast|anter|zur|popr|след|дал|пер|наст|пред|назад|sau|tiếp|trước|se[lb]|berik|sonr|önce|ال|[下次다上前이>›»→⇒▶►<‹«←⇐◀◄]/i;
 
 function mayLead({ element, text }: Clickable): boolean {
     const { attribs, parent } = element;
@@ -113,6 +115,7 @@ function isOtherPage(url: string, pageUrl: string): boolean {
 /** Every link that may lead to the next or the previous page, best first. */
 export function findNeighbours(page: Page, story: Stretch | undefined): Record<Direction, Neighbour[]> {
     const links = clickables(page.layout).filter(mayLead);
+    const body = story && withAncestors(story.box).slice(0, 3).find(isNamedAsStory);
 
     const toward = (direction: Direction): Neighbour[] => {
         const found: Neighbour[] = [];
@@ -126,10 +129,12 @@ export function findNeighbours(page: Page, story: Stretch | undefined): Record<D
             const rating = rate(element, text, direction);
             const isInStory = story !== undefined && line >= story.firstLine && line < story.endLine;
             if (rating) {
+                // A blog's theme links the next post, and its writer the next chapter.
+                const isWriters = rating.score >= 4 && body && line >= body.firstLine && line < body.endLine;
                 add(
                     /^(?:javascript:|#$)/.test(href) ? clickTarget(element) : href,
                     rating.unit,
-                    rating.score + Number(isInStory),
+                    rating.score + (isWriters ? 2.5 : Number(isInStory)),
                 );
             }
         }

@@ -3,7 +3,7 @@ import type { Box } from '../layout/layout';
 import { nameWords } from '../layout/zones';
 
 const STORY_NAME =
-    / (?:(?:chapter|chap|chp|chr|entry|post|article|story|novel|episode|reading|reader|read|text|message|fic|book) ?(?:content|text|body|inner|raw|c)|userstuff|honbun|bb wrapper) /;
+    / (?:(?:chapter|chap|chp|chr|entry|post|article|story|novel|episode|reading|reader|read|text|message|fic|book) ?(?:content|text|body|inner|raw|c)|userstuff|honbun|bb wrapper|prose) /;
 const BLURB_NAME = / (?:summary|synopsis|description|desc|excerpt|blurb|intro) /;
 const PART_OF_A_PARAGRAPH = new Set(['p', 'tr', 'tbody', 'li']);
 
@@ -14,13 +14,18 @@ function wordsOf({ element }: Box): string {
 export function isNamedAsStory(box: Box): boolean {
     const { class: classes, id, itemprop } = box.element?.attribs ?? {};
     return (
-        /cont|text|body|inner|raw|[-_]c\b|stuff|honbun|wrapper/i.test(`${classes} ${id} ${itemprop}`) &&
+        /cont|text|body|inner|raw|[-_]c\b|stuff|honbun|wrapper|prose/i.test(`${classes} ${id} ${itemprop}`) &&
         STORY_NAME.test(wordsOf(box))
     );
 }
 
 export function isMain({ element }: Box): boolean {
     return element?.name === 'main' || element?.attribs.role === 'main';
+}
+
+/** One post of a forum or a blog. Whatever lies beside it is somebody else's, or another day's. */
+export function isPost({ element }: Box): boolean {
+    return /^(?:js-)?(?:post|msg)[-_a-z]*\d+$/.test(element?.attribs.id ?? '');
 }
 
 export function isNamedAsBlurb(box: Box): boolean {

@@ -11,8 +11,18 @@ const LONGEST_SITE_LINE = 260;
 const EDGE = 5;
 
 const SHOP_LINK = /\b(?:merch\w*|store|shop|pre-?order|amazon|audible|kindle|e-?book|discord|vote|announcements?)\b/i;
-const STAMP =
-    /^(?:(?:posted|published|updated|released)(?: on| by|:) .{0,50}\d|\d[\d,.]*k? (?:words|views|comments)$|(?:[\d: -]{8,20})?(?:作者|更新[时時][间間]|字[数數]|[书書]名)[:：])/i;
+/** Lines about the post itself. None is a sentence, and a bare date is not among them, since scenes open with one. */
+const STAMP = new RegExp(
+    [
+        '^(?:posted|published|updated|released|submitted|last (?:edited|updated))\\b.{0,50}(?:\\b(?:19|20)\\d\\d\\b|\\bago\\b)(?!.*[a-z]{3}[.!?]$)',
+        '^by \\S+ .{0,12}\\b[a-z]{3,9} \\d\\d?, 20\\d\\d[\\d :apm]*$|^(?:copyright ?)?©|^copyright (?:\\(c\\) )?\\d{4}',
+        '^\\d[\\d,.]*k? (?:words|views|comments)$|^pages:(?: \\d+)+$|\\d min(?:ute)? read$|^(?:estimated )?reading time: \\d',
+        '^(?:[\\d: -]{8,20})?(?:作者|更新[时時][间間]|字[数數]|[书書]名)[:：]',
+    ].join('|'),
+    'i',
+);
+/** Credits and notes may come before the title, so a numbered one is looked for further down. */
+const TITLE_REACH = { plain: 3, numbered: 10 };
 
 /** A line of links, or a bracketed advert with a link in it. Support links are left for the step that collects them. */
 function isLinkLine(paragraph: Paragraph, isAtEdge: boolean): boolean {
@@ -23,15 +33,21 @@ function isLinkLine(paragraph: Paragraph, isAtEdge: boolean): boolean {
     if (links.some(({ href }) => toSupportLink(href))) {
         return false;
     }
-    const leadsAway = links.some(({ href }) => !href.startsWith('#'));
+    const leadsAway = links.some(({ href }) => !/^(?:#|javascript:)/.test(href));
     const unlinked = comparable(
         cutRanges(paragraph, links).text.replace(/\b(?:back|return|forward|on) to\b/gi, ''),
     ).length;
-    const isAdvert = /^[[(].*[\])]$/.test(text) || (SHOP_LINK.test(text) && text.length < LONGEST_SITE_LINE);
+    // Some writers link a character's name to a glossary, and the character may well walk into a shop.
+    const isSelling =
+        SHOP_LINK.test(text) &&
+        (/\b(?:my|our|your?|now|here)\b/i.test(text) ||
+            links.some(({ href, start, end }) => SHOP_LINK.test(`${href} ${text.slice(start, end)}`)));
+    const isAdvert = /^[[(].*[\])]$/.test(text) || (isSelling && text.length < LONGEST_SITE_LINE);
     const isAttribution = /^[-–—]/.test(text);
     const isAllLinks =
-        (unlinked === 0 && !isAttribution) || (links.length > 1 && linkedLength(paragraph) > unlinked * 2);
-    const isContentsEntry = !leadsAway && unlinked === 0 && paragraph.role !== 'heading';
+        (unlinked === 0 && !isAttribution) ||
+        (links.length > 1 && !text.endsWith('.') && linkedLength(paragraph) > unlinked * 2);
+    const isContentsEntry = !leadsAway && unlinked === 0 && paragraph.role !== 'heading' && !startsWithSpeech(text);
     return (
         isNavigationText(text) ||
         isContentsEntry ||
@@ -55,16 +71,34 @@ function repeatsTitle({ text }: Paragraph, chapterTitle: string, storyTitle: str
     );
 }
 
-export type Titles = { chapterTitle: string | null; storyTitle: string | null };
+/** `isInPageTitle` says whether the page's own `title` holds some words. */
+export type Titles = {
+    chapterTitle: string | null;
+    storyTitle: string | null;
+    isInPageTitle?: (text: string) => boolean;
+};
 
 /** Removes what a site adds inside the story's container: navigation, watermarks, adverts and the title again. */
-export function withoutSiteLines(paragraphs: Paragraph[], { chapterTitle, storyTitle }: Titles): Paragraph[] {
+export function withoutSiteLines(paragraphs: Paragraph[], titles: Titles): Paragraph[] {
+    const { chapterTitle, storyTitle, isInPageTitle } = titles;
     const kept: Paragraph[] = [];
     paragraphs.forEach((whole, index) => {
         const isAtStart = kept.length < EDGE;
         const isAtEdge = isAtStart || index >= paragraphs.length - EDGE;
         const isShort = whole.text.length < LONGEST_SITE_LINE;
-        const isTitle = kept.length < 3 && isShort && repeatsTitle(whole, chapterTitle ?? '', storyTitle ?? '');
+        const mayBeTitle =
+            isShort &&
+            kept.length < TITLE_REACH.numbered &&
+            (kept.length < TITLE_REACH.plain || findChapterLabel(whole.text)?.start === 0);
+        const isPageHeading =
+            kept.length === 0 &&
+            whole.role === 'heading' &&
+            chapterTitle !== null &&
+            comparable(whole.text) !== comparable(storyTitle ?? '');
+        const isTitle =
+            mayBeTitle &&
+            (repeatsTitle(whole, chapterTitle ?? '', storyTitle ?? '') ||
+                (isPageHeading && isInPageTitle?.(whole.text)));
         if (
             isTitle ||
             ((isAtEdge || whole.links.length > 0) && isLinkLine(whole, isAtEdge)) ||

@@ -2,7 +2,7 @@ import type { SupportLink } from '@/models/chapter';
 
 import { toSupportLink } from '../../text/support-links';
 import { type Box, inherited, isInside, type Layout, type Line, rangeSums, type Zone } from '../layout/layout';
-import { isWeaklyNamed } from '../layout/zones';
+import { isNamedAsAnyNote, isWeaklyNamed } from '../layout/zones';
 import type { Stretch } from './stretch';
 
 const NEARLY_ALL = 0.95;
@@ -27,16 +27,18 @@ export function storyLines(layout: Layout, { box: container, firstLine, endLine 
         if (zone === 'dropped' || (zone === 'system' && end - first <= LONGEST_STATUS_BOX)) {
             return false;
         }
+        // With story on both sides of them, comments and notes are the characters' own and a footer ends a letter.
+        const isMidStory = shareOf(firstLine, first) > 0.05 && shareOf(end, endLine) > 0.05;
         if (zone === 'system' || zone === 'note' || zone === 'footnotes' || (end - first < 3 && lines.length < 9)) {
-            return share > NEARLY_ALL;
+            return share > NEARLY_ALL || (zone === 'note' && isMidStory && isNamedAsAnyNote(box.element!));
         }
-        // With story on both sides of them, comments are the characters' own and a footer ends a letter.
-        const isMidStory = shareOf(firstLine, first) > 0.1 && shareOf(end, endLine) > 0.1;
         const mayBeStory =
             zone === 'comments'
-                ? end - first > 1
+                ? end - first > 1 || (end > first && /^\D\S*(?: \S+){4}/.test(layout.lines[first]!.text))
                 : zone === 'furniture' && box.endLink === box.firstLink && isWeaklyNamed(box.element!);
-        return share > 0.5 || (isMidStory && mayBeStory);
+        // Comments often outweigh the chapter above them.
+        const most = zone === 'comments' && !isParagraph(box) ? NEARLY_ALL : 0.5;
+        return share > most || (isMidStory && mayBeStory);
     }
     const zoneOf = inherited<Zone | null>(null, (box, outer) => {
         if (box === container) {

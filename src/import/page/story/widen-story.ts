@@ -1,5 +1,5 @@
 import type { Box } from '../layout/layout';
-import { isMain, isNamedAsBlurb, isNamedAsStory, signatureOf } from './box-shapes';
+import { isMain, isNamedAsBlurb, isNamedAsStory, isPost, signatureOf } from './box-shapes';
 import { type Scale, type Stretch, wholeBox } from './stretch';
 
 /** Between two parts of one story there may be a stray link. Between two forum posts there are many. */
@@ -8,6 +8,9 @@ const SENTENCE_WEIGHT = 20;
 /** A few paragraphs. This much prose beside a story is taken for more of it, whatever box it is in. */
 const PASSAGE_WEIGHT = 1200;
 const GRID_NAME = /^\w+ (?:row|col|container|wrap|clear)/;
+const OPENS_OTHER_SECTION =
+    /^(?:\d+ )?(?:comments?|reviews?|responses|replies|discussion|leave a (?:reply|comment)|you may also like|related posts|recommend\w+)(?: ?\(\d+\))?:?$/i;
+const SPACING_NAME = /^\w+ (?:[mp][xytb]?-|(?:max-)?w-|flex|grid|relative)/;
 
 /**
  * Takes in what a story goes on in outside its heaviest box: loose paragraphs around that box, and neighbours made by
@@ -32,7 +35,8 @@ export function widenStory(seed: Stretch, scope: Box, { lines, weightOf, linkLin
         const signature = signatureOf(inner);
         const wrapsOnlyStory = inner.firstLine >= story.firstLine - 2 && inner.endLine <= story.endLine + 2;
         if (signatureOf(neighbour) === signature) {
-            const isTelling = signature.includes(' ') && !GRID_NAME.test(signature);
+            const isOnlySpacing = isNamed && !isNamedAsStory(inner) && SPACING_NAME.test(signature);
+            const isTelling = signature.includes(' ') && !GRID_NAME.test(signature) && !isOnlySpacing;
             return (
                 (isTelling && (weight > SENTENCE_WEIGHT || endLine - firstLine === 1)) ||
                 weight > PASSAGE_WEIGHT ||
@@ -55,7 +59,7 @@ export function widenStory(seed: Stretch, scope: Box, { lines, weightOf, linkLin
             const neighbour = childOf(outer, lines[index]!.box);
             const [first, end] = neighbour ? [neighbour.firstLine, neighbour.endLine] : [index, index + 1];
             const between = step > 0 ? linkLinesIn(story.endLine, first) : linkLinesIn(end, story.firstLine);
-            if (between > MOST_LINK_LINES_BETWEEN) {
+            if (between > MOST_LINK_LINES_BETWEEN || (step > 0 && OPENS_OTHER_SECTION.test(lines[first]!.text))) {
                 return;
             }
             if (
@@ -83,6 +87,9 @@ export function widenStory(seed: Stretch, scope: Box, { lines, weightOf, linkLin
         if (isNamed && isPlainInside) {
             // The seed was only a wrapper inside the story's own box.
             Object.assign(story, wholeBox(inner));
+        }
+        if (isPost(inner)) {
+            break;
         }
         extend(inner, inner.parent, -1);
         extend(inner, inner.parent, 1);

@@ -1,0 +1,83 @@
+import { describe, expect, test } from 'vitest';
+
+import { html, prose, read, repeat, STORY, tags } from './testing/pages';
+
+const [HEAD, TAIL] = [STORY.slice(0, 7), STORY.slice(7)];
+const entry = (...parts) =>
+    read(html(`<div class="entry-content">${parts.join('')}</div>`)).paragraphs.filter((text) => text !== '* * *');
+const inMiddle = (markup) => entry(tags(HEAD), markup, tags(TAIL)).slice(HEAD.length, -TAIL.length);
+
+describe('story that looks like junk', () => {
+    test.each([
+        'Like this.',
+        'Spoiler.',
+        'He had published the novel on inkwell.com the year before.',
+        'I read it on inkwell.com that night.',
+        'If you are reading this, the ferry has sunk.',
+        '他点开了那本小说的最新章节。',
+        'The odds were 1/2/3 at best.',
+    ])('stays in mid-chapter: %s', (line) => expect(inMiddle(tags([line]))).toEqual([line]));
+
+    test.each([
+        'Posted on the door was a list of 12 names.',
+        'Published in 1921, the book was soon banned.',
+        'Updated: Strength 12',
+        'March 3, 2021',
+        '<a href="/glossary/orla">Orla</a> walked to the store.',
+    ])('stays at the start: %s', (line) => {
+        expect(entry(tags([line, ...STORY]))).toEqual([line.replace(/<.*?>/g, ''), ...STORY]);
+    });
+
+    test.each([
+        '<blockquote class="bbCodeBlock bbCodeBlock--quote">All players return to the square.</blockquote>',
+        '<div class="announcement"><p>All players return to the square.</p></div>',
+        '<p class="comment">All players return to the square.</p>',
+        '<blockquote><footer>All players return to the square.</footer></blockquote>',
+    ])('stays in %s', (markup) => expect(inMiddle(markup)).toEqual(['All players return to the square.']));
+});
+
+describe('a site’s additions', () => {
+    test.each([
+        ['If you are not reading this at Inkwell, the translation was copied.', []],
+        ['Please read this chapter only on Inkwell.', []],
+        ['Thank you for reading on inkwell dot com', []],
+        ['Follow new novels on inkwell.c0m', []],
+        ['Read on ΙΝKΝOVEL.ϹʘM for more chapters', []],
+        ['Orla ran.n/ô/vel/b//ox', ['Orla ran.']],
+        ['林远走出门，墨水看书 www.inkwell.com 雨已经停了。', ['林远走出门， 雨已经停了。']],
+        ['<a href="javascript:;">+ Show log</a>', []],
+    ])('are cut: %s', (line, left) => expect(inMiddle(tags([line]))).toEqual(left));
+
+    test.each([
+        '<p>submitted 2 years ago by wren</p>',
+        '<p>Copyright© 2019 by Wren</p>',
+        '<p>7 min read</p>',
+        '<div class="post-views">Seen by 1,204 people.</div>',
+        '<p>Translator: Wren</p><p>Editor: Ash</p><hr><p>Chapter 12: The Toll</p>',
+    ])('are dropped from the start: %s', (markup) => expect(entry(markup, tags(STORY))).toEqual(STORY));
+});
+
+test.each([
+    ['<sup>1</sup>', '<p><sup>1</sup> About five kilometres.</p>'],
+    ['<sup>[1]</sup>', '<p>[1] About five kilometres.</p>'],
+    ['<sup>1</sup>', '<p>1. About five kilometres.</p>'],
+    ['<a href="#_ftn1">[1]</a>', '<p><a href="#_ftnref1">[1]</a> About five kilometres.</p>'],
+    ['<sup><a href="#fn1">1</a></sup>', '<ol><li>About five kilometres. <a href="#r1">↩</a></li></ol>'],
+    ['(1)', '<p>(1) About five kilometres.</p>'],
+    [' [1]', '<p>[1] About five kilometres.</p>'],
+])('a footnote marked %s is silent in %s', (mark, body) => {
+    expect(entry(`<p>It was ten li${mark} away.</p>`, tags(STORY), body)).toEqual(['It was ten li away.', ...STORY]);
+});
+
+test.each(
+    Object.entries({
+        'longer comments in its own box': `<div>${tags(STORY)}<div id="comments">${repeat(20, (n) => `<div>${tags(prose(2, n * 50))}</div>`)}</div></div>`,
+        'a card of comments like its own': `<div><div class="card"><div>${tags(STORY)}</div></div><div class="card"><h4>2 Comments</h4><div>${tags(prose(2, 50))}</div></div></div>`,
+        'a box with the same spacing class': `<div><div class="mx-auto"><div class="prose">${tags(STORY)}</div></div><div class="mx-auto"><p>Create an account to keep your place.</p></div></div>`,
+        'a reply with no links between': `<div id="post1" class="row1">${tags(STORY)}</div><div id="post2" class="row1">${tags(prose(2, 50))}</div>`,
+    }),
+)('the story is told from %s', (_, body) => expect(read(html(body)).paragraphs).toEqual(STORY));
+
+test('one p whose line ends another file keeps gives paragraphs', () => {
+    expect(entry(`<p>${STORY.join('\n')}</p>`)).toEqual(STORY);
+});

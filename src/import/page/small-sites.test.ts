@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+
+import { html, prose, read, repeat, SITE, STORY, tags } from './testing/pages';
+
+test.each([
+    ['Salt Road - Part 2', '<a href="/b">On to Part 3</a>'],
+    ['Fic: Salt Road (2/9)', '<a href="/b">Part Three</a>'],
+    ['Salt Road - Chapter 2', '<a href="/b">Chapter III</a>'],
+    ['Salt Road - Chapter 2', '<a href="/b"><img alt="" src="/art/next-button.png"></a>'],
+    ['Salt Road - Chapter 2', '<a href="/b">Forward</a>'],
+])('“%s” leads on by %s', (title, link) => {
+    const page = html(`<div class="entry-content">${tags(STORY)}<p>${link}</p></div>`, { title });
+    expect(read(page, '/a')).toMatchObject({ nextUrl: `${SITE}/b`, storyTitle: expect.stringMatching(/Salt Road$/) });
+});
+
+test('the writer’s next link beats the theme’s', () => {
+    const body = `<div class="entry-content">${tags(STORY)}<p><a href="/b">Next</a></p></div><div class="nav-next"><a href="/news">Next</a></div>`;
+    expect(read(html(body), '/a').nextUrl).toBe(`${SITE}/b`);
+});
+
+test.each([
+    ['/salt$.htm', '<a href="@">Part $</a> | '],
+    ['/book.php?novelid=5&chapterid=$', '<p><a href="@">Rain</a></p>'],
+    ['/view.php?sid=5&chapter=$', '<p><a href="@">Rain</a> <a href="/talk.php?chapid=$">Talk</a></p>'],
+])('lists chapters at %s from %s', (path, row) => {
+    const rows = repeat(5, (n) => row.replace('@', path).replaceAll('$', n));
+    const page = html(`<h1>Salt Road</h1>${tags(prose(1))}<div>${rows}</div>`, { title: 'Salt Road' });
+    expect(read(page, '/story.php?id=5').paths).toEqual([1, 2, 3, 4, 5].map((n) => path.replace('$', n)));
+});
+
+test.each([
+    ['Rain - Salt Road by Wren at Quill', '', '<h1>Salt Road</h1><h2>Rain</h2>', 'Salt Road'],
+    ['Death by Water - Chapter 2', '', '', 'Death by Water'],
+    ['第2章 雨 _《盐路》小说在线阅读 - 墨水网', '', '', '盐路'],
+    [
+        'Tea Blog: Salt Road Chapter 2',
+        '<meta name="generator" content="blogger"><meta property="og:title" content="Salt Road Chapter 2">',
+        '',
+        'Salt Road',
+    ],
+])('names the story of “%s”', (title, head, headings, storyTitle) => {
+    expect(read(html(`${headings}<div>${tags(STORY)}</div>`, { title, head }), '/a').storyTitle).toBe(storyTitle);
+});
+
+test.each([
+    ['This domain may be for sale.', 'not-found'],
+    ['This site is marked private by its owner.', 'login'],
+    ['This content is for Gold members only.', 'paywall'],
+    ['Download the app to continue reading.', 'paywall'],
+    ['You have made too many requests.', 'challenge'],
+    ['What follows may only be appropriate for adults.', 'adult-gate'],
+])('refuses “%s”', (notice, blockReason) => {
+    expect(read(html(tags([notice, ...prose(2)]))).blockReason).toBe(blockReason);
+});
+
+test('a proxy’s error page is no chapter', () => {
+    expect(read(html(tags(prose(2)), { title: 'inkwell.example | 522: Connection timed out' })).kind).toBe('empty');
+});
