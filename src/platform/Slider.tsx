@@ -1,26 +1,28 @@
 import NativeSlider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef } from 'react';
 
 import type { SliderProps } from './slider-props';
 
 export function Slider({ label, value, valueText, colors, onSlide, onRelease }: SliderProps) {
-    // A new `value` in mid-drag would pull the thumb from under the finger.
-    const [heldValue, setHeldValue] = useState<number | null>(null);
+    // Not state: a tap sends its start, change and end before React can draw again.
+    const isHeld = useRef(false);
     return (
         <NativeSlider
             accessibilityLabel={label}
             accessibilityValue={{ text: valueText }}
             style={{ height: 44 }}
             tapToSeek
-            value={heldValue ?? value}
+            // Android would have only 128 stops, minutes apart in a long chapter.
+            step={0.001}
+            value={value}
             minimumTrackTintColor={colors.filled}
             maximumTrackTintColor={colors.track}
             thumbTintColor={colors.filled}
-            onSlidingStart={() => setHeldValue(value)}
+            onSlidingStart={() => void (isHeld.current = true)}
             // A screen reader changes the value without ever starting or ending a drag.
-            onValueChange={heldValue === null ? onRelease : onSlide}
+            onValueChange={(changed) => (isHeld.current ? onSlide(changed) : onRelease(changed))}
             onSlidingComplete={(released) => {
-                setHeldValue(null);
+                isHeld.current = false;
                 onRelease(released);
             }}
         />
