@@ -6,9 +6,18 @@ export type Notifications = {
 
 const CHANNEL_ID = 'new-chapters';
 
-// Android asks for permission only once a channel exists. Elsewhere the call does nothing.
+const WHILE_APP_IS_OPEN = {
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+};
+
 async function loadWithChannel() {
     const system = await import('expo-notifications');
+    // Most checks run as the app is opened, and without a handler their notices would be dropped.
+    system.setNotificationHandler({ handleNotification: async () => WHILE_APP_IS_OPEN });
+    // Android asks for permission only once a channel exists. Elsewhere the call does nothing.
     await system.setNotificationChannelAsync(CHANNEL_ID, {
         name: 'New chapters',
         importance: system.AndroidImportance.DEFAULT,
