@@ -21,7 +21,8 @@ const config: ExpoConfig = {
     name: `Novel Reader${variant.label}`,
     slug: 'web-novel-audio-reader',
     version,
-    scheme: 'webnovelaudioreader',
+    // The iOS share extension opens the app by its scheme, so two variants must not have the same one.
+    scheme: `webnovelaudioreader${variant.idSuffix}`,
     icon: './assets/icon.png',
     userInterfaceStyle: 'automatic',
     ios: {
