@@ -1,6 +1,6 @@
 import { OverlayProvider } from '@gluestack-ui/overlay';
 import { createToastHook, ToastProvider } from '@gluestack-ui/toast';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, Pressable, Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,7 +35,6 @@ function ToastBody({ notice, onDismiss }: { notice: Notice; onDismiss(): void })
 function ShowNotice({ notice }: { notice: Notice }) {
     const { show, close } = useToast();
     useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(notice.message);
         const shown = show({
             placement: 'top',
             duration: readingTime(notice),
@@ -46,11 +45,19 @@ function ShowNotice({ notice }: { notice: Notice }) {
     return null;
 }
 
-export default function NoticeToasts() {
+export default function NoticeToasts({ isCopy }: { isCopy: boolean }) {
     const notice = useNoticeStore((state) => state.notice);
+    const [earlier] = useState(isCopy ? notice : null);
+
+    useEffect(() => {
+        if (notice && !isCopy) {
+            AccessibilityInfo.announceForAccessibility(notice.message);
+        }
+    }, [notice, isCopy]);
+
     return (
         <OverlayProvider>
-            <ToastProvider>{notice && <ShowNotice notice={notice} />}</ToastProvider>
+            <ToastProvider>{notice && notice !== earlier && <ShowNotice notice={notice} />}</ToastProvider>
         </OverlayProvider>
     );
 }

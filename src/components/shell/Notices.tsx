@@ -3,10 +3,11 @@ import { lazy, Suspense } from 'react';
 // The toast library is large, so the first screen does not wait for it.
 const NoticeToasts = lazy(() => import('./NoticeToasts'));
 
-export function Notices() {
+/** A copy draws the notices that come after it, over something that hides the first. */
+export function Notices({ isCopy = false }: { isCopy?: boolean }) {
     return (
         <Suspense>
-            <NoticeToasts />
+            <NoticeToasts isCopy={isCopy} />
         </Suspense>
     );
 }

@@ -11,6 +11,7 @@ export function ProgressBar({ value, label }: Props) {
     const percent = Math.min(100, Math.max(0, value * 100)) || 0;
     const semantics = label
         ? ({
+              accessible: true,
               role: 'progressbar',
               'aria-label': label,
               'aria-valuemin': 0,

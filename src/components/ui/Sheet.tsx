@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Easing, Modal, Platform, Pressable, ScrollView, Text, View } from 'react-native';
+import { Animated, Easing, Modal, Platform, Pressable, ScrollView, Text, View, type ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Notices } from '@/components/shell/Notices';
 import { useChoices } from '@/hooks/use-choices';
 import { discardQuestion } from '@/hooks/use-discard-guard';
 import { KeyboardAvoidingView } from '@/platform/keyboard';
@@ -19,6 +20,9 @@ type Props = {
     children: ReactNode;
 };
 
+// An iPhone would otherwise turn upright for each sheet.
+const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
+
 /** A bottom sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, hasUnsavedText, footer, children }: Props) {
     const insets = useSafeAreaInsets();
@@ -33,7 +37,14 @@ export function Sheet({ title, onClose, hasUnsavedText, footer, children }: Prop
     }, [drop]);
 
     return (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={close}>
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={title}
+            supportedOrientations={ORIENTATIONS}
+            onRequestClose={close}
+        >
             <Pressable accessible={false} tabIndex={-1} onPress={close} className="absolute inset-0 bg-scrim" />
             <KeyboardAvoidingView
                 behavior="padding"
@@ -59,6 +70,8 @@ export function Sheet({ title, onClose, hasUnsavedText, footer, children }: Prop
                     </View>
                 </Animated.View>
             </KeyboardAvoidingView>
+            {/* A phone draws a modal in a window of its own, over the app's toasts. */}
+            {Platform.OS !== 'web' && <Notices isCopy />}
         </Modal>
     );
 }
