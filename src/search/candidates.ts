@@ -1,8 +1,9 @@
 import type { Reader } from '@/storage/database';
-import { codesByPart } from '@/storage/search-codes';
+import { codesByPart, partOf } from '@/storage/search-codes';
 import {
     chapterIdsByStory,
     chaptersWithAnyCode,
+    countChapters,
     unindexedChapters,
     wordsThatFit,
     type IndexId,
@@ -17,14 +18,22 @@ export type Candidates = Map<string, string[]> | null;
 const TOO_MANY_WORDS = 500;
 /** Reading this many chapters is quicker than another lookup. */
 const FEW_CHAPTERS = 8;
+const NEARLY_ALL = 0.9;
 const MOST_PATTERNS = 8;
 
-async function chaptersWithAny(db: Reader, wordIds: number[], signal: AbortSignal): Promise<Set<IndexId>> {
+/** Null as soon as nearly every chapter is found, since reading on would narrow nothing down. */
+async function chaptersWithAny(db: Reader, wordIds: number[], signal: AbortSignal): Promise<Set<IndexId> | null> {
+    const codes = codesByPart(wordIds);
+    const commonestFirst = new Set([...wordIds].sort((a, b) => a - b).map(partOf));
     const found = new Set<IndexId>();
+    let chapterCount: number | undefined;
     // One short statement for each part, so that the player's reads get their turn in between.
-    for (const [part, codes] of codesByPart(wordIds).entries()) {
-        const indexIds = codes && !signal.aborted ? await chaptersWithAnyCode(db, part, codes) : [];
+    for (const part of commonestFirst) {
+        const indexIds = signal.aborted ? [] : await chaptersWithAnyCode(db, part, codes[part]!);
         indexIds.forEach((indexId) => found.add(indexId));
+        if (found.size > FEW_CHAPTERS && found.size > NEARLY_ALL * (chapterCount ??= await countChapters(db))) {
+            return null;
+        }
     }
     return found;
 }
@@ -40,8 +49,8 @@ export async function findCandidates(db: Reader, query: Query, signal: AbortSign
             break;
         }
         const wordIds = await wordsThatFit(db, pattern, TOO_MANY_WORDS);
-        if (wordIds.length < TOO_MANY_WORDS) {
-            const found = await chaptersWithAny(db, wordIds, signal);
+        const found = wordIds.length < TOO_MANY_WORDS ? await chaptersWithAny(db, wordIds, signal) : null;
+        if (found) {
             indexed = ((indexed ?? [...found]) as IndexId[]).filter((indexId) => found.has(indexId));
         }
     }

@@ -1,10 +1,9 @@
 import type { Reader } from '@/storage/database';
 import { searchableStories, type SearchableStory } from '@/storage/search-storage';
 
-import { findCandidates, type Candidates } from './candidates';
 import { titleSnippet, type Snippet } from './find-matches';
 import type { Query } from './query';
-import { storyHits, type Hit } from './story-hits';
+import { storyHits, type Hit, type Search } from './story-hits';
 
 export type StoryResult = {
     story: SearchableStory;
@@ -28,8 +27,7 @@ const FIRST_HITS = 3;
 const MORE_HITS = 20;
 
 export function createSearchRun(db: Reader, query: Query, signal: AbortSignal, onChange: () => void): SearchRun {
-    let lookup: Promise<Candidates> | undefined;
-    const search = { db, query, signal, candidates: () => (lookup ??= findCandidates(db, query, signal)) };
+    const search: Search = { db, query, signal };
     let stories: StorySearch[] = [];
 
     function change(story: StorySearch, fields: Partial<StoryResult>): void {
@@ -54,8 +52,8 @@ export function createSearchRun(db: Reader, query: Query, signal: AbortSignal, o
                 return { story, titleMatch: titleSnippet(story.title, query), hits: [], more: 'none' };
             });
             const titled = all.filter(({ titleMatch }) => titleMatch);
-            stories = [...titled, ...all.filter(({ titleMatch }) => !titleMatch)].map((result, place) => {
-                return { result, source: storyHits(search, result.story.id, place === 0) };
+            stories = [...titled, ...all.filter(({ titleMatch }) => !titleMatch)].map((result) => {
+                return { result, source: storyHits(search, result.story.id) };
             });
             if (titled.length > 0) {
                 onChange();

@@ -136,6 +136,13 @@ describe('the index', () => {
         expect(await candidatesFor('absent')).toBeUndefined();
     });
 
+    test('gives up on a word that nearly every chapter has, and a scan finds it', async () => {
+        const db = await libraryOf([...Array(4).fill('No.'), ...Array(40).fill('A road.')]);
+
+        expect(await findCandidates(db, parseQuery('road'), signal)).toBeNull();
+        expect(await placesOf(db, 'road')).toEqual([4, 5, 6].map((index) => [`a-${index}`, 2]));
+    });
+
     test('follows new text, new titles and deletes, before and after it catches up', async () => {
         const db = await libraryOf([...FILLER, 'The old word.', null]);
         await rewrite(db, 'a-5', 'The new word.');

@@ -1,14 +1,14 @@
 import type { Reader } from '@/storage/database';
 import { chapterIdsOf, searchableChapters, type SearchableChapter } from '@/storage/search-storage';
 
-import type { Candidates } from './candidates';
+import { findCandidates, type Candidates } from './candidates';
 import { findMatches, snippetOf, titleSnippet, type Snippet } from './find-matches';
 import type { Query } from './query';
 
 /** `offset` is in the chapter's text. A hit in the chapter's title has none. */
 export type Hit = { chapterId: string; chapterTitle: string; offset: number | null; snippet: Snippet };
 
-export type Search = { db: Reader; query: Query; signal: AbortSignal; candidates(): Promise<Candidates> };
+export type Search = { db: Reader; query: Query; signal: AbortSignal; candidates?: Promise<Candidates> };
 
 const CHAPTERS_PER_READ = 4;
 
@@ -36,13 +36,13 @@ async function* hitsIn({ db, query, signal }: Search, chapterIds: string[]): Asy
 }
 
 /**
- * A story's hits in reading order, each found as it is asked for. With `isFirst`, its opening chapters are read
- * before the index is, so that a common word shows as soon in a large library as in a small one.
+ * A story's hits in reading order, each found as it is asked for. Until a story needs the index, opening chapters
+ * are read without it, so that a common word shows as soon in a large library as in a small one.
  */
-export async function* storyHits(search: Search, storyId: string, isFirst: boolean): AsyncGenerator<Hit, void> {
-    const opening = isFirst ? await chapterIdsOf(search.db, storyId, CHAPTERS_PER_READ) : [];
+export async function* storyHits(search: Search, storyId: string): AsyncGenerator<Hit, void> {
+    const opening = search.candidates ? [] : await chapterIdsOf(search.db, storyId, CHAPTERS_PER_READ);
     yield* hitsIn(search, opening);
-    const candidates = await search.candidates();
+    const candidates = await (search.candidates ??= findCandidates(search.db, search.query, search.signal));
     const chapterIds = candidates ? (candidates.get(storyId) ?? []) : await chapterIdsOf(search.db, storyId);
     yield* hitsIn(
         search,

@@ -5,11 +5,13 @@ export const SEARCH_PARTS = 32;
 const FIRST_CODE = 0x60;
 const CODE_COUNT = 55_000;
 
+export const partOf = (wordId: number) => wordId % SEARCH_PARTS;
+
 /** For each part, one character for each of these words. Common words are met first, so theirs are short in UTF-8. */
 export function codesByPart(wordIds: number[]): string[] {
     const parts = Array.from({ length: SEARCH_PARTS }, () => '');
     for (const id of wordIds) {
-        parts[id % SEARCH_PARTS] += String.fromCharCode(FIRST_CODE + (Math.floor(id / SEARCH_PARTS) % CODE_COUNT));
+        parts[partOf(id)] += String.fromCharCode(FIRST_CODE + (Math.floor(id / SEARCH_PARTS) % CODE_COUNT));
     }
     return parts;
 }

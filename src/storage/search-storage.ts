@@ -51,6 +51,10 @@ export function saveChapterWords(db: Database, chapters: { indexId: IndexId; wor
     });
 }
 
+export async function countChapters(db: Reader): Promise<number> {
+    return (await db.first<{ count: number }>('SELECT COUNT(*) AS count FROM searchChapters'))!.count;
+}
+
 export function unindexedChapters(db: Reader): Promise<IndexId[]> {
     return readList(db, 'SELECT json_group_array(id) AS list FROM searchChapters WHERE isIndexed = 0');
 }
