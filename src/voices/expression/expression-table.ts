@@ -19,7 +19,7 @@ export const MOODS: Record<Mood, Delivery> = {
 /** Added to the mood. */
 // prettier-ignore
 export const ACCENTS = {
-    emphasis:    { pitch: 2.7, level: 2.8, brightness: 1.5, length:  0.24 },
+    emphasis:    { pitch: 3.3, level: 2.8, brightness: 1.5, length:  0.24 },
     /** Every word of a phrase that ends in "!". */
     exclamation: { pitch: 0.3, level: 0.7, brightness: 0.5, length:  0.07 },
     /** A short action sentence lands like a blow, and a long one presses on. */
@@ -38,7 +38,10 @@ export const ENDINGS = {
 } satisfies Record<string, Delivery>;
 
 /** No sum of the rows above goes past these, where the voices begin to strain. */
-export const CEILING: Delivery = { pitch: 6, level: 5.5, brightness: 5, length: 0.4 };
+export const CEILING: Delivery = { pitch: 4.8, level: 5.5, brightness: 5, length: 0.4 };
+
+/** The semitones that emphasis still adds to a line that is already raised. */
+export const LEAST_EMPHASIS_PITCH = 1.5;
 
 export const SHORT_ACTION_WORDS = 7;
 

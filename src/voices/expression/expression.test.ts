@@ -57,7 +57,8 @@ describe('word deliveries', () => {
             wordDeliveries({ ...(await sentenceOf('Run!', fields)), intensity }, 'full')[0].pitch;
         expect(await pitchAt(1, { mood: 'action' })).toBeGreaterThan(await pitchAt(0, { mood: 'action' }));
         expect(await pitchAt(1, { mood: 'action' })).toBeLessThan((await pitchAt(0, { mood: 'shout' })) - 2);
-        expect(await pitchAt(1, { mood: 'shout', emphasis: true })).toBe(CEILING.pitch);
+        expect(await pitchAt(1, { mood: 'shout', emphasis: true })).toBeCloseTo(CEILING.pitch);
+        expect(await pitchAt(0, { mood: 'speech', emphasis: true })).toBeCloseTo(3.3);
     });
 
     test('subtle is half of full, and off is nothing', async () => {

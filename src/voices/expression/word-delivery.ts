@@ -1,7 +1,16 @@
 import type { ExpressionLevel } from '@/models/settings';
 import type { Mood, ScriptSentence, ScriptWord } from '@/narration/script';
 
-import { ACCENTS, CEILING, type Delivery, ENDINGS, MOODS, PAUSE_CHANGES, STRENGTH } from './expression-table';
+import {
+    ACCENTS,
+    CEILING,
+    type Delivery,
+    ENDINGS,
+    LEAST_EMPHASIS_PITCH,
+    MOODS,
+    PAUSE_CHANGES,
+    STRENGTH,
+} from './expression-table';
 import { actionPace, endingAt } from './sentence-shape';
 
 export type WordDelivery = Delivery & {
@@ -19,6 +28,12 @@ function blend(parts: [Delivery, number][], strength: number): Delivery {
         return Math.min(sum, CEILING[key]) * strength;
     };
     return { pitch: total('pitch'), level: total('level'), brightness: total('brightness'), length: total('length') };
+}
+
+/** The voices exaggerate a rise on a stressed word, so a line that is already raised takes less of one. */
+function emphasisOver(line: Delivery): Delivery {
+    const pitch = ACCENTS.emphasis.pitch - Math.max(0, line.pitch);
+    return { ...ACCENTS.emphasis, pitch: Math.max(LEAST_EMPHASIS_PITCH, pitch) };
 }
 
 /** An exclamation reaches back to the last full stop or change of mood, so it leaves a speech tag alone. */
@@ -42,12 +57,14 @@ export function wordDeliveries(sentence: ScriptSentence, expression: ExpressionL
         const wordPace = mood === 'action' ? pace : null;
         const parts: [Delivery, number][] = [
             [MOODS[mood], 1],
-            [ACCENTS.emphasis, Number(emphasis)],
             [ACCENTS.exclamation, Number(exclaimed[index])],
             [ACCENTS.climax, EXCITED_MOODS.includes(mood) ? sentence.intensity : 0],
         ];
         if (wordPace) {
             parts.push([ACCENTS[wordPace], 1]);
+        }
+        if (emphasis) {
+            parts.push([emphasisOver(blend(parts, 1)), 1]);
         }
         const ending = strength > 0 ? endingAt(sentence.words, index) : null;
         return {
