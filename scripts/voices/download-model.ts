@@ -4,7 +4,6 @@ import { mkdir, readFile, rm, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { clearTimeout, setTimeout } from 'node:timers';
 
 import axios from 'axios';
 
@@ -47,9 +46,11 @@ async function fetchRest({ url, file }: ModelSource, label: string): Promise<voi
     }
     const kept = response.status === 206 ? have : 0;
     const bar = progressBar(label, kept + Number(response.headers['content-length'] ?? 0), kept);
-    const stall = setTimeout(() => response.data.destroy(new Error('the download stalled')), STALL_MS);
+    const watchForStall = () => setTimeout(() => response.data.destroy(new Error('the download stalled')), STALL_MS);
+    let stall = watchForStall();
     response.data.on('data', (bytes: Buffer) => {
-        stall.refresh();
+        clearTimeout(stall);
+        stall = watchForStall();
         bar.increment(bytes.length);
     });
     try {

@@ -22,7 +22,7 @@ export type PhraseChunk = { samples: Float32Array; from: number; isLast: boolean
  * same whether or not anyone is waiting, because the decoder's rounding depends on them and a sentence must always give
  * the same samples. Three more than a multiple of nine fills the decoder's tiles exactly.
  */
-const FIRST_CHUNKS = [30, 48, 75];
+const FIRST_CHUNKS = [21, 39, 75];
 const CHUNK_FRAMES = 102;
 const SHORTEST_LAST_CHUNK = 30;
 /** By this frame, enough sound is waiting to be played that the flow can run ahead. */
