@@ -1,5 +1,5 @@
 import { findChapterLabel } from '../text/chapter-number';
-import { folderOf, pathOf } from './addresses';
+import { folderOf, pathOf, placeOf } from './addresses';
 import type { FoundList } from './links/chapter-list';
 import type { Neighbour } from './links/neighbours';
 import type { StoryLinks } from './links/story-links';
@@ -60,6 +60,10 @@ export function isContentsPage(page: Page, findings: Findings): boolean {
         (page.hinted.length > 0 && words > 0) ||
         (words > STRAY_WORDS && (list.current || around.some(leadsToChapter)))
     ) {
+        return false;
+    }
+    // An address that points to one long post of a thread asks for that post, whatever else the thread links to.
+    if (placeOf(page.url).startsWith('#') && words > LONGEST_BLURB_WORDS && chapters.length * STRAY_WORDS < words) {
         return false;
     }
     const folder = folderOf(page.url);

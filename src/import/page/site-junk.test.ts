@@ -78,6 +78,11 @@ test.each(
     }),
 )('the story is told from %s', (_, body) => expect(read(html(body)).paragraphs).toEqual(STORY));
 
+test('a power is not the mark of the footnote with its number', () => {
+    const text = entry('<p>It was 9 m<sup>2</sup> of mud.<sup>2</sup></p>', tags(STORY), '<p>[2] A small yard.</p>');
+    expect(text).toEqual(['It was 9 m² of mud.', ...STORY]);
+});
+
 test('one p whose line ends another file keeps gives paragraphs', () => {
     expect(entry(`<p>${STORY.join('\n')}</p>`)).toEqual(STORY);
 });

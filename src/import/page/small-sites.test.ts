@@ -53,6 +53,12 @@ test.each([
     expect(read(html(tags([notice, ...prose(2)]))).blockReason).toBe(blockReason);
 });
 
+test('a linked post is a chapter, whatever its thread links to', () => {
+    const links = repeat(5, (n) => `<p><a href="/threads/salt.9/marks?kind=${n}">Extras</a></p>`);
+    const page = html(`<div>${links}</div><div id="post-7">${tags(prose(30))}</div>`, { title: 'Salt Road' });
+    expect(read(page, '/threads/salt.9/#post-7').paragraphs).toEqual(prose(30));
+});
+
 test('a proxy’s error page is no chapter', () => {
     expect(read(html(tags(prose(2)), { title: 'inkwell.example | 522: Connection timed out' })).kind).toBe('empty');
 });

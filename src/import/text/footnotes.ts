@@ -1,6 +1,8 @@
 import { cutRanges, type Paragraph, rangeOfMatch } from './paragraph';
 
-const MARK = /(?<=[^\s[]|[a-z.,!?”"] )\[(\d{1,3})\]|(?<=[a-z.,!?”"])\((\d{1,2})\)|(?<=\S)([¹²³⁴⁵⁶⁷⁸⁹])/g;
+// A raised digit after a number, a unit or a lone letter is a power.
+const MARK =
+    /(?<=[^\s[]|[a-z.,!?”"] )\[(\d{1,3})\]|(?<=[a-z.,!?”"])\((\d{1,2})\)|(?<=\S)(?<!\d|\d ?(?:[kcm]?m|ft|in|mi)|\/s|\b(?:[kcm]m|mc|[b-z]))([¹²³⁴⁵⁶⁷⁸⁹])/g;
 const MAY_HAVE_MARK = /[[(]\d|[¹²³⁴-⁹]/;
 const BODY = /^(?:\[(\d{1,3})\]|([¹²³⁴⁵⁶⁷⁸⁹]))[:.]? ?\S/;
 const NUMBERED_BODY = /^\(?(\d{1,2})(?:[.):]| [-–]) \S/;
