@@ -4,4 +4,9 @@ const { withNativewind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm', 'onnx', 'ort');
 
+// In a browser a module runs when it is first used, which shortens launch. Phones keep the order that Expo tests.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+    transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 module.exports = withNativewind(config);

@@ -2,3 +2,6 @@ import 'expo-router/entry';
 
 // The system may start the app for its background task alone, with no screen to import the task's definition.
 import './runtime/auto-import';
+import { openStorage } from './runtime/start';
+
+void openStorage();

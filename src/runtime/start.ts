@@ -1,7 +1,11 @@
+import { create } from 'zustand';
+
 import { fetchLateCode } from '@/platform/late-code';
+import { lastListenedStoryId } from '@/storage/story-storage';
+import { useShelves, useStories } from '@/stores/library-queries';
 import { showFailure } from '@/stores/notice-store';
 import { loadSettings } from '@/stores/settings-store';
-import { lastListenedStoryId } from '@/storage/story-storage';
+import { errorMessage } from '@/utils/error-message';
 
 import { startAutoImport } from './auto-import';
 import { startCacheAhead } from './cache-ahead';
@@ -15,6 +19,11 @@ import { sync } from './sync';
 // Long enough for the first screen to be drawn before the voice starts to compete with it.
 const WARM_UP_DELAY_MS = 300;
 
+type StartState = { hasSettings: boolean; isReopeningStory: boolean; failure: string | null };
+
+export const useStartStore = create<StartState>(() => ({ hasSettings: false, isReopeningStory: true, failure: null }));
+
+let opening: Promise<unknown> | undefined;
 let starting: Promise<void> | undefined;
 
 /** Loads the last story, paused, so that going on is one tap. */
@@ -25,26 +34,35 @@ async function reopenLastStory(): Promise<void> {
     }
 }
 
-/** What only uses the processor when playback does not. */
-function startSpareWork(): void {
+async function startBackgroundWork(): Promise<void> {
+    void fetchLateCode();
+    startAutoImport();
+    startSpeakerDetection();
+    await warmUpPlayer();
     startSearchIndexing();
     startCacheAhead();
 }
 
-async function start(): Promise<void> {
-    await Promise.all([database.ready(), loadSettings()]);
-    void sync.start();
-    reopenLastStory().catch(showFailure);
-    void clock.sleep(WARM_UP_DELAY_MS).then(() => {
-        void fetchLateCode();
-        startAutoImport();
-        startSpeakerDetection();
-        return warmUpPlayer().then(startSpareWork);
-    });
+/** Begins to read what the first screen shows. The entry file calls it, so that this overlaps the first render. */
+export function openStorage(): Promise<unknown> {
+    if (!opening) {
+        useStories.preload();
+        useShelves.preload();
+        const settings = loadSettings().then(() => useStartStore.setState({ hasSettings: true }));
+        opening = Promise.all([database.ready(), settings]);
+        opening.catch((error: unknown) => useStartStore.setState({ failure: errorMessage(error) }));
+    }
+    return opening;
 }
 
-/** Resolves once screens can read the library; the rest goes on behind them. It runs once, however often it is called. */
-export function startApp(): Promise<void> {
-    starting ??= start();
-    return starting;
+async function start(): Promise<void> {
+    void sync.start();
+    void clock.sleep(WARM_UP_DELAY_MS).then(startBackgroundWork);
+    await reopenLastStory().catch(showFailure);
+    useStartStore.setState({ isReopeningStory: false });
+}
+
+/** Starts what runs while the app has a screen, once. A failure to open storage is in `useStartStore`. */
+export function startApp(): void {
+    starting ??= openStorage().then(start, () => undefined);
 }

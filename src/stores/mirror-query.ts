@@ -6,11 +6,17 @@ import type { Reader, Topic } from '@/storage/database';
 
 import { createQueryStore, type QueryState, type QueryStore } from './query-store';
 
+type QueryHook<Args extends unknown[], Data> = {
+    (...args: Args): QueryState<Data>;
+    /** Starts the read before any screen asks for it. */
+    preload(...args: Args): void;
+};
+
 /** Turns a storage query into a hook that reads again after each write to `topics`. Equal arguments share one read. */
 export function mirrorQuery<Args extends (string | number | null)[], Data>(
     topics: Topic[],
     read: (db: Reader, ...args: Args) => Promise<Data>,
-): (...args: Args) => QueryState<Data> {
+): QueryHook<Args, Data> {
     const stores = new Map<string, QueryStore<Data>>();
 
     function storeFor(key: string): QueryStore<Data> {
@@ -26,11 +32,14 @@ export function mirrorQuery<Args extends (string | number | null)[], Data>(
         return store;
     }
 
-    return function useQuery(...args) {
+    function useQuery(...args: Args) {
         'use no memo'; // React Compiler expects hooks at a module's top level.
         const key = JSON.stringify(args);
         const store = useMemo(() => storeFor(key), [key]);
         useEffect(() => store.watch(), [store]);
         return useStore(store);
-    };
+    }
+
+    const preload = (...args: Args) => storeFor(JSON.stringify(args)).getState().reload();
+    return Object.assign(useQuery, { preload });
 }
