@@ -74,9 +74,21 @@ test.each(
         'longer comments in its own box': `<div>${tags(STORY)}<div id="comments">${repeat(20, (n) => `<div>${tags(prose(2, n * 50))}</div>`)}</div></div>`,
         'a card of comments like its own': `<div><div class="card"><div>${tags(STORY)}</div></div><div class="card"><h4>2 Comments</h4><div>${tags(prose(2, 50))}</div></div></div>`,
         'a box with the same spacing class': `<div><div class="mx-auto"><div class="prose">${tags(STORY)}</div></div><div class="mx-auto"><p>Create an account to keep your place.</p></div></div>`,
+        'a narrower column': `<div class="row"><div class="col-8">${tags(STORY)}</div><div class="col-4">${tags(prose(2, 50))}</div></div>`,
         'a reply with no links between': `<div id="post1" class="row1">${tags(STORY)}</div><div id="post2" class="row1">${tags(prose(2, 50))}</div>`,
     }),
 )('the story is told from %s', (_, body) => expect(read(html(body)).paragraphs).toEqual(STORY));
+
+test('spans that are styled as blocks are paragraphs, and a drop cap is not', () => {
+    const cap = '<p><span style="display:block;float:left">R</span>un.</p>';
+    expect(entry(cap, tags(STORY, 'span style="display:block"'))).toEqual(['Run.', ...STORY]);
+});
+
+test('a story runs on across a word processor’s sections', () => {
+    const section = (name, paragraphs) => `<div class="${name}">${tags(paragraphs, 'p class="MsoNormal"')}</div>`;
+    const page = html(section('Front', STORY.slice(0, 2)) + section('Section2', STORY.slice(2)));
+    expect(read(page).paragraphs).toEqual(STORY);
+});
 
 test('a power is not the mark of the footnote with its number', () => {
     const text = entry('<p>It was 9 m<sup>2</sup> of mud.<sup>2</sup></p>', tags(STORY), '<p>[2] A small yard.</p>');

@@ -41,6 +41,7 @@ describe('dropped', () => {
         [['The author has something to say:', 'Two more tomorrow.']],
         [['Author’s Note:', 'Well, that happened.', 'He is not dead, I promise.', 'Next chapter on Friday.']],
         [['<b>A/N: Phew.</b>', '<b>She really did that.</b>']],
+        [['End Notes:', 'Please leave a review.']],
         [['About the Author', 'Wren lives by the sea.']],
         [['PS：求月票！']],
     ])('at the end: %j', (lines) => expect(cleaned(STORY, lines)).toEqual(STORY));

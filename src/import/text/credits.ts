@@ -16,7 +16,7 @@ const SENTENCE = /^\S+(?: \p{Ll}\S*){2,}[.!?]$/u;
 const ASIDE = /^\((?=.*\b(?:the author|the translator|hiatus)\b).*\)$/i;
 /** Labels that a story's own papers have too, so they count only at a chapter's ends and with a writer's words. */
 const WEAK_NOTE =
-    /^[(*]?(?:(?:note|p\.?s\.?) ?:.*\b(?:chapters?|translat(?:or|ion)|patreon|readers|raws)\b|[ct]w ?: [^.!?]+\.?$)/i;
+    /^[(*]?(?:(?:notes?|p\.?s\.?) ?:.*\b(?:chapters?|(?:my|for the) beta|translat(?:or|ion)|patreon|readers|raws)\b|[ct]w ?: [^.!?]+\.?$)/i;
 const SIGNED_REMARK = /^\W?([^:'’]{2,24})(?:['’]s (?:notes?|thoughts?|corner))?:/i;
 
 /** Fields that a work's header has, and a game's status screen or a dossier does not. */

@@ -5,7 +5,7 @@ const SPELLED_LABELS = [
     `${WRITER} ?(?:notes?(?: and \\w+)?|n|comments?|thoughts?|corner|afterword)`,
     '(?:a )?(?:notes?|words?|message) from (?:the )?(?:author|translator|editor)|about the (?:author|translator)',
     '(?:the )?(?:author|translator) has something to say',
-    'disclaimers?|(?:content|trigger) warnings?',
+    '(?:chapter |end ){1,2}notes?|disclaimers?|(?:content|trigger) warnings?',
     // "N/A" with no colon is an empty field of a form.
     '[ate] ?/ ?n|(?:tl|pr|ed)/(?:n|note)|[at]\\.n|t/l(?: note)?|n/[at](?= ?:)',
     "notes? (?:de l['’]aut(?:eure?|rice)|d[ue] (?:la )?traduct\\w+)|nd[at]",

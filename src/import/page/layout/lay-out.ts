@@ -1,6 +1,7 @@
 import type { ChildNode, Document, Element, ParentNode } from 'domhandler';
 
 import { PLAIN_BREAK } from '../../text/scene-break';
+import { endsSentence } from '../../text/sentence-ends';
 import { undoHardWraps } from '../../text/undo-hard-wraps';
 import { isText, textOf } from '../dom';
 import { dropCapOf, isDividerImage, isFootnoteLink, writeRuby, writeSuperscript } from './inline-forms';
@@ -189,8 +190,14 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
         const look = lookOf(element);
         const zone = dropped.has(element) ? 'dropped' : look.hidden ? 'hidden' : zoneOf(element);
         const isJunk = zone !== null && zone !== 'system';
+        // Drop caps and glosses are styled as blocks too, so only a whole sentence is believed to be one.
+        const isStyledLine = look.block === true && element.name === 'span' && endsSentence(textOf(element));
         const isBlock =
-            kind === 'block' || kind === 'heading' || boxed.has(element) || (isJunk && holdsPassages(element));
+            kind === 'block' ||
+            isStyledLine ||
+            kind === 'heading' ||
+            boxed.has(element) ||
+            (isJunk && holdsPassages(element));
         if (isBlock && !isInRow && !isMuted) {
             visitBox(element, kind, zone, look);
         } else if (isMuted || (isJunk && !(zone === 'furniture' && isWeaklyNamed(element)))) {

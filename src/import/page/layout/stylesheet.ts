@@ -4,7 +4,7 @@ import type { AnyNode, Element } from 'domhandler';
 import { namesOf } from '../dom';
 
 /** What a page's own styles do to an element's text. */
-export type Look = { hidden?: boolean; italic?: boolean; bold?: boolean; keepsLineEnds?: boolean };
+export type Look = { hidden?: boolean; italic?: boolean; bold?: boolean; keepsLineEnds?: boolean; block?: boolean };
 
 type Rule = { selector: string; look: Look; order: number; matches?: (element: Element) => boolean };
 
@@ -14,6 +14,7 @@ const DECLARATIONS: [RegExp, Look][] = [
         /display\s*:\s*none|visibility\s*:\s*hidden|speak\s*:\s*(?:never|none)|(?:left|top|text-indent)\s*:\s*-\d{4}|font-size\s*:\s*0(?:\.0\d*)?(?:px|r?em|pt|%)?\s*(?:[;!]|$)|(?:^|[;\s])(?:max-)?height\s*:\s*[01](?:px)?\s*;[^]{0,80}overflow\s*:\s*hidden/i,
         { hidden: true },
     ],
+    [/display\s*:\s*block/i, { block: true }],
     [/font-style\s*:\s*(?:italic|oblique)/i, { italic: true }],
     [/font-weight\s*:\s*(?:bold|[6-9]00)/i, { bold: true }],
     [/white-space\s*:\s*(?:pre|break-spaces)/i, { keepsLineEnds: true }],

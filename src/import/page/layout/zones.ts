@@ -23,12 +23,12 @@ const BY_NAME: [Zone, RegExp][] = [
         'furniture',
         anyWord(
             [
-                'nav|navi|navbar|navigation|navlinks?|menu|breadcrumbs?|crumbs?|pager|pagination|toolbar|sidebar|footer|masthead|topbar',
-                'ads?|advert\\w*|adsbygoogle|adsense|adbox|ezoic|wordads|wpcnt|sponsor\\w*|promo\\w*|banner|(?<!bb )code block',
+                'nav|navi|navbar|navigation|navlinks?|menu|breadcrumbs?|crumbs?|pager|pagination|toolbar|settings|sidebar|footer|masthead|topbar',
+                'ads?|advert\\w*|adsbygoogle|adsense|ads?box|adblock\\w*|taboola|outbrain|ezoic|wordads|wpcnt|sponsor\\w*|promo\\w*|banner|(?<!bb )code block',
                 'share|shares|sharing|sharedaddy|social|addtoany|likes|wpulike|ratings?|rate (?:widget|box)|reactions?|vote|related\\w*|another category|recommend\\w*',
                 'subscribe|subscriptions?|sign ?up|newsletter|cookies?|consent|modal|popup|tooltip ?(?:text|content|body|inner)|dropdown|\\w*btn|buttons?|actions',
                 'meta|metadata|byline|tags|posted on|tagline|reading time|post views|author (?:box|bio|info)|about (?:the )?author|sabox\\w*|(?:message|post) signature|copyright|donate|donation|patreon|support author',
-                'watermark|noprint|speechify ignore|landmark|sr only|screen reader\\w*|visually ?hidden|assistive|skip link|pagenum|wp caption|thumbcaption|editsection|(?:expand|shrink) link|boilerplate|schedule',
+                'watermark|noprint|speechify ignore|landmark|sr only|screen reader\\w*|visually ?hidden|assistive|skip link|pagenum|(?:wp|tr) caption|thumbcaption|editsection|(?:expand|shrink) link|boilerplate|schedule',
             ].join('|'),
         ),
     ],
@@ -107,7 +107,7 @@ export function isWeaklyNamed(element: Element): boolean {
     const words = `${nameWords(namesOf(element))}${element.name} `;
     return (
         element.name !== 'a' &&
-        / (?:meta|footer|buttons?|actions|tags|byline|likes|reactions|menu|social) /.test(words) &&
+        / (?:meta|footer|buttons?|actions|tags|byline|likes|reactions|menu|social|settings) /.test(words) &&
         !words.includes(' share ')
     );
 }

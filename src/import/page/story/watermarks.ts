@@ -10,7 +10,7 @@ const ADDRESS =
 const SITE_TALK =
     /\b(?:novels?|chapters?|read(?:ing)? (?:at|on|it|this|more|the (?:latest|full|original))|reading experience|next read|updates?|updated|please visit|source of|this content|translat\w+|hosted|published|chapitres?|cap[ií]tulos?|truyện)\b|глав|чита|[阅閱][读讀]|更新|小[说說]|[网網]址|首[发發]|本站|域名/i;
 const OPENS_AS_NOTICE =
-    /^(?:(?:advertisements?|sponsored(?: content| links?)?|ads? by \w+|publicité|publicidad|реклама|[广廣]告|スポンサーリンク)[.:…]*$|(?:spoiler|share this|like this):?$|story continues below|join (?:our|the|my) discord|if you find any errors \(|tip: you can use left, right|report (?:this )?chapter$|the novel will be updated first|subscribe to get the latest posts|[（(]?(?:本章完|end of this chapter)[)）]?$)/i;
+    /^(?:(?:advertisements?|sponsored(?: content| links?)?|ads? by \w+|publicité|publicidad|реклама|[广廣]告|スポンサーリンク)[.:…]*$|(?:spoiler|share this|like this):?$|story continues below|join (?:our|the|my) discord|if you find any errors \(|tip: you can use left, right|report (?:this )?chapter$|the novel will be updated first|subscribe to get the latest posts|[（(]?(?:本章完|end of this chapter|chapter end)[)）]?$)/i;
 const THEFT_NOTICES = [
     /\b(?:story|tale|narrative|content|novel)\b.*\b(?:on Amazon\b.*\breport|(?:from|on) Royal Road\b)|\bReport\b.*\bon Amazon/,
     /\b(?:this|the) (?:chapter|translation|content) (?:has been|is|was) (?:\w+ )?(?:stolen|pirated|scraped)\b/i,

@@ -8,6 +8,7 @@ const SENTENCE_WEIGHT = 20;
 /** A few paragraphs. This much prose beside a story is taken for more of it, whatever box it is in. */
 const PASSAGE_WEIGHT = 1200;
 const GRID_NAME = /^\w+ (?:row|col|container|wrap|clear)/;
+const COLUMN_NAME = /^\w+ col\b/;
 const OPENS_OTHER_SECTION =
     /^(?:\d+ )?(?:comments?|reviews?|responses|replies|discussion|leave a (?:reply|comment)|you may also like|related posts|recommend\w+)(?: ?\(\d+\))?:?$/i;
 const SPACING_NAME = /^\w+ (?:[mp][xytb]?-|(?:max-)?w-|flex|grid|relative)/;
@@ -37,19 +38,23 @@ export function widenStory(seed: Stretch, scope: Box, { lines, weightOf, linkLin
         if (signatureOf(neighbour) === signature) {
             const isOnlySpacing = isNamed && !isNamedAsStory(inner) && SPACING_NAME.test(signature);
             const isTelling = signature.includes(' ') && !GRID_NAME.test(signature) && !isOnlySpacing;
+            const isOtherColumn =
+                COLUMN_NAME.test(signature) && neighbour.element!.attribs.class !== inner.element!.attribs.class;
             return (
                 (isTelling && (weight > SENTENCE_WEIGHT || endLine - firstLine === 1)) ||
                 weight > PASSAGE_WEIGHT ||
-                (wrapsOnlyStory && !isNamed && weight > SENTENCE_WEIGHT * 4)
+                (wrapsOnlyStory && !isNamed && !isOtherColumn && weight > SENTENCE_WEIGHT * 4)
             );
         }
         const isParagraph = /^(?:p|blockquote|pre)$/.test(neighbour.element!.name);
+        const make = styledMake(lines[firstLine]!.box);
+        const isMadeAlike = make !== null && make === styledMake(lines[(seed.firstLine + seed.endLine) >> 1]?.box);
         return (
             !isNamed &&
             !isNamedAsBlurb(neighbour) &&
             isBare(inner) &&
             wrapsOnlyStory &&
-            (isParagraph || weight > PASSAGE_WEIGHT)
+            (isParagraph || isMadeAlike || weight > PASSAGE_WEIGHT)
         );
     }
 
@@ -103,6 +108,12 @@ function isBare({ element }: Box): boolean {
         !/^(?:article|main|td|body)$/.test(element!.name) &&
         !/content|text|chapter|story/i.test(element!.attribs.id ?? '')
     );
+}
+
+/** Equal for paragraphs that one word processor styled, whichever section it put them in. */
+function styledMake(box: Box | undefined): string | null {
+    const { class: classes = '', style = '' } = box?.element?.attribs ?? {};
+    return style || classes.startsWith('Mso') ? `${box!.element!.name} ${classes} ${style}` : null;
 }
 
 /** The child of `outer` that holds `box`, or null where `box` is `outer` itself. */
