@@ -30,6 +30,13 @@ test.each([
     expect(best(language, home)).toEqual(expected);
 });
 
+test('Chinese is read in Mandarin, unless the story or the device asks for Cantonese', () => {
+    const voices = [voice('yue'), voice('zh-HK', { quality: 2 }), voice('cmn')];
+    expect(best('zh', 'en-US', voices)).toEqual(['cmn', 'zh-HK', 'yue']);
+    expect(best('zh', 'zh-Hant-HK', voices)).toEqual(['zh-HK', 'yue', 'cmn']);
+    expect(best('yue', 'en-US', voices)).toEqual(['zh-HK', 'yue', 'cmn']);
+});
+
 test('a better voice comes before the accent, a novelty last, and a network voice never', () => {
     const voices = [
         voice('en-US', { quality: -1 }),

@@ -31,6 +31,10 @@ function primaryLanguage(language: string): string {
     return SAME_LANGUAGE[primary] ?? primary;
 }
 
+function isCantonese(locale: string): boolean {
+    return /^(yue|zh.*[-_](hk|mo))/i.test(locale);
+}
+
 /** `homeLocale` settles the accent where the story names no region. */
 export function rankVoices(voices: readonly InstalledVoice[], language: string, homeLocale: string): InstalledVoice[] {
     const primary = primaryLanguage(language);
@@ -38,10 +42,14 @@ export function rankVoices(voices: readonly InstalledVoice[], language: string, 
         .filter((locale) => primaryLanguage(locale) === primary)
         .flatMap((locale) => subtags(locale).slice(1));
 
+    const wantsCantonese = isCantonese(language) || isCantonese(homeLocale);
+
     function score(voice: InstalledVoice): number {
         const tags = subtags(voice.language).slice(1);
         const place = regions.findIndex((region) => tags.includes(region));
-        return voice.quality * 10 + (place < 0 ? 0 : regions.length - place);
+        // Mandarin and Cantonese share a script, but a listener of one cannot follow the other.
+        const isUnderstood = isCantonese(voice.language) === wantsCantonese;
+        return (isUnderstood ? 1000 : 0) + voice.quality * 10 + (place < 0 ? 0 : regions.length - place);
     }
 
     return voices
