@@ -54,6 +54,11 @@ test('scrolling by hand stops the following until the reader goes back', async (
     await button(page, 'Back to the voice').click();
     await expect(highlight(page)).toBeInViewport({ ratio: 1 });
     await expect(button(page, 'Back to the voice')).toBeHidden();
+
+    await page.getByTestId('reading-page').hover();
+    await page.mouse.wheel(0, 5000);
+    await expect(button(page, 'Back to the voice')).toBeVisible();
+    await scrubTo(page, 0.8, 900);
 });
 
 test('a step of the highlight draws only the paragraphs that it leaves and enters', async ({ page }) => {
@@ -76,6 +81,16 @@ test('a step of the highlight draws only the paragraphs that it leaves and enter
         await drawnProps()
     ).evaluate((now, then) => now.flatMap((props, index) => (props === then[index] ? [] : [index])), before);
     expect(redrawn).toEqual([2, 3]);
+});
+
+test('a phone on its side has room for the text, and for Play beside the chapters', async ({ page }) => {
+    await page.setViewportSize({ width: 844, height: 390 });
+    await openPaused(page, LONG_CHAPTER);
+    expect((await page.getByTestId('reading-page').boundingBox()).height).toBeGreaterThan(390 / 2);
+
+    await button(page, 'Chapters').click();
+    await expect(page.getByTestId('story-actions')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('chapter-row')).toBeInViewport({ ratio: 1 });
 });
 
 test('keys, text size and the sleep timer work from the Player', async ({ page }) => {

@@ -9,14 +9,16 @@ import { goBack } from '@/components/shell/go-back';
 import { Icon } from '@/components/ui/Icon';
 import { useKeepScreenOn } from '@/hooks/use-keep-screen-on';
 import { usePlayer } from '@/hooks/use-player';
+import { useStartStore } from '@/runtime/start';
 import { AMBIENT_COLORS } from '@/styles/palette';
 
 export default function AmbientScreen() {
     const storyTitle = usePlayer((state) => state.story?.title);
+    const isReopeningStory = useStartStore((state) => state.isReopeningStory);
     const insets = useSafeAreaInsets();
     useKeepScreenOn(true);
 
-    if (storyTitle === undefined) {
+    if (storyTitle === undefined && !isReopeningStory) {
         return <Redirect href="/" />;
     }
     return (
@@ -24,7 +26,7 @@ export default function AmbientScreen() {
             <Stack.Screen options={{ title: 'Ambient', headerShown: false, animation: 'fade' }} />
             <StatusBar style="light" />
             <SlowGradient />
-            <AmbientControl storyTitle={storyTitle} />
+            {storyTitle !== undefined && <AmbientControl storyTitle={storyTitle} />}
             <Pressable
                 role="button"
                 onPress={goBack}

@@ -6,7 +6,7 @@ import { asideFor } from './aside-for';
 import { isAtEnd, within } from './chapter-state';
 import type { AudioEvent } from './devices';
 import { followLibrary } from './follow-library';
-import { createNavigation } from './navigation';
+import { asksToMove, createNavigation } from './navigation';
 import { measurePace } from './pace';
 import type { OpenRequest, Player, PreviewRequest } from './player';
 import type { PlayerSetup } from './player-setup';
@@ -87,6 +87,9 @@ export function createPlayer(setup: PlayerSetup): Player {
 
     async function open(request: OpenRequest): Promise<void> {
         const mine = (opening = { play: request.play });
+        if (asksToMove(request, store.getState())) {
+            update(store, { isOpening: true });
+        }
         if (request.play) {
             // Within the tap itself, because a browser allows sound only then.
             transport.carrier.start();
@@ -97,6 +100,7 @@ export function createPlayer(setup: PlayerSetup): Player {
                 await navigation.open(request, () => mine.play || transport.pause());
             } finally {
                 opening = opening === mine ? null : opening;
+                update(store, opening ? {} : { isOpening: false });
             }
             if (mine.play && !opening) {
                 play();

@@ -6,7 +6,7 @@ import { errorMessage } from '@/utils/error-message';
 
 import { downloadChapter } from './chapter-download';
 import { hasText, isAtEnd, savedPlace, within } from './chapter-state';
-import type { OpenRequest } from './player';
+import type { OpenRequest, PlayerState } from './player';
 import type { PlayerSetup } from './player-setup';
 import { isListening, type PlayerStore } from './player-store';
 import type { Place } from './playhead';
@@ -14,6 +14,14 @@ import { finishSkip } from './skip';
 import type { Transport } from './transport';
 
 export type Navigation = ReturnType<typeof createNavigation>;
+
+function isLoaded({ storyId, chapterId }: OpenRequest, { story, chapter }: PlayerState): boolean {
+    return story?.id === storyId && [undefined, chapter?.id].includes(chapterId);
+}
+
+export function asksToMove(request: OpenRequest, loaded: PlayerState): boolean {
+    return !isLoaded(request, loaded) || request.offset !== undefined;
+}
 
 /** Moves between stories and chapters. Its async functions read the database, and must be run one at a time. */
 export function createNavigation(setup: PlayerSetup, store: PlayerStore, transport: Transport) {
@@ -89,14 +97,12 @@ export function createNavigation(setup: PlayerSetup, store: PlayerStore, transpo
     /** Where the request names no other place than the loaded one, nothing moves. */
     async function open(request: OpenRequest, beforeMoving: () => void): Promise<void> {
         const loaded = store.getState();
-        const isLoaded =
-            loaded.story?.id === request.storyId && [undefined, loaded.chapter?.id].includes(request.chapterId);
-        if (isLoaded && request.offset === undefined) {
+        if (!asksToMove(request, loaded)) {
             return;
         }
         await progress.save();
         const story = await getStory(database, request.storyId);
-        const chapter = isLoaded ? loaded.chapter : await chapterToOpen(request);
+        const chapter = isLoaded(request, loaded) ? loaded.chapter : await chapterToOpen(request);
         if (!story || chapter?.storyId !== story.id) {
             throw new Error(
                 story ? 'That chapter is no longer in the story.' : 'That story is no longer in the library.',

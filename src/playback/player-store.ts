@@ -7,7 +7,7 @@ import { CHARACTERS_PER_SECOND } from './usual-pace';
 
 export type PlayerStore = StoreApi<PlayerState>;
 
-export const NOTHING_LOADED: Omit<PlayerState, 'speed'> = {
+export const NOTHING_LOADED: Omit<PlayerState, 'speed' | 'isOpening'> = {
     status: 'idle',
     story: null,
     chapter: null,
@@ -23,7 +23,7 @@ export const NOTHING_LOADED: Omit<PlayerState, 'speed'> = {
 };
 
 export function createPlayerStore(speed: number): PlayerStore {
-    return createStore<PlayerState>(() => ({ ...NOTHING_LOADED, speed }));
+    return createStore<PlayerState>(() => ({ ...NOTHING_LOADED, speed, isOpening: false }));
 }
 
 export function isListening({ status }: PlayerState): boolean {

@@ -43,6 +43,19 @@ describe('opening', () => {
         expect((await getStory(world.database, 's')).currentChapterId).toBe('s-1');
     });
 
+    test('another place is marked at once, so that no screen shows the old one meanwhile', async () => {
+        const world = await playing();
+        void world.player.open({ storyId: 's', play: true });
+        expect(world.state().isOpening).toBe(false);
+        void world.player.open({ storyId: 's', chapterId: 's-2', play: true });
+        expect(world.state()).toMatchObject({ isOpening: true, chapter: { id: 's-0' } });
+        await world.untilHeard('c3s1');
+        expect(world.state()).toMatchObject({ isOpening: false, chapter: { id: 's-2' } });
+
+        await world.play({ storyId: 'gone' });
+        expect(world.state()).toMatchObject({ isOpening: false, error: 'That story is no longer in the library.' });
+    });
+
     test('the story that is playing does not disturb it', async () => {
         const world = await playing();
         await world.play({ play: false });

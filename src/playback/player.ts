@@ -10,6 +10,8 @@ export type SleepTimer = { kind: 'minutes'; endsAt: number } | { kind: 'chapter'
 export type PlayerState = {
     /** `waiting` means that it will sound as soon as a download or the voice is ready. */
     status: 'idle' | 'waiting' | 'playing' | 'paused' | 'ended';
+    /** Another place was asked for and is being read from the library. Until then, the rest describes the old one. */
+    isOpening: boolean;
     story: Story | null;
     /** The same object until the chapter or its text changes. Its text is empty while it downloads. */
     chapter: Chapter | null;

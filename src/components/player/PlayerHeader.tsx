@@ -7,26 +7,39 @@ import { IconButton } from '@/components/ui/IconButton';
 import type { Story } from '@/models/story';
 import { storyRoute } from '@/utils/routes';
 
-export function PlayerHeader({ story, chapterTitle }: { story: Story; chapterTitle: string }) {
+/** With nothing loaded yet, it has only the way back. */
+export function PlayerHeader({ loaded }: { loaded?: { story: Story; chapterTitle: string } }) {
     const insets = useSafeAreaInsets();
     return (
         <View className="flex-row items-center gap-1 px-1 pb-1" style={{ paddingTop: insets.top + 6 }}>
             <BackButton />
-            <View className="flex-1">
-                <Text
-                    testID="chapter-title"
-                    role="heading"
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={1.4}
-                    className="text-center font-title text-story text-fg"
-                >
-                    {chapterTitle}
-                </Text>
-                <Text numberOfLines={1} maxFontSizeMultiplier={1.4} className="text-center text-caption text-muted">
-                    {story.title}
-                </Text>
-            </View>
-            <IconButton icon="list" label="Chapters" onPress={() => router.dismissTo(storyRoute(story.id))} />
+            {loaded && (
+                <>
+                    <View className="flex-1">
+                        <Text
+                            testID="chapter-title"
+                            role="heading"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.4}
+                            className="text-center font-title text-story text-fg"
+                        >
+                            {loaded.chapterTitle}
+                        </Text>
+                        <Text
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.4}
+                            className="text-center text-caption text-muted"
+                        >
+                            {loaded.story.title}
+                        </Text>
+                    </View>
+                    <IconButton
+                        icon="list"
+                        label="Chapters"
+                        onPress={() => router.dismissTo(storyRoute(loaded.story.id))}
+                    />
+                </>
+            )}
         </View>
     );
 }

@@ -1,8 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { Platform, View } from 'react-native';
 
-import { PronunciationSheet } from '@/components/dictionary/PronunciationSheet';
 import { Pill } from '@/components/ui/Pill';
 import { useFollowVoice } from '@/hooks/use-follow-voice';
 import type { Chapter } from '@/models/chapter';
@@ -13,13 +12,18 @@ import { useSettingsStore } from '@/stores/settings-store';
 import { ReadingBlock } from './ReadingBlock';
 import { SceneBreak } from './SceneBreak';
 
-export function ReadingPage({ chapter: { text, marks } }: { chapter: Chapter }) {
+export type ReadingPageHandle = { goToVoice(): void };
+
+type Props = { chapter: Chapter; ref: Ref<ReadingPageHandle>; onPronounce(term: string): void };
+
+export function ReadingPage({ chapter: { text, marks }, ref, onPronounce }: Props) {
     const fontSize = useSettingsStore((settings) => settings.readerFontSize);
     const blocks = useMemo(() => findBlocks(text, marks), [text, marks]);
     const [openingIndex] = useState(() => blockIndexAt(blocks, player.store.getState().position));
-    const [pressedTerm, setPressedTerm] = useState<string | null>(null);
     const list = useRef<FlashListRef<Block>>(null);
     const { isFollowing, setIsFollowing, follow } = useFollowVoice(list, blocks);
+    const goToVoice = () => setIsFollowing(true);
+    useImperativeHandle(ref, () => ({ goToVoice }));
 
     const playFrom = useCallback(
         (offset: number) => {
@@ -45,33 +49,30 @@ export function ReadingPage({ chapter: { text, marks } }: { chapter: Chapter }) 
                 joinsAbove={joins(blocks[index - 1])}
                 joinsBelow={joins(blocks[index + 1])}
                 onPlayFrom={playFrom}
-                onPronounce={setPressedTerm}
+                onPronounce={onPronounce}
             />
         );
     }
 
     return (
-        <>
-            <View testID="reading-page" className="flex-1" {...handScrolling}>
-                <FlashList
-                    ref={list}
-                    data={blocks}
-                    renderItem={drawBlock}
-                    getItemType={(block) => block.kind}
-                    initialScrollIndex={openingIndex || undefined}
-                    contentContainerStyle={{ paddingTop: 8, paddingBottom: 72 }}
-                    showsVerticalScrollIndicator={Platform.OS !== 'web'}
-                    onScrollBeginDrag={stopFollowing}
-                    onLoad={follow}
-                    onContentSizeChange={follow}
-                />
-                {!isFollowing && (
-                    <View className="absolute bottom-2 self-center">
-                        <Pill selected icon="locate" label="Back to the voice" onPress={() => setIsFollowing(true)} />
-                    </View>
-                )}
-            </View>
-            {pressedTerm && <PronunciationSheet term={pressedTerm} onClose={() => setPressedTerm(null)} />}
-        </>
+        <View testID="reading-page" className="flex-1" {...handScrolling}>
+            <FlashList
+                ref={list}
+                data={blocks}
+                renderItem={drawBlock}
+                getItemType={(block) => block.kind}
+                initialScrollIndex={openingIndex || undefined}
+                contentContainerStyle={{ paddingTop: 8, paddingBottom: 72 }}
+                showsVerticalScrollIndicator={Platform.OS !== 'web'}
+                onScrollBeginDrag={stopFollowing}
+                onLoad={follow}
+                onContentSizeChange={follow}
+            />
+            {!isFollowing && (
+                <View className="absolute bottom-2 self-center">
+                    <Pill selected icon="locate" label="Back to the voice" onPress={goToVoice} />
+                </View>
+            )}
+        </View>
     );
 }

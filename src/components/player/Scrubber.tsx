@@ -9,7 +9,7 @@ import { player } from '@/runtime/player';
 import { formatClock } from '@/utils/format-clock';
 
 /** The place in the chapter. Times are at the listener's speed, estimated from the voice's pace. */
-export function Scrubber() {
+export function Scrubber({ onScrub }: { onScrub(): void }) {
     const { colors } = useTheme();
     const length = usePlayer((state) => state.chapter?.text.length ?? 0);
     const duration = useVisiblePlayer((state) => Math.round(length / state.charactersPerSecond / state.speed));
@@ -21,6 +21,7 @@ export function Scrubber() {
     function release(released: number) {
         player.seek(Math.min(length - 1, Math.round(released * length)));
         setDraggedShare(null);
+        onScrub();
     }
 
     return (

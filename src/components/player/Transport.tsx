@@ -11,7 +11,7 @@ export function Transport() {
     const hasPrevious = usePlayer((state) => state.hasPrevious);
     const hasNext = usePlayer((state) => state.hasNext);
     return (
-        <View className="w-full max-w-[420px] flex-row items-center justify-evenly self-center">
+        <View className="w-full max-w-[420px] shrink flex-row items-center justify-evenly self-center">
             <IconButton
                 icon="play-skip-back"
                 label="Previous chapter"
