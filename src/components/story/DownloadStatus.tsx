@@ -15,6 +15,10 @@ function Activity({ storyId, downloads }: { storyId: string; downloads: StoryDow
 
     if (activity === 'discovering' || activity === 'downloading') {
         const cancel = { label: 'Cancel', onPress: () => importer.cancel(storyId).catch(showFailure) };
+        if (ready + failed >= total) {
+            const title = `${countOf(ready, 'chapter')} so far, looking for more`;
+            return isTotalFinal ? null : <Banner icon="search" title={title} action={cancel} />;
+        }
         return (
             <Banner icon="arrow-down-circle" title={`Downloading ${tally}`} action={cancel}>
                 <ProgressBar label="Chapters downloaded" value={ready / total} />

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { usePlayer } from '@/hooks/use-player';
 import { useTask } from '@/hooks/use-task';
 import type { StorySummary } from '@/models/story';
+import { isListening } from '@/playback/player-store';
 import { importer } from '@/runtime/importer';
 import { showNotice } from '@/stores/notice-store';
 import { countOf } from '@/utils/count-of';
@@ -15,6 +17,7 @@ import { listen } from './listen';
 
 export function StoryActions({ story }: { story: StorySummary }) {
     const [failure, setFailure] = useState<Failure | null>(null);
+    const isPlaying = usePlayer((state) => state.story?.id === story.id && isListening(state));
     const checking = useTask((error) => setFailure(describeFailure(error, 'The check failed')));
     const check = () =>
         checking.run(async () => {
@@ -27,8 +30,8 @@ export function StoryActions({ story }: { story: StorySummary }) {
         <>
             <View testID="story-actions" className="flex-row flex-wrap gap-2">
                 <Button
-                    label="Play"
-                    icon="play"
+                    label={isPlaying ? 'Playing' : 'Play'}
+                    icon={isPlaying ? 'volume-high' : 'play'}
                     className="grow"
                     disabled={story.chapterCount === 0}
                     onPress={() => listen(story.id)}

@@ -4,6 +4,7 @@ import { ScrollView, Text, View } from 'react-native';
 
 import { Loaded } from '@/components/ui/Loaded';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useIsSideways } from '@/hooks/use-is-sideways';
 import type { StorySummary } from '@/models/story';
 import { database } from '@/runtime/database';
 import type { ResumePoint } from '@/storage/chapter-list-storage';
@@ -22,6 +23,7 @@ type Props = { story: StorySummary; resumePoint: QueryState<ResumePoint | null> 
 
 export function StoryDetail({ story, resumePoint }: Props) {
     const { id, chapterCount, readCount, newChapterCount } = story;
+    const isSideways = useIsSideways();
     useFocusEffect(
         useCallback(() => {
             if (newChapterCount > 0) {
@@ -31,9 +33,9 @@ export function StoryDetail({ story, resumePoint }: Props) {
     );
 
     return (
-        <>
+        <View className={`flex-1 ${isSideways ? 'flex-row' : 'flex-col'}`}>
             {/* The head stays put, so that Play is in reach wherever the list opens. On a short screen it scrolls. */}
-            <View className="max-h-[62%] border-b border-border">
+            <View className={`border-border ${isSideways ? 'w-1/2 border-r' : 'max-h-[62%] border-b'}`}>
                 <ScrollView contentContainerClassName="gap-3 px-4 pt-1 pb-4">
                     <StoryHeading title={story.title} author={story.author}>
                         <Text className="text-detail text-muted">
@@ -50,7 +52,7 @@ export function StoryDetail({ story, resumePoint }: Props) {
                     {(current) => <ChapterList storyId={id} chapterCount={chapterCount} current={current} />}
                 </Loaded>
             </View>
-        </>
+        </View>
     );
 }
 
