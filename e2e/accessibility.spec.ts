@@ -1,7 +1,16 @@
 import axe from 'axe-core';
 
 import { expect, test } from './support/fixtures';
-import { button, chooseSystemVoice, confirmImport, openPlayer, openStory, openTab, previewLink } from './support/steps';
+import {
+    addShelf,
+    button,
+    chooseSystemVoice,
+    confirmImport,
+    openPlayer,
+    openStory,
+    openTab,
+    previewLink,
+} from './support/steps';
 
 test.use({ viewport: { width: 320, height: 640 }, contextOptions: { reducedMotion: 'reduce' } });
 
@@ -41,6 +50,9 @@ test('a small phone shows no serious accessibility finding from import to listen
     await button(page, /^Speed /).click();
     await check(page, 'Speed', heading(page, 'Speed'));
     await button(page, 'Close').click();
+    await button(page, 'Sleep timer').click();
+    await check(page, 'Action sheet', page.getByRole('dialog', { name: 'Stop reading after' }));
+    await button(page, 'Cancel').click();
     await button(page, 'Ambient').click();
     await check(page, 'Ambient', button(page, 'Exit'));
 
@@ -66,4 +78,12 @@ test('a small phone shows no serious accessibility finding in Settings and its s
     }
     await button(page, 'Add a pronunciation').first().click();
     await check(page, 'Pronunciation', page.getByLabel('Sounds like'));
+    await page.getByLabel('Term').fill('Aelwyn');
+    await page.getByLabel('Sounds like').fill('EL-win');
+    await button(page, 'Save').click();
+    await check(page, 'Filled Dictionary', button(page, 'Preview Aelwyn'));
+
+    await page.goto('/shelves');
+    await addShelf(page, 'Bedtime');
+    await check(page, 'Filled Shelves', button(page, /^Bedtime/));
 });

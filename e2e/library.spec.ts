@@ -2,15 +2,9 @@ import { addTestStory } from '@/storage/testing/test-library';
 
 import { expect, test } from './support/fixtures';
 import { seedLibrary } from './support/seeded-library';
-import { button, openPlayer, openStory, openTab, pasteStory, pauseFromMiniPlayer } from './support/steps';
+import { addShelf, button, openPlayer, openStory, openTab, pasteStory, pauseFromMiniPlayer } from './support/steps';
 
 const SHORT_TALE = 'The tide came in.\n\nThe tide went out.';
-
-async function addShelf(page, name) {
-    await button(page, 'New shelf').click();
-    await page.getByLabel('Shelf name').fill(name);
-    await button(page, 'Save').click();
-}
 
 async function expectTabs(page, names) {
     await openTab(page, 'Library');
@@ -31,7 +25,7 @@ test('acceptance 11: a deleted shelf’s stories stay in All', async ({ page }) 
     await pasteStory(page, 'Tides', SHORT_TALE);
     await pasteStory(page, 'Ebb', SHORT_TALE);
     await openTab(page, 'Library');
-    const card = (title) => page.getByRole('button', { name: new RegExp(`^${title}, \\d of 1 read`) });
+    const card = (title) => page.getByRole('button', { name: new RegExp(`^${title}, \\d/1 read`) });
 
     await card('Tides').click({ delay: 800 });
     for (const name of ['Sea', 'Bedtime']) {

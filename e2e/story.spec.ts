@@ -87,10 +87,10 @@ test('a dictionary entry is added, heard, edited and deleted', async ({ page, so
     await expect.poll(() => audibleSeconds(recorder.soFar())).toBeGreaterThan(0.2);
     await recorder.stop();
 
-    await button(page, 'Edit Aelwyn, said EL-win').click();
+    await button(page, 'Edit Aelwyn: EL-win').click();
     await page.getByRole('switch', { name: 'Case-sensitive' }).click();
     await button(page, 'Save').click();
-    await button(page, 'Edit Aelwyn, said EL-win, case-sensitive').click();
+    await button(page, 'Edit Aelwyn: EL-win, case-sensitive').click();
     await button(page, 'Delete entry').click();
     await button(page, 'Delete').click();
     await expect(page.getByText('No pronunciations yet')).toBeVisible();

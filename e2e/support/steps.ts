@@ -83,3 +83,9 @@ export async function openPlayer(page: Page) {
 export async function pauseFromMiniPlayer(page: Page) {
     await page.getByTestId('mini-player').getByRole('button', { name: 'Pause' }).click();
 }
+
+export async function addShelf(page: Page, name: string) {
+    await button(page, 'New shelf').click();
+    await page.getByLabel('Shelf name').fill(name);
+    await button(page, 'Save').click();
+}

@@ -4,6 +4,7 @@ import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/use-theme';
+import { nameOpenDialog } from '@/platform/dialog-name';
 import { showFailure } from '@/stores/notice-store';
 
 export type Choice = { label: string; destructive?: boolean; run(): unknown };
@@ -19,6 +20,9 @@ export function ChoicesProvider({ children }: { children: ReactElement }) {
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
     const [answer, setAnswer] = useState<{ choice: Choice | undefined }>();
+    const [asked, setAsked] = useState<{ name: string }>();
+
+    useEffect(() => asked && nameOpenDialog(asked.name), [asked]);
 
     // The library answers before its sheet has gone, and would drop a second question asked at that moment.
     useEffect(() => {
@@ -27,6 +31,7 @@ export function ChoicesProvider({ children }: { children: ReactElement }) {
 
     function ask({ title, message, choices, cancelLabel = 'Cancel' }: Question) {
         Keyboard.dismiss();
+        setAsked({ name: title ?? 'Options' });
         sheet.current?.showActionSheetWithOptions(
             {
                 title,

@@ -10,7 +10,7 @@ export function DictionaryRow({ entry, onEdit }: { entry: DictionaryEntry; onEdi
         <View className="flex-row items-center border-b border-border pr-2">
             <Pressable
                 role="button"
-                aria-label={`Edit ${term}, said ${phonetic}${caseSensitive ? ', case-sensitive' : ''}`}
+                aria-label={`Edit ${term}: ${phonetic}${caseSensitive ? ', case-sensitive' : ''}`}
                 onPress={onEdit}
                 className="flex-1 gap-0.5 px-4 py-3 active:bg-pressed"
             >

@@ -16,8 +16,8 @@ export function StoryCard({ story, onOpen, onShelve }: Props) {
     const description = [
         title,
         author,
-        `${readCount} of ${chapterCount} read`,
         newChapterCount > 0 && `${newChapterCount} new`,
+        `${readCount}/${chapterCount} read`,
         areChecksFailing(story) && 'checks for new chapters are failing',
     ];
 
@@ -30,7 +30,7 @@ export function StoryCard({ story, onOpen, onShelve }: Props) {
                 onLongPress={onShelve}
                 className="flex-row gap-3.5 p-3.5 select-none active:bg-pressed"
             >
-                <Cover title={title} width={57} />
+                <View className="h-[76px] w-[57px]" />
                 <View className="flex-1 justify-between gap-2">
                     <View className="pr-8">
                         <Text numberOfLines={2} className="font-title text-story text-fg">
@@ -52,6 +52,10 @@ export function StoryCard({ story, onOpen, onShelve }: Props) {
                     </View>
                 </View>
             </Pressable>
+            {/* Drawn over the button, since an initial inside it would have to begin its spoken name. */}
+            <View className="absolute top-3.5 left-3.5" style={{ pointerEvents: 'none' }}>
+                <Cover title={title} width={57} />
+            </View>
             {/* A long press is hard to discover, and impossible with a keyboard. */}
             <View className="absolute top-0.5 right-0.5">
                 <IconButton

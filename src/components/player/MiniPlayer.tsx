@@ -34,9 +34,8 @@ export function MiniPlayer() {
                     role="button"
                     aria-label={`Open the player: ${chapterTitle}, ${error ?? storyTitle}`}
                     onPress={() => router.push('/player')}
-                    className="min-h-[60px] flex-1 flex-row items-center gap-3 pl-4 active:opacity-60"
+                    className="min-h-[60px] flex-1 flex-row items-center pl-[55px] active:opacity-60"
                 >
-                    <Cover title={storyTitle} width={30} />
                     <View className="flex-1">
                         <Text numberOfLines={1} className="font-title text-label text-fg">
                             {chapterTitle}
@@ -46,6 +45,9 @@ export function MiniPlayer() {
                         </Text>
                     </View>
                 </Pressable>
+                <View className="absolute left-4" style={{ pointerEvents: 'none' }}>
+                    <Cover title={storyTitle} width={30} />
+                </View>
                 {isPlaying ? (
                     <SkipButton direction="Back" />
                 ) : (

@@ -20,7 +20,11 @@ function Marker({ chapter, number, isCurrent }: Pick<Props, 'chapter' | 'number'
     if (chapter.status === 'read') {
         return <Icon name="checkmark-circle" size={19} color="faded" />;
     }
-    return <Text className="text-detail text-muted">{number}</Text>;
+    return (
+        <Text maxFontSizeMultiplier={1.3} className="text-detail text-muted">
+            {number}
+        </Text>
+    );
 }
 
 export function ChapterRow({ chapter, number, isCurrent, onOpen, onMore }: Props) {
@@ -36,11 +40,8 @@ export function ChapterRow({ chapter, number, isCurrent, onOpen, onMore }: Props
                 aria-label={`${chapter.title}, ${status}${isCurrent ? ', current chapter' : ''}`}
                 onPress={onOpen}
                 onLongPress={onMore}
-                className="min-h-[59px] flex-1 flex-row items-center gap-2 py-2.5 pl-2 select-none active:bg-pressed"
+                className="min-h-[59px] flex-1 flex-row items-center py-2.5 pl-[52px] select-none active:bg-pressed"
             >
-                <View className="min-w-11 items-center">
-                    <Marker chapter={chapter} number={number} isCurrent={isCurrent} />
-                </View>
                 <View className="flex-1 gap-0.5">
                     <Text
                         numberOfLines={2}
@@ -63,6 +64,10 @@ export function ChapterRow({ chapter, number, isCurrent, onOpen, onMore }: Props
                     </View>
                 </View>
             </Pressable>
+            {/* Drawn over the button, since a number inside it would have to begin its spoken name. */}
+            <View aria-hidden className="absolute left-0 w-[52px] items-center" style={{ pointerEvents: 'none' }}>
+                <Marker chapter={chapter} number={number} isCurrent={isCurrent} />
+            </View>
             <IconButton
                 icon="ellipsis-horizontal"
                 label={`Options for number ${number}`}
