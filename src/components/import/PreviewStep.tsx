@@ -42,7 +42,7 @@ export function PreviewStep({ preview, onEdit, onSaved }: Props) {
                 <Section title="How it begins">
                     <RowFrame>
                         <Text testID="excerpt" className="font-reading text-label text-body" style={{ lineHeight: 24 }}>
-                            {/[\p{L}\p{N},]$/u.test(excerpt) ? `${excerpt}…` : excerpt}
+                            {excerpt.replace(/([\p{L}\p{N},])\s*$/u, '$1…')}
                         </Text>
                     </RowFrame>
                 </Section>
