@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, chooseSystemVoice, openPlayer, pasteStory } from './support/steps';
+import { button, chooseSystemVoice, importLink, openPlayer, pasteStory } from './support/steps';
 
 const sentences = (from, count) =>
     Array.from({ length: count }, (_, index) => `Bell ${from + index} rang over the town.`);
@@ -91,6 +91,24 @@ test('a phone on its side has room for the text, and for Play beside the chapter
     await button(page, 'Chapters').click();
     await expect(page.getByTestId('story-actions')).toBeInViewport({ ratio: 1 });
     await expect(page.getByTestId('chapter-row')).toBeInViewport({ ratio: 1 });
+});
+
+test('a pronunciation being typed outlasts the chapter, and Ambient outlasts a reload', async ({
+    page,
+    sampleSite,
+}) => {
+    await chooseSystemVoice(page);
+    await importLink(page, `${sampleSite}/lantern-road/chapter-1`);
+    await openPlayer(page);
+    await page.getByTestId('paragraph').getByText('Harrow').first().click({ delay: 900 });
+    await page.getByLabel('Sounds like').fill('HAR-oh');
+
+    await button(page, 'Next chapter').dispatchEvent('click');
+    await expect(page.getByTestId('chapter-title')).toContainText('The Toll House');
+    await expect(page.getByLabel('Sounds like')).toHaveValue('HAR-oh');
+
+    await page.goto('/ambient');
+    await expect(page.getByText('Tap anywhere to play')).toBeVisible();
 });
 
 test('keys, text size and the sleep timer work from the Player', async ({ page }) => {
