@@ -1,5 +1,6 @@
 import { open } from 'node:fs/promises';
 
+import { encodePcm } from '@/voices/cache/pcm';
 import { SAMPLE_RATE } from '@/voices/voice';
 
 const HEADER_BYTES = 44;
@@ -39,7 +40,7 @@ export async function openWavWriter(path: string): Promise<WavWriter> {
             return dataBytes / 2 / SAMPLE_RATE;
         },
         async write(samples) {
-            const whole = new Int16Array(samples.map((sample) => Math.round(sample * 32_767)));
+            const whole = encodePcm(samples);
             if (dataBytes + whole.byteLength > MOST_DATA_BYTES) {
                 throw new Error('A WAV file holds at most 27 hours of this sound. Narrate the text in parts.');
             }
