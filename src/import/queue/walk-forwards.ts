@@ -2,6 +2,7 @@ import type { ChapterSummary } from '@/models/chapter';
 import { getChapter } from '@/storage/chapter-storage';
 import { editPlan, getPlan } from '@/storage/import-plan-storage';
 import { chapterIdOf, getChapterSummary, insertChapters } from '@/storage/queue-storage';
+import { hashText } from '@/utils/hash';
 
 import { carriesOn, entryOf, followLink, linksAt } from '../discovery/follow-link';
 import type { KnownAddresses } from '../discovery/known-addresses';
@@ -43,7 +44,8 @@ export async function walkForwards(chapters: ChapterSummary[], walk: Walk, most 
     let links = await lastLinks(chapters, walk);
     let anchorId = chapters.at(-1)!.id;
     let count = chapters.length;
-    let lastText = (await getChapter(job.db, anchorId))?.text;
+    const lastText = (await getChapter(job.db, anchorId))?.text ?? '';
+    const passed = new Set([hashText(links?.title ?? '', lastText)]);
     while (links?.next && count - chapters.length < most) {
         if (count >= limit && !known.find(links.next)) {
             await saveProgress(job, async (tx) => {
@@ -54,8 +56,9 @@ export async function walkForwards(chapters: ChapterSummary[], walk: Walk, most 
         }
         const step = await followLink(links, 'next', known.find, job.visit);
         const chapter = step?.chapter;
-        // Past the end, some sites serve their last chapter under any number.
-        const isRepeat = chapter?.title === links.title && chapter.text.text === lastText;
+        // Past the end, some sites serve their last chapter under any number, or loop back under a new address.
+        const digest = chapter ? hashText(chapter.title, chapter.text.text) : '';
+        const isRepeat = passed.has(digest);
         // Until the earlier chapters are known, a link that loops back to one of them would not be noticed.
         const mayLoop = most < Infinity && chapter && !(chapter.previous && isSamePage(chapter.previous, links.url));
         if (!step || (chapter && (isRepeat || mayLoop || (hasList && !carriesOn(links, chapter))))) {
@@ -77,7 +80,8 @@ export async function walkForwards(chapters: ChapterSummary[], walk: Walk, most 
         known.add({ url: links.next, sourceKey: found[0]!.sourceKey });
         anchorId = chapterIdOf(job.storyId, found.at(-1)!.sourceKey);
         count += found.length;
-        [links, lastText] = [chapter, chapter.text.text];
+        passed.add(digest);
+        links = chapter;
     }
     return null;
 }
