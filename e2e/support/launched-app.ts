@@ -16,7 +16,7 @@ export async function launchApp(): Promise<LaunchedApp> {
     const dataFolder = mkdtempSync(join(tmpdir(), 'reader-data-'));
     const launcher = spawn(
         process.execPath,
-        ['--import', 'tsx', 'cli/main.ts', 'start', '--port', '0', '--allow-host', '127.0.0.1'],
+        ['scripts/bootstrap/command.mjs', 'start', '--port', '0', '--allow-host', '127.0.0.1'],
         {
             cwd: PROJECT_ROOT,
             env: { ...process.env, READER_DATA_DIR: dataFolder },
