@@ -3,15 +3,17 @@ import type { Transaction } from '@/storage/database';
 import {
     type ChapterText,
     getChapterSummary,
+    hasTextElsewhere,
     nextPendingChapters,
     saveChapterFailure,
     saveChapterText,
 } from '@/storage/queue-storage';
 
-import { readChapter } from '../discovery/read-chapter';
+import { type ReadChapter, readChapter } from '../discovery/read-chapter';
 import { hasKind, isSiteFailure } from '../discovery/refusal';
 import { ImportError } from '../import-error';
 import { isLoopback } from '../links/hosts';
+import { comparable } from '../text/tidy-text';
 import { type Job, saveProgress } from './job';
 
 const LOOPBACK_LANES = 4;
@@ -25,6 +27,14 @@ export async function saveFirstText(tx: Transaction, chapterId: string, text: Ch
     if (chapter && chapter.fetchState !== 'ready') {
         await saveChapterText(tx, chapterId, text);
     }
+}
+
+/** Some sites answer a missing address with another chapter's page, which shows in its title. */
+async function saveUnlessRepeat(tx: Transaction, chapter: ChapterSummary, { title, text }: ReadChapter): Promise<void> {
+    if (comparable(title) !== comparable(chapter.title) && (await hasTextElsewhere(tx, chapter, text.text))) {
+        return saveChapterFailure(tx, chapter.id, 'The site shows another chapter at this address.');
+    }
+    return saveFirstText(tx, chapter.id, text);
 }
 
 export function addressOf({ url }: ChapterSummary): string {
@@ -42,9 +52,9 @@ export async function downloadPending(job: Job): Promise<void> {
 
     async function download(chapter: ChapterSummary): Promise<void> {
         try {
-            const { text } = await readChapter(addressOf(chapter), visit);
+            const read = await readChapter(addressOf(chapter), visit);
             refusals = 0;
-            await saveProgress(job, (tx) => saveFirstText(tx, chapter.id, text));
+            await saveProgress(job, (tx) => saveUnlessRepeat(tx, chapter, read));
         } catch (error) {
             if (!isSiteFailure(error, visit.errand.signal)) {
                 throw error;
