@@ -1,4 +1,5 @@
 import { findChapterLabel } from '../text/chapter-number';
+import { endsSentence } from '../text/sentence-ends';
 import { folderOf, pathOf, placeOf } from './addresses';
 import type { FoundList } from './links/chapter-list';
 import type { Neighbour } from './links/neighbours';
@@ -22,6 +23,9 @@ const LONGEST_BLURB_WORDS = 600;
 const STRAY_WORDS = 20;
 const SERVER_ERROR =
     /(?:^|\| )(?:error )?5[02]\d:? [a-z -]*(?:error|gateway|unavailable|time-?out|timed out|is down|unreachable)$|^(?:database error|(?:site )?(?:under|down for) maintenance|account suspended)$/i;
+/** What a site says in place of a chapter's text. */
+const SITE_NOTICE =
+    /\b(?:loading|please (?:wait|enable|try|refresh|reload)|try again|went wrong|javascript|browser|cookies|chapters?|content|coming soon|(?:log|sign) ?in|rights reserved)\b|©|加载|読み込み|로딩|загруз|cargando|carregando|chargement|^\S+(?:\.\.\.|…)$/i;
 
 function isTitledAsChapter({ title }: Page): boolean {
     return findChapterLabel(title) !== null && !/latest|最新|\d ?- ?\d/i.test(title);
@@ -35,6 +39,22 @@ export function leadsToChapter({ unit, score }: Neighbour): boolean {
 /** Whether the page is a chapter among others: it links to one, is in its own list, or a site rule knows its text. */
 export function isInSerial(page: Page, { list, around }: Findings): boolean {
     return page.hinted.length > 0 || list.current !== undefined || around.some(({ unit }) => unit === 'chapter');
+}
+
+/** A chapter may be one sentence. It then stands right under its heading, on a page that is one of a series. */
+function isBriefChapter(page: Page, { story, words, list, around }: Findings): boolean {
+    if (!story || words === 0 || words > STRAY_WORDS) {
+        return false;
+    }
+    const { lines } = page.layout;
+    const start = lines.findIndex(({ role }, index) => index >= story.firstLine && role === null);
+    const prose = lines.slice(start, story.endLine).filter(({ role, links }) => role === null && links.length === 0);
+    return (
+        (isTitledAsChapter(page) || list.current !== undefined || around.some(({ unit }) => unit !== 'page')) &&
+        lines.slice(Math.max(0, start - 2), start).some(({ role }) => role === 'heading') &&
+        prose.some(({ text }) => endsSentence(text)) &&
+        !prose.some(({ text }) => SITE_NOTICE.test(text))
+    );
 }
 
 /** A story's own page, whose list comes from elsewhere. Its blurb must not be taken for a chapter. */
@@ -58,7 +78,7 @@ export function isContentsPage(page: Page, findings: Findings): boolean {
 
     if (
         (page.hinted.length > 0 && words > 0) ||
-        (words > STRAY_WORDS && (list.current || around.some(leadsToChapter)))
+        ((words > STRAY_WORDS || isBriefChapter(page, findings)) && (list.current || around.some(leadsToChapter)))
     ) {
         return false;
     }
@@ -94,7 +114,8 @@ export function isContentsPage(page: Page, findings: Findings): boolean {
 }
 
 /** Whether all that was found is a few words of the site's own, as on a shell that a script would fill. */
-export function isStrayText(page: Page, { story, words }: Findings): boolean {
+export function isStrayText(page: Page, findings: Findings): boolean {
+    const { story, words } = findings;
     if (words === 0 || SERVER_ERROR.test(page.title)) {
         return true;
     }
@@ -103,5 +124,6 @@ export function isStrayText(page: Page, { story, words }: Findings): boolean {
         return false;
     }
     const isFurniture = boxes.some(({ zone }) => zone === 'furniture' || zone === 'comments');
-    return isFurniture || (words < STRAY_WORDS && (page.layout.links.length > 3 || page.layout.controls.has('script')));
+    const mayBeShell = words < STRAY_WORDS && (page.layout.links.length > 3 || page.layout.controls.has('script'));
+    return isFurniture || (mayBeShell && !isBriefChapter(page, findings));
 }

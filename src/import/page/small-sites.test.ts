@@ -62,3 +62,36 @@ test('a linked post is a chapter, whatever its thread links to', () => {
 test('a proxy’s error page is no chapter', () => {
     expect(read(html(tags(prose(2)), { title: 'inkwell.example | 522: Connection timed out' })).kind).toBe('empty');
 });
+
+test.each([
+    ['Nobody came back that night.', 'chapter'],
+    ['“Run!”', 'chapter'],
+    ['Loading, please wait.', 'empty'],
+    ['Please enable JavaScript.', 'empty'],
+    ['This chapter is being edited.', 'empty'],
+])('“%s” alone under a chapter’s heading is %s', (text, kind) => {
+    const body = `<main><h1>Chapter 12: The Toll</h1><div><p>${text}</p></div><a href="chapter-13">Next</a></main>`;
+    expect(read(html(body))).toMatchObject({ kind, paragraphs: kind === 'chapter' ? [text] : [] });
+});
+
+test('a home page lists unnumbered chapters under its byline', () => {
+    const paths = ['/embers.html', '/glass.html', '/ashes.html'];
+    const rows = paths.map((path) => `<li><a href="${path}">The ${path.slice(1, -5)}</a></li>`).join('');
+    const page = html(`<h1>Salt Road</h1><p>by Wren Hale</p><ul>${rows}</ul>`, { title: 'Salt Road' });
+    expect(read(page, '/index.html').paths).toEqual(paths);
+});
+
+test.each([
+    ['/story/salt', '/story/other$/chapter-$'],
+    ['/story/salt', '/story/iron/chapter-$'],
+    ['/story/salt/contents', '/story/iron/chapter-$'],
+])('the list at %s leaves out a longer one of %s', (path, other) => {
+    const list = (count, href) =>
+        `<ul>${repeat(count, (n) => `<li><a href="${href.replaceAll('$', n)}">Chapter ${n}</a></li>`)}</ul>`;
+    const side = `<div><h3>Also by this author: Iron Sky</h3>${list(15, other)}</div>`;
+    const body = `<div><h1>Salt Road</h1><p>by Wren Hale</p>${list(3, '/story/salt/chapter-$')}</div>${side}`;
+    expect(read(html(body, { title: 'Salt Road' }), path)).toMatchObject({
+        author: 'Wren Hale',
+        paths: [1, 2, 3].map((n) => `/story/salt/chapter-${n}`),
+    });
+});

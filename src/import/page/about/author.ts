@@ -5,8 +5,9 @@ import { hintedText, type Page } from '../page';
 import type { Stretch } from '../story/stretch';
 
 const AUTHOR_META = ['og:novel:author', 'books:author', 'book:author', 'dc.creator'];
-const LABEL = /(?:^|\s)(?:author(?:\(s\))?|auteur|autora?|автор|tác giả|作\s*者|著者|작가)\s*[:：]\s*(.*)/i;
-const BYLINE = /^(?:[Ww]ritten |[Pp]osted )?[Bb]y:? (\p{Lu}[^,|]*)$/u;
+const LABEL =
+    /(?:^|\s)(?<!(?:this|same|by the|from the) )(?:author(?:\(s\))?|auteur|autora?|автор|tác giả|作\s*者|著者|작가)\s*[:：]\s*(.*)/i;
+export const BYLINE = /^(?:[Ww]ritten |[Pp]osted )?[Bb]y:? (\p{Lu}[^,|]*)$/u;
 const PROFILE = /\/(?:u|users?|profile|authors?|members?|tac-gia|auteur)\/[^/]+\/?(?:[^/]+\/?)?$|viewuser|mypage\./;
 
 function asName(text: string | null | undefined): string | null {

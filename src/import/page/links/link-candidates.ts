@@ -3,8 +3,10 @@ import { folderOf, isSameSite, leadsUp, pathOf, placeOf, resolveUrl } from '../a
 import { namesOf } from '../dom';
 import { type Box, inherited, type PageLink } from '../layout/layout';
 import { nameWords } from '../layout/zones';
+import { BYLINE } from '../about/author';
 import type { Page } from '../page';
 import { LINK_WORDS, linkWords } from './link-words';
+import { withoutOtherStories } from './other-stories';
 import { isPageOfSame } from './paging';
 
 /** A link that could be a chapter's. `signs` counts the reasons to think so, and `isBelow` is one of them. */
@@ -30,6 +32,7 @@ const NOT_A_CHAPTER = new RegExp(
     'i',
 );
 const PAGER_LINK = /[?&](?:page|p|toc)=\d{1,3}$|\/page[-/]\d+\/?$/;
+const TOP_LEVEL_FILE = /^\/(?!about|contact|links|privacy|terms|faq|news)[^/?]+\.html?$/;
 const LONGEST_PAGER = 15;
 const BUTTONS = [LINK_WORDS.next, LINK_WORDS.previous, LINK_WORDS.first, LINK_WORDS.last, LINK_WORDS.contents];
 
@@ -59,7 +62,12 @@ export function findCandidates(page: Page): (Candidate | null)[] {
     const nextHeading = lines.findIndex(({ role }, index) => index > listHeading && role === 'heading');
     const listEnd = listHeading < 0 ? 0 : nextHeading < 0 ? lines.length : nextHeading;
 
-    const candidates = links.map((link) => {
+    // A site that is one story keeps its chapters beside its home page, and lists them under the byline.
+    const byline = pathOf(page.url) === '' ? lines.findIndex(({ text }) => text.length < 50 && BYLINE.test(text)) : -1;
+    const isUnderByline = ({ box, line }: PageLink) =>
+        byline >= 0 && line > byline && box.element?.name === 'li' && !isInMenu(box);
+
+    const everyLink = links.map((link) => {
         const { href, text, box, line } = link;
         if (
             !text ||
@@ -81,13 +89,15 @@ export function findCandidates(page: Page): (Candidate | null)[] {
         const isAnnounced = titleSaysContents || (line > listHeading && line < listEnd);
         const isListed = isInList(box) || (isAnnounced && !isInMenu(box) && lines[line]?.links.length === 1);
         const depthSign = isBelow ? (/\d/.test(path.slice(folder.length)) ? 1 : 0.5) : 0;
-        const signs = Number(isNumbered) + Number(CHAPTER_PATH.test(path)) + Number(isListed) + depthSign;
+        const homeSign = isUnderByline(link) && TOP_LEVEL_FILE.test(path) ? 0.5 : 0;
+        const signs = Number(isNumbered) + Number(CHAPTER_PATH.test(path)) + Number(isListed) + depthSign + homeSign;
         const words = signs > 0 && !isNumbered && text.length < 30 ? linkWords(text) : '';
         const isButton = words !== '' && BUTTONS.some((button) => button.test(words));
         return isButton || (path.length < folder.length + 5 && leadsUp(url, page.url))
             ? null
             : { link, url, place: placeOf(url), signs, isBelow, isInMenu: isInMenu(box) };
     });
+    const candidates = withoutOtherStories(everyLink, page.url);
     // Beside a list of titles, bare numbers that vary the page's own address are its pager.
     const isPager = ({ link, url }: Candidate) => /^\d+$/.test(link.text) && isPageOfSame(url, page.url);
     const hasTitles = candidates.some(
