@@ -1,6 +1,7 @@
 const LIST_PAGE = /([?&](?:page|paged|pg|toc|pagenum)=|\/page[-/]|\/index_|[^/]\/[^/?]+\/?\?p=)(\d+)/;
+/** The page's number in `12_2.html`, `chapter-3/2`, `/page/2` or `?page=2`. A closing slash is not part of it. */
 const LATER_CHAPTER_PAGE =
-    /(\/\d+)_\d{1,2}(\.html?)$|(chapter[^/]*\d[^/]*\/)\d{1,2}\/?$|\/page\/\d+\/?$|[?&]page=\d+$/i;
+    /(?:(?<=\d)_\d{1,2}(?=\.html?$|\/?$)|(?:(chapter[^/]*\d[^/]*)\/\d{1,2}|\/page\/\d+)(?=\/?$)|[?&](?:page|pg)=\d+$)/i;
 
 /** Where two addresses differ in one number only: the two values, and the address for any other value. */
 export function differingNumber(one: string, other: string) {
@@ -25,6 +26,6 @@ export function firstListPage(url: string): string {
 
 /** Where a chapter would start if `url` is one of its later pages. */
 export function likelyFirstPage(url: string): string | null {
-    const start = url.replace(LATER_CHAPTER_PAGE, '$1$2$3');
+    const start = url.replace(LATER_CHAPTER_PAGE, '$1');
     return start === url ? null : start;
 }
