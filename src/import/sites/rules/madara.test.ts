@@ -48,3 +48,8 @@ test.each([
         chapterCount: 6,
     });
 });
+
+test('a child theme is known by its reading pane alone', async () => {
+    const bare = (request) => (theme(false)(request) || '').replace('wp-manga-page', 'page') || false;
+    expect(await expectWholeStory(bare, `${STORY}chapter-4/`, 6)).toMatchObject({ startsAt: 4 });
+});

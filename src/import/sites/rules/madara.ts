@@ -16,6 +16,8 @@ function storyUrl(page: SitePage) {
 export const madara: SiteRule = {
     name: 'Madara',
     markers: ['wp-manga', 'manga-chapters-holder', '/themes/madara'],
+    isOwnPage: (page) =>
+        page.attributeText.includes('reading-content') && page.has('.reading-content > :is(.text-left, .text-right)'),
     hints: {
         text: ['.reading-content .text-left', '.reading-content .text-right', '.reading-content'],
         drop: ['.code-block', '.addtoany_share_save_container'],

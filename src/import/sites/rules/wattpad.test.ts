@@ -43,3 +43,9 @@ test('a mature story needs consent', async () => {
     await expect(expectWholeStory(pad(true), '/1003-day-3', 5)).rejects.toMatchObject({ kind: 'adult-gate' });
     await expectWholeStory(pad(true), '/1003-day-3', 5, { allowAdult: true });
 });
+
+test('a story’s empty shell is known by its title', async () => {
+    const shell = htmlPage('The Crossing - Wattpad', '<div id="app"></div>');
+    const site = (request) => (request.path.startsWith('/story/') ? shell : pad(false)(request));
+    expect(await expectWholeStory(site, '/story/55-the-crossing', 5)).toMatchObject({ title: 'The Crossing' });
+});

@@ -26,6 +26,7 @@ export const wattpad: SiteRule = {
     name: 'Wattpad',
     hosts: ['wattpad.com'],
     markers: ['data-p-id=', 'content="Wattpad"', 'static.wattpad.com'],
+    isOwnPage: (page) => /^\/story\/\d/.test(page.url.pathname) && /\bWattpad\s*<\/title>/.test(page.html),
     paceMs: 2000,
     // Elsewhere, a path that starts with a number is too common to be taken for an id.
     chapterId: (url) => (isOnDomain(url.hostname, 'wattpad.com') ? PART_PATH.exec(url.pathname)?.[1] : undefined),
