@@ -138,7 +138,7 @@ export async function countChapters(db: Reader, storyId: string) {
 
 export async function hasTextElsewhere(db: Reader, { id, storyId }: ChapterSummary, text: string): Promise<boolean> {
     const row = await db.first(
-        `SELECT 1 FROM chapters CROSS JOIN chapterContents ON chapterId = id
+        `SELECT 1 FROM chapters INDEXED BY chaptersByLength CROSS JOIN chapterContents ON chapterId = id
          WHERE storyId = ? AND deleted = 0 AND id != ? AND charCount = ? AND text = ?`,
         [storyId, id, text.length, text],
     );

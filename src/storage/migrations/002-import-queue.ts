@@ -3,6 +3,7 @@ export default `
 CREATE INDEX chaptersToFetch ON chapters (storyId, "index") WHERE fetchState = 'pending';
 CREATE INDEX chaptersThatFailed ON chapters (storyId) WHERE fetchState = 'failed';
 CREATE INDEX chaptersBySource ON chapters (sourceKey);
+CREATE INDEX chaptersByLength ON chapters (storyId, charCount);
 
 CREATE TABLE importPlans (
     storyId TEXT PRIMARY KEY,

@@ -213,6 +213,7 @@ CREATE INDEX chaptersByStatus ON chapters (storyId, deleted, status);
 CREATE INDEX chaptersToFetch ON chapters (storyId, "index") WHERE fetchState = 'pending';
 CREATE INDEX chaptersThatFailed ON chapters (storyId) WHERE fetchState = 'failed';
 CREATE INDEX chaptersBySource ON chapters (sourceKey);
+CREATE INDEX chaptersByLength ON chapters (storyId, charCount);
 CREATE TRIGGER forgetImportOfDeletedStory AFTER UPDATE OF deleted ON stories WHEN NEW.deleted = 1 BEGIN
     DELETE FROM importPlans WHERE storyId = NEW.id;
     DELETE FROM heldChapters WHERE storyId = NEW.id;
