@@ -39,6 +39,14 @@ test('--limit takes the first chapters, wherever the link leads', async () => {
     expect(story).toMatchObject({ totalChapters: 60, chapters: [{ title: 'Chapter 1' }, { title: 'Chapter 2' }] });
 });
 
+test('--limit takes the first chapters where the linked one is placed only by a walk', async () => {
+    const chain = await serveSite(plainSerial(serialChapters(1, 9), { links: ['previous'] }));
+    onTestFinished(chain.close);
+    const story = await imported(`${chain.origin}/tale/chapter-9`, { limit: 8 });
+
+    expect(story.chapters.map(({ title }) => title)).toEqual(range(1, 8).map((at) => `Chapter ${at}`));
+});
+
 test('a file is pasted text, titled by its name', async () => {
     const folder = await mkdtemp(join(tmpdir(), 'import-'));
     onTestFinished(() => rm(folder, { recursive: true }));

@@ -35,15 +35,20 @@ async function previewSource(importer: Importer, source: string, allowAdult?: bo
 /** A chapter that could not be downloaded is named in `missing` and on standard error, and the rest are written. */
 export async function runImport(source: string, { limit, allowAdult }: ImportOptions): Promise<void> {
     const db = createDatabase(async () => openNodeSqlite());
+    let chapterLimit = limit ?? null;
     const importer = createImporter({
         db,
         transport: createAxiosTransport(),
         clock: createClock(),
         isOnline: async () => true,
-        chapterLimit: () => limit ?? null,
+        chapterLimit: () => chapterLimit,
         onFailure: console.error,
     });
     const preview = await previewSource(importer, source, allowAdult);
+    if (chapterLimit !== null && !preview.isStartPlaced) {
+        // The linked chapter may lie beyond the first N, and must not take the place of one of them.
+        chapterLimit++;
+    }
     const { storyId } = await preview.confirm();
     if (process.stderr.isTTY) {
         importer.downloads.subscribe((all) =>

@@ -14,6 +14,8 @@ export type ImportPreview = {
     excerpt: string;
     /** Set where the link led to one chapter of the story. `index` is null until its place is known. */
     linkedChapter: { title: string; index: number | null } | null;
+    /** False where listening may start at a chapter whose place is unknown. Under a cap, it takes one of the places. */
+    isStartPlaced: boolean;
     /** The story is in the library already, and `confirm` opens it at the linked chapter. */
     isInLibrary: boolean;
     /** Set where the free cap leaves chapters out. */

@@ -32,7 +32,7 @@ async function saveStory(tx: Transaction, { storyId, opening, allowAdult }: Sour
     const cap = capOf(opening, limit);
     const kept = linked && !isLinkedLeftOut(opening, limit) ? linked : null;
     const unplaced = kept?.index === null ? [kept.chapter] : [];
-    const chapters = [...opening.chapters.slice(0, limit), ...unplaced];
+    const chapters = [...opening.chapters.slice(0, limit - unplaced.length), ...unplaced];
     const current = kept?.isAsked ? kept.chapter : (chapters.slice(0, 3).find(({ text }) => text) ?? chapters[0]!);
     const currentChapterId = chapterIdOf(storyId, current.sourceKey);
 
@@ -83,6 +83,7 @@ export function previewNewStory({ db, jobs, status, chapterLimit }: Engine, sour
         chapterCount: opening.count,
         isCountFinal: opening.isCountFinal,
         linkedChapter: linked?.isAsked ? { title: linked.chapter.title, index: linked.index } : null,
+        isStartPlaced: linked?.index !== null,
         isInLibrary: false,
         // Read when asked for, since Pro can be bought from the preview.
         get cap() {

@@ -41,6 +41,7 @@ export async function previewSavedStory(
         isCountFinal: step === 'done' || step === 'tail',
         excerpt: excerptOf((first && (await getChapter(db, first.id)))?.text ?? ''),
         linkedChapter: link.chapter ? { title: (linked ?? link.chapter).title, index: linked?.index ?? null } : null,
+        isStartPlaced: true,
         isInLibrary: true,
         cap: leftOut > 0 ? { leftOut, isLeftOutFinal, linkedChapterLeftOut: isLinkedMissing } : null,
         async confirm() {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { htmlPage, link, paragraphsOf, range } from '../testing/fixture-site';
+import { htmlPage, link, paragraphsOf, proseOf, range } from '../testing/fixture-site';
 import { plainSerial, serialChapters } from '../testing/plain-serial';
 import { SITE, testImporter } from '../testing/test-importer';
 
@@ -51,7 +51,7 @@ describe('the free cap', () => {
             { leftOut: 7, isLeftOutFinal: false, linkedChapterLeftOut: true },
         ],
         ['links both ways', { links: ['next', 'previous'] }, 7, range(1, 10), { isLeftOutFinal: false }],
-        ['previous links', { links: ['previous'] }, 20, [...range(1, 10), 20], { leftOut: 9, isLeftOutFinal: false }],
+        ['previous links', { links: ['previous'] }, 20, [...range(1, 9), 20], { leftOut: 10, isLeftOutFinal: false }],
     ])('with %s %j from chapter %i, is lifted by Pro or by a check', async (_, layout, linked, kept, cap) => {
         for (const lift of [buyPro, (app, storyId) => app.check(storyId)]) {
             const app = testImporter(plainSerial(serialChapters(1, 20), layout), { limit: 10 });
@@ -63,6 +63,40 @@ describe('the free cap', () => {
             expect(await app.marks(storyId)).toEqual(range(1, 20));
             expect(app.status(storyId).cap).toBeNull();
         }
+    });
+
+    describe.each([
+        ['a paged list', { perPage: 2 }],
+        ['a list that stops short', { editRows: (rows) => rows.slice(0, 4) }],
+        ['links both ways', { links: ['next', 'previous'] }],
+        ['next links and a first', { links: ['next', 'first'] }],
+    ])('where %s cannot place the linked chapter at Confirm', (_, layout) => {
+        const chapters = [...'abcdefghijklmnop'].map((letter, at) => ({
+            slug: `of-${letter}`,
+            title: `The Road of ${letter.repeat(3)}`,
+            mark: at + 1,
+        }));
+
+        test.each([9, 10, 11, 15])('chapter %i stays, and counts towards the cap', async (linked) => {
+            const app = testImporter(plainSerial(chapters, layout), { limit: 10 });
+            const { storyId, chapterId } = await app.importLink(`/tale/${chapters[linked - 1].slug}`);
+
+            expect(await app.marks(storyId)).toEqual([...range(1, 9), Math.max(10, linked)]);
+            expect((await app.chapters(storyId))[Math.min(10, linked) - 1].id).toBe(chapterId);
+            expect(app.status(storyId).cap).toMatchObject({ linkedChapterLeftOut: false });
+
+            await buyPro(app);
+            expect(await app.marks(storyId)).toEqual(range(1, 16));
+        });
+    });
+
+    test('counts the locked chapters that a walk passes', async () => {
+        const chapters = serialChapters(1, 14);
+        chapters[9].html = chapters[10].html = `${proseOf('teaser', 2)}<p>This chapter is locked.</p>`;
+        const app = testImporter(plainSerial(chapters, { links: ['next'] }), { limit: 10 });
+        const { storyId } = await app.importLink('/tale/chapter-1');
+
+        expect(await app.marks(storyId)).toEqual([...range(1, 9), 'failed']);
     });
 
     test.each([[{}], [{ links: ['next'] }]])('is not mentioned for a story that just fits (%j)', async (layout) => {

@@ -17,8 +17,9 @@ const SMALLEST_BATCH = 5;
 export async function releaseHeldChapters(tx: Transaction, storyId: string, limit = Infinity): Promise<number> {
     const { unplacedKey } = await getPlan(tx, storyId);
     const unplaced = unplacedKey ? await getChapterSummary(tx, chapterIdOf(storyId, unplacedKey)) : null;
-    const index = unplaced?.index ?? (await countChapters(tx, storyId)).total;
-    const chapters = await takeHeldChapters(tx, storyId, limit === Infinity ? null : Math.max(0, limit - index));
+    const { total } = await countChapters(tx, storyId);
+    const index = unplaced?.index ?? total;
+    const chapters = await takeHeldChapters(tx, storyId, limit === Infinity ? null : Math.max(0, limit - total));
     const added = await insertChapters(tx, storyId, index, chapters);
     const leftOut = await countHeldChapters(tx, storyId);
     const earliestKey = leftOut === 0 && unplaced ? chapters[0]?.sourceKey : undefined;

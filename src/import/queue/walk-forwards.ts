@@ -35,6 +35,14 @@ async function lastLinks(chapters: ChapterSummary[], { job, hasList }: Walk): Pr
     return null;
 }
 
+async function stopAtCap(job: Job): Promise<'capped'> {
+    await saveProgress(job, async (tx) => {
+        const leftOut = Math.max(1, (await getPlan(tx, job.storyId)).leftOut);
+        await editPlan(tx, job.storyId, { leftOut, isLeftOutFinal: false });
+    });
+    return 'capped';
+}
+
 /**
  * Follows next links from the last of `chapters`, and saves what it finds after it.
  * Returns the key of the saved chapter that it ran into, `capped` where the limit stopped it, or null at the end.
@@ -48,11 +56,7 @@ export async function walkForwards(chapters: ChapterSummary[], walk: Walk, most 
     const passed = new Set([hashText(links?.title ?? '', lastText)]);
     while (links?.next && count - chapters.length < most) {
         if (count >= limit && !known.find(links.next)) {
-            await saveProgress(job, async (tx) => {
-                const leftOut = Math.max(1, (await getPlan(tx, job.storyId)).leftOut);
-                await editPlan(tx, job.storyId, { leftOut, isLeftOutFinal: false });
-            });
-            return 'capped';
+            return stopAtCap(job);
         }
         const step = await followLink(links, 'next', known.find, job.visit);
         const chapter = step?.chapter;
@@ -74,8 +78,11 @@ export async function walkForwards(chapters: ChapterSummary[], walk: Walk, most 
             if (!anchor) {
                 throw new StoryDeleted();
             }
-            return insertChapters(tx, job.storyId, anchor.index + 1, found);
+            return insertChapters(tx, job.storyId, anchor.index + 1, found.slice(0, Math.max(0, limit - count)));
         });
+        if (count + found.length > limit) {
+            return stopAtCap(job);
+        }
         found.forEach(known.add);
         known.add({ url: links.next, sourceKey: found[0]!.sourceKey });
         anchorId = chapterIdOf(job.storyId, found.at(-1)!.sourceKey);

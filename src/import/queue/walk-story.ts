@@ -37,7 +37,8 @@ async function placeChapter(unplacedKey: string, walk: Walk): Promise<boolean> {
         return null;
     };
     const canWalkUpTo = at > 0 && (await countHeldChapters(db, storyId)) === 0;
-    const reached = canWalkUpTo ? await walkForwards(chapters.slice(0, at), walk).catch(goOn) : null;
+    const limit = walk.limit - (chapters.length - at);
+    const reached = canWalkUpTo ? await walkForwards(chapters.slice(0, at), { ...walk, limit }).catch(goOn) : null;
     if (reached === null && !walk.hasList) {
         await walkBackwards(chapters[at]!, walk).catch(goOn);
     }

@@ -72,8 +72,12 @@ export async function refreshList(job: Job, sourceUrl: string, limit: number | n
     const { entries, isCut, failure } = await fillGaps(list.entries, visit, { limit: limit ?? Infinity, isSettled });
     const { matches, repeats } = await matchByText(entries, chapters, matchByAddress(entries, chapters), job);
 
-    const leftOut = entries.filter((_, index) => index >= (limit ?? Infinity) && !matches[index]).length;
-    const isPlaced = fetched && (list.isWhole || matches.some((chapter) => chapter?.sourceKey === unplacedKey));
+    const place = matches.findIndex((chapter) => chapter?.sourceKey === unplacedKey);
+    // The listener has this chapter already, so from beyond the cap it takes the last place.
+    const takesLastPlace = unplacedKey !== null && (place < 0 || place >= (limit ?? Infinity));
+    const room = (limit ?? Infinity) - Number(takesLastPlace);
+    const leftOut = entries.filter((_, index) => index >= room && !matches[index]).length;
+    const isPlaced = fetched && (list.isWhole || place >= 0);
     const nextStep = leftOut > 0 || list.isWhole ? 'done' : 'tail';
     await saveProgress(job, async (tx) => {
         if (fetched) {
@@ -87,7 +91,7 @@ export async function refreshList(job: Job, sourceUrl: string, limit: number | n
             unplacedKey: isPlaced ? null : unplacedKey,
             problem: leftOut > 0 ? null : ((list.failure ?? failure)?.message ?? null),
         });
-        return mergeList(tx, storyId, { entries, chapters, matches, repeats, limit: limit ?? Infinity, unplacedKey });
+        return mergeList(tx, storyId, { entries, chapters, matches, repeats, limit: room, unplacedKey });
     });
     return list.failure;
 }
