@@ -1,5 +1,5 @@
 import { findChapterLabel } from '../text/chapter-number';
-import { endsSentence } from '../text/sentence-ends';
+import { endsSentence, startsWithSpeech } from '../text/sentence-ends';
 import { folderOf, pathOf, placeOf } from './addresses';
 import type { FoundList } from './links/chapter-list';
 import type { Neighbour } from './links/neighbours';
@@ -24,8 +24,19 @@ const STRAY_WORDS = 20;
 const SERVER_ERROR =
     /(?:^|\| )(?:error )?5[02]\d:? [a-z -]*(?:error|gateway|unavailable|time-?out|timed out|is down|unreachable)$|^(?:database error|(?:site )?(?:under|down for) maintenance|account suspended)$/i;
 /** What a site says in place of a chapter's text. */
-const SITE_NOTICE =
-    /\b(?:loading|please (?:wait|enable|try|refresh|reload)|try again|went wrong|javascript|browser|cookies|chapters?|content|coming soon|(?:log|sign) ?in|rights reserved)\b|©|加载|読み込み|로딩|загруз|cargando|carregando|chargement|^\S+(?:\.\.\.|…)$/i;
+const SITE_NOTICE = new RegExp(
+    [
+        // A story uses the same words, so each counts only in the phrases that sites put it in.
+        String.raw`^(?:now |still )?loading(?:$|[.,…]| (?:the |your |next )?(?:chapter|content|page|text|story|library))`,
+        String.raw`^\S+(?:\.\.\.|…)$|\bplease (?:wait(?:\W*$| (?:while|a|for the))|enable|try|refresh|reload|(?:log|sign) ?in)`,
+        String.raw`\btry again later|^(?:(?:oops|sorry)\W+)?something went wrong\W*(?:$|try|please)|^try again\W*$`,
+        String.raw`\bjavascript\b|\byour browser\b|\b(?:uses?|enable|accept|allow) cookies|rights reserved|©`,
+        String.raw`\b(?:this|the next|no) (?:chapters?|content)\b(?! of)|^(?:the )?(?:chapters?|(?:chapter )?content) (?:is|are|not|will|has|failed|\w+ing\b|un\w+able)`,
+        String.raw`^(?:\S+ ){0,2}coming soon\W*$|^(?:log|sign) ?in\b|(?:log|sign) ?in to (?:read|view|see|continue)`,
+        '加载|読み込み|로딩|^(?:загруз|cargando|carregando|chargement)',
+    ].join('|'),
+    'i',
+);
 
 function isTitledAsChapter({ title }: Page): boolean {
     return findChapterLabel(title) !== null && !/latest|最新|\d ?- ?\d/i.test(title);
@@ -53,7 +64,7 @@ function isBriefChapter(page: Page, { story, words, list, around }: Findings): b
         (isTitledAsChapter(page) || list.current !== undefined || around.some(({ unit }) => unit !== 'page')) &&
         lines.slice(Math.max(0, start - 2), start).some(({ role }) => role === 'heading') &&
         prose.some(({ text }) => endsSentence(text)) &&
-        !prose.some(({ text }) => SITE_NOTICE.test(text))
+        !prose.some(({ text }) => SITE_NOTICE.test(text) && !startsWithSpeech(text))
     );
 }
 
