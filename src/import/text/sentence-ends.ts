@@ -16,6 +16,11 @@ export function tellsOfCharacter(text: string): boolean {
     return /\b(?:[Ss]he|[Hh]e|His|Her)\b|(?<!其)[他她]/.test(text);
 }
 
+/** Speech, or a whole sentence about a character. */
+export function readsAsFiction(text: string): boolean {
+    return startsWithSpeech(text) || (endsSentence(text) && tellsOfCharacter(text));
+}
+
 /** The narrator's sentences, each with the space after it. The language is not known yet, and matters little here. */
 export function sentenceRanges(text: string): TextRange[] {
     const starts = text ? [0, ...sentenceStarts(text, 'en')] : [];

@@ -4,10 +4,12 @@ import { PLAIN_BREAK } from '../../text/scene-break';
 import { endsSentence } from '../../text/sentence-ends';
 import { undoHardWraps } from '../../text/undo-hard-wraps';
 import { isText, textOf } from '../dom';
+import { stylesOf } from './css-rules';
+import { createDrawnTextReader } from './drawn-text';
 import { dropCapOf, isDividerImage, isFootnoteLink, writeRuby, writeSuperscript } from './inline-forms';
 import type { Box, Layout, Line, PageLink, Zone } from './layout';
 import { LineWriter } from './line-writer';
-import { createLookReader, type Look, stylesOf } from './stylesheet';
+import { createLookReader, type Look } from './stylesheet';
 import { cellSeparator, dataCells } from './table-rows';
 import { holdsPassages, holdsTypedText, LONGEST_INLINE, type TagKind, TAGS } from './tags';
 import { createZoneReader, isWeaklyNamed } from './zones';
@@ -23,7 +25,9 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
     const boxes: Box[] = [];
     const controls: Layout['controls'] = new Map();
     const zoneOf = createZoneReader();
-    const lookOf = createLookReader(stylesOf(html));
+    const css = stylesOf(html);
+    const lookOf = createLookReader(css);
+    const drawnTextOf = createDrawnTextReader(css);
     const boxed = new Set(chosen.boxed);
     const dropped = new Set(chosen.dropped);
 
@@ -123,6 +127,10 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
         }
         if (element.name === 'a' && (element.attribs.href?.length ?? Infinity) <= LONGEST_ADDRESS) {
             visitLink(element, element.attribs.href!);
+        } else if (drawnTextOf && !isMuted) {
+            writer.write(drawnTextOf(element, 'before'));
+            visitChildren(element);
+            writer.write(drawnTextOf(element, 'after'));
         } else {
             visitChildren(element);
         }

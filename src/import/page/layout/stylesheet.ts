@@ -2,6 +2,7 @@ import { compile } from 'css-select';
 import type { AnyNode, Element } from 'domhandler';
 
 import { namesOf } from '../dom';
+import { eachRule } from './css-rules';
 
 /** What a page's own styles do to an element's text. */
 export type Look = { hidden?: boolean; italic?: boolean; bold?: boolean; keepsLineEnds?: boolean; block?: boolean };
@@ -14,6 +15,9 @@ const DECLARATIONS: [RegExp, Look][] = [
         /display\s*:\s*none|visibility\s*:\s*hidden|speak\s*:\s*(?:never|none)|(?:left|top|text-indent)\s*:\s*-\d{4}|font-size\s*:\s*0(?:\.0\d*)?(?:px|r?em|pt|%)?\s*(?:[;!]|$)|(?:^|[;\s])(?:max-)?height\s*:\s*[01](?:px)?\s*;[^]{0,80}overflow\s*:\s*hidden/i,
         { hidden: true },
     ],
+    // Clear text may show a gradient or a shadow, and text with no opacity may be about to fade in.
+    [/^(?![^]*(?:background|shadow|stroke))(?:[^]*[;\s])?color\s*:\s*transparent/i, { hidden: true }],
+    [/^(?=[^]*position\s*:\s*absolute)(?![^]*(?:trans|anim))[^]*opacity\s*:\s*0\s*(?:[;!]|$)/i, { hidden: true }],
     [/display\s*:\s*block/i, { block: true }],
     [/font-style\s*:\s*(?:italic|oblique)/i, { italic: true }],
     [/font-weight\s*:\s*(?:bold|[6-9]00)/i, { bold: true }],
@@ -21,7 +25,7 @@ const DECLARATIONS: [RegExp, Look][] = [
 ];
 /** Frameworks' classes, whose stylesheets are in other files. */
 const UTILITY_CLASSES =
-    '.hidden,.d-none{display:none}.italic,.italics{font-style:italic}.bold,.font-bold{font-weight:bold}.whitespace-pre-wrap,.whitespace-pre-line{white-space:pre}';
+    '.hidden,.hide,.hid,.is-hidden,.d-none{display:none}.italic,.italics{font-style:italic}.bold,.font-bold{font-weight:bold}.whitespace-pre-wrap,.whitespace-pre-line{white-space:pre}';
 /** Text that is folded away until the reader or a script opens it is still story. */
 const REVEALED_LATER =
     /spoiler|sp-body|collaps|read-?more|(?:^| )S:\d|\b(?:sm|md|lg|xl):(?:block|flex|grid|inline)|\bd-\w\w-/i;
@@ -47,32 +51,16 @@ function matcherFor(selector: string): (element: Element) => boolean {
     }
 }
 
-/** Rules for printing or for some screens only hide nothing from a listener, so they are passed over. */
-function eachRule(css: string, visit: (selectors: string, declarations: string) => void): void {
-    let depth = 0;
-    let skippedFrom = Infinity;
-    for (const piece of css.replace(/\/\*[^]*?(?:\*\/|$)/g, '').split('}')) {
-        const parts = piece.split('{');
-        for (let at = 0; at < parts.length - 1; at++) {
-            depth += 1;
-            const prelude = parts[at]!.slice(parts[at]!.lastIndexOf(';') + 1).trim();
-            if (prelude.startsWith('@') && !/^@(?:layer|media\s+(?:screen|all)$)/.test(prelude)) {
-                skippedFrom = Math.min(skippedFrom, depth);
-            } else if (at === parts.length - 2 && depth < skippedFrom) {
-                visit(prelude, parts[at + 1]!);
-            }
-        }
-        skippedFrom = depth <= skippedFrom ? Infinity : skippedFrom;
-        depth = Math.max(0, depth - 1);
-    }
-}
-
 /** Reads the rules that end in a class or an id, which is how pages hide decoys and mark italics. */
 export function createLookReader(css: string): (element: Element) => Look {
     const blocksByName = new Map<string, { selector: string; declarations: string; order: number }[]>();
     let order = 0;
     eachRule(UTILITY_CLASSES + css, (selectors, declarations) => {
-        if (!/display|visibility|speak|font-s|font-w|white-space|-\d{4}|overflow/i.test(declarations)) {
+        if (
+            !/display|visibility|speak|font-s|font-w|white-space|-\d{4}|overflow|opacity|color\s*:\s*transp/i.test(
+                declarations,
+            )
+        ) {
             return;
         }
         for (const selector of selectors.split(',')) {
@@ -125,13 +113,4 @@ export function createLookReader(css: string): (element: Element) => Look {
         }
         return look.hidden && REVEALED_LATER.test(namesOf(element)) ? { ...look, hidden: false } : look;
     };
-}
-
-/** Finds the `style` elements without walking the tree, since a rule may come after the text that it hides. */
-export function stylesOf(html: string): string {
-    const sheets = [...html.matchAll(/<style\b([^<>]*)>([^<]*)/gi)];
-    const isInUse = ({ index, 1: attributes }: RegExpExecArray) =>
-        !/media=["']?print/i.test(attributes!) &&
-        !/(?:<noscript>\s*|['"`])$/i.test(html.slice(Math.max(0, index - 24), index));
-    return sheets.flatMap((sheet) => (isInUse(sheet) ? [sheet[2]] : [])).join('\n');
 }

@@ -1,11 +1,15 @@
 import type { Element } from 'domhandler';
 
-import { namesOf, parentOf } from '../dom';
+import { isPlainElement, namesOf, parentOf, textOf } from '../dom';
 import type { Zone } from './layout';
 
 function anyWord(words: string): RegExp {
     return new RegExp(` (?:${words}) `);
 }
+
+const ADVERT =
+    'ads?|advert\\w*|adsbygoogle|adsense|ads?box|adblock\\w*|taboola|outbrain|ezoic|wordads|wpcnt|(?<!bb )code block';
+const NAMES_AN_ADVERT = anyWord(ADVERT);
 
 const BY_NAME: [Zone, RegExp][] = [
     ['footnotes', anyWord('foot ?notes?|footnote\\w+|references')],
@@ -24,11 +28,12 @@ const BY_NAME: [Zone, RegExp][] = [
         anyWord(
             [
                 'nav|navi|navbar|navigation|navlinks?|menu|breadcrumbs?|crumbs?|pager|pagination|toolbar|settings|sidebar|footer|masthead|topbar',
-                'ads?|advert\\w*|adsbygoogle|adsense|ads?box|adblock\\w*|taboola|outbrain|ezoic|wordads|wpcnt|sponsor\\w*|promo\\w*|banner|(?<!bb )code block',
+                ADVERT,
+                'sponsor\\w*|promo\\w*|banner|(?:chapter|section) report|report (?:chapter|error)|(?:audio|tts|trinity) player',
                 'share|shares|sharing|sharedaddy|social|addtoany|likes|wpulike|ratings?|rate (?:widget|box)|reactions?|vote|related\\w*|another category|recommend\\w*',
                 'subscribe|subscriptions?|sign ?up|newsletter|cookies?|consent|modal|popup|tooltip ?(?:text|content|body|inner)|dropdown|\\w*btn|buttons?|actions',
-                'meta|metadata|byline|tags|posted on|tagline|reading time|post views|author (?:box|bio|info)|about (?:the )?author|sabox\\w*|(?:message|post) signature|copyright|donate|donation|patreon|support author',
-                'watermark|noprint|speechify ignore|landmark|sr only|screen reader\\w*|visually ?hidden|assistive|skip link|pagenum|(?:wp|tr) caption|thumbcaption|editsection|(?:expand|shrink) link|boilerplate|schedule',
+                'meta|metadata|byline|tags|posted on|tagline|reading time|post views|author (?:box|bio|info)|about (?:the )?author|sabox\\w*|(?:message|post) signature|copyright|donate|donation|patreon|support (?:author|us|box)|free support',
+                'watermark|honeypot|noprint|speechify ignore|landmark|sr only|screen reader\\w*|visually ?hidden|assistive|skip link|pagenum|(?:wp|tr) caption|thumbcaption|editsection|(?:expand|shrink) link|boilerplate|schedule',
             ].join('|'),
         ),
     ],
@@ -89,8 +94,30 @@ export function createZoneReader(): (element: Element) => Zone | null {
         const names = attribs.id ? namesOf(element).replace(/\d+/g, '0') : namesOf(element);
         const signsQuotation = name === 'footer' && parentOf(element)?.name === 'blockquote';
         const byTag = Object.hasOwn(BY_TAG, name) && !signsQuotation ? BY_TAG[name] : null;
-        return (names && zoneOfNames(names)) || byTag || BY_ROLE.get(attribs.role) || null;
+        return (
+            (names && zoneOfNames(names)) ||
+            byTag ||
+            BY_ROLE.get(attribs.role) ||
+            (isKeptFromListeners(element) ? 'hidden' : null)
+        );
     };
+}
+
+/** A phrase that the page keeps from screen readers, with no twin beside it that says the same to them. */
+function isKeptFromListeners(element: Element): boolean {
+    if (element.attribs['aria-hidden'] !== 'true' || element.name !== 'span') {
+        return false;
+    }
+    const neighbours = [element.prev, element.prev?.prev, element.next, element.next?.next];
+    const hasTwin = neighbours.some(
+        (other) => other && isPlainElement(other) && /sr-only|screen-?reader|visually/i.test(namesOf(other)),
+    );
+    const isBesideText = parentOf(element)?.name === 'p' && parentOf(element)!.children.length > 1;
+    return isBesideText && !hasTwin && /\S \S+ \S+ \S/.test(textOf(element));
+}
+
+export function isNamedAsAdvert(element: Element): boolean {
+    return NAMES_AN_ADVERT.test(nameWords(namesOf(element)));
 }
 
 /** A note's name that says nothing of whose note it is. In mid-story it is as likely a character's. */

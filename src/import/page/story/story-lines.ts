@@ -1,12 +1,28 @@
 import type { SupportLink } from '@/models/chapter';
 
+import { endsSentence, startsWithSpeech } from '../../text/sentence-ends';
 import { toSupportLink } from '../../text/support-links';
 import { type Box, inherited, isInside, type Layout, type Line, rangeSums, type Zone } from '../layout/layout';
-import { isNamedAsAnyNote, isWeaklyNamed } from '../layout/zones';
+import { isNamedAsAdvert, isNamedAsAnyNote, isWeaklyNamed } from '../layout/zones';
 import type { Stretch } from './stretch';
 
 const NEARLY_ALL = 0.95;
 const LONGEST_STATUS_BOX = 60;
+const LONGEST_ADVERT = 3;
+
+/** A site's box that was never closed takes in the paragraphs after it. No advert or menu reads like them. */
+function swallowsStory({ lines }: Layout, box: Box): boolean {
+    const isOwn = (line: Line) => line.box === box || line.box.parent === box;
+    const prose = lines
+        .slice(box.firstLine, box.endLine)
+        .filter((line) => isOwn(line) && line.links.length === 0 && endsSentence(line.text));
+    const spoken = prose.filter(({ text }) => startsWithSpeech(text));
+    return (
+        prose.length > LONGEST_ADVERT &&
+        box.endLink - box.firstLink < spoken.length + 1 &&
+        (spoken.length > 1 || isNamedAsAdvert(box.element!))
+    );
+}
 
 /** The lines of a stretch that are story, with the roles that their boxes give them. */
 export function storyLines(layout: Layout, { box: container, firstLine, endLine }: Stretch): Line[] {
@@ -38,7 +54,7 @@ export function storyLines(layout: Layout, { box: container, firstLine, endLine 
                 : zone === 'furniture' && box.endLink === box.firstLink && isWeaklyNamed(box.element!);
         // Comments often outweigh the chapter above them.
         const most = zone === 'comments' && !isParagraph(box) ? NEARLY_ALL : 0.5;
-        return share > most || (isMidStory && mayBeStory);
+        return share > most || (isMidStory && mayBeStory) || (zone === 'furniture' && swallowsStory(layout, box));
     }
     const zoneOf = inherited<Zone | null>(null, (box, outer) => {
         if (box === container) {
