@@ -48,12 +48,13 @@ export function findChapterTitle(
 ): string | null {
     const given = siteGivenTitle(page, story, storyTitle, listedAs);
     const label = findChapterLabel(given ?? '');
-    const opening = (story && page.layout.lines[story.firstLine]?.text) ?? '';
-    const own = opening.length < LONGEST_OPENING_TITLE ? openingChapterLabel(opening) : null;
-    const isFuller =
-        own &&
-        own.number === label?.number &&
-        label.end === given?.length &&
-        /^(?:[:.]| [-–—]) ?\S/.test(opening.slice(own.end));
-    return isFuller ? opening : given;
+    if (!story || !label || label.end !== given?.length) {
+        return given;
+    }
+    const isFuller = (text: string) => {
+        const own = text.length < LONGEST_OPENING_TITLE ? openingChapterLabel(text) : null;
+        return own?.number === label.number && /^(?:[:.]| [-–—]) ?\S/.test(text.slice(own.end));
+    };
+    const opening = page.layout.lines.slice(story.firstLine, story.firstLine + LINES_WITHIN);
+    return opening.map(({ text }) => text).find(isFuller) ?? given;
 }

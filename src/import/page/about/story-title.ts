@@ -17,6 +17,8 @@ import {
 
 const STORY_META = ['og:novel:book_name', 'og:novel:novel_name', 'og:novel:name'];
 const PART_NUMBER = / (?:[([]?(?:part|pt\.?) (?:\d+|[IVX]+)\b|\(\d+\/[\d?]+\)).*/i;
+const DIVISION = /^(?:book|vol(?:ume)?|arc|part|season|act|bonus|side|extra|special)\b/i;
+const SHELVED = /^([^|｜_＜]+?) ?＜[^＞]+＞$/;
 const INDEX_HEADING = /^(?:chapter index|table of contents) (?:for|of) (.+?)(?: by \S+)?$/i;
 
 /** A link back to the story is named after it, and so is a piece of the page's `title`. */
@@ -63,6 +65,10 @@ function withoutByline({ layout }: Page, part: string): string {
     return isNamed ? title : part;
 }
 
+function opensWithStory(text: string, story: string | undefined): boolean {
+    return text.slice(0, findChapterLabel(text)?.start ?? 0) === story;
+}
+
 function isBlog({ meta }: Page): boolean {
     return meta.has('article:published_time') || /wordpress|blogger|ghost/i.test(meta.get('generator') ?? '');
 }
@@ -71,9 +77,12 @@ function isBlog({ meta }: Page): boolean {
 export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story', hasNeighbours = false): string | null {
     const written = titleParts(page).map((part) => withoutByline(page, part));
     const headings = page.layout.lines.filter(isTitleLine);
+    // A page that leads to no other is a whole story, and the brackets after its name hold the site's section.
+    const shelved = hasNeighbours || written.some(isChapterName) ? undefined : SHELVED.exec(page.title)?.[1];
     const stated =
         hintedText(page, 'storyTitle') ??
         STORY_META.map((name) => page.meta.get(name)).find(Boolean) ??
+        shelved ??
         (pageIs === 'chapter'
             ? (linkedTitle(page, written) ??
               (isSiteName(page, written[1] ?? '') || written.length < 2 ? undefined : upperHeading(headings, written)))
@@ -90,7 +99,12 @@ export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story', hasNeigh
         .map((text) => (isNumberedByPart ? text.replace(PART_NUMBER, '') : text))
         .map((text) => text.slice(0, findChapterLabel(text)?.start).replace(/[\s,:–—-]+$/, ''))
         .filter(isStory);
-    const namesOnlyPost = part === written[0] || (part !== written.at(-1) && /[–—]/.test(page.title));
+    // "The Tale Chapter 3" names a story, and "Book 2 Chapter 3" or "The Toll – Chapter 3" does not.
+    const namesStory = !DIVISION.test(part ?? '') && written.some((text) => opensWithStory(text, part));
+    const namesOnlyPost =
+        !namesStory &&
+        (hasNeighbours || written[0] === titleParts(page)[0]) &&
+        (part === written[0] || (part !== written.at(-1) && /[–—]/.test(page.title)));
     if (
         pageIs === 'chapter' &&
         written.length > 1 &&

@@ -11,7 +11,7 @@ export const NOT_A_TITLE_LINK = /\/(?:users?|u|authors?|profile|members?|tags?|g
 
 const SEPARATOR = / [|·•»«:/~-]{1,2} | ?[|｜_] ?| #| ?[＜【[]|, (?=by |an? .*fanfic|第)|[,-](?=[\u3400-\u9fff])/;
 const SALES_WORDS =
-    /^(?:read|lire|leer|читать) | (?:novel )?(?:online(?: for)? free|free online)$|(?:最新章[节節]|全文[阅閱][读讀]|[无無][弹彈]窗|在线阅读|免费阅读).*|^《|》.*/gi;
+    /^(?:read|lire|leer|читать) | (?:novel )?(?:online(?: for)? free|free online)$|(?:最新章[节節]|全文[阅閱][读讀]|[无無][弹彈]窗|在线阅读|免费阅读).*|^《|》.*|(?<=^[^【[]*)[】\]]$/gi;
 
 export function withoutSalesWords(title: string): string {
     return title.replace(SALES_WORDS, '').trim();
