@@ -1,3 +1,5 @@
+import type { Element } from 'domhandler';
+
 import { isText } from './dom';
 import { controlsOf } from './layout/layout';
 import type { Page } from './page';
@@ -7,7 +9,7 @@ export type JsonObject = Record<string, unknown>;
 const ASSIGNMENT = /[\w\]]\s*=\s*(?=\[\s*\{\s*"|\{\s*")/g;
 const MOST_ASSIGNMENTS = 40;
 
-function parsed(json: string): unknown {
+export function parsed(json: string): unknown {
     try {
         return JSON.parse(json);
     } catch {
@@ -49,13 +51,22 @@ export function isJsonReply({ html }: Pick<Page, 'html'>): boolean {
     return /^\s*(?:\{\s*"|\[\s*\{)/.test(html.slice(0, 100));
 }
 
+/** The code of the page's scripts, or of those whose attributes are wanted. */
+export function scriptsOf(page: Page, isWanted: (attributes: Element['attribs']) => boolean = () => true): string[] {
+    return controlsOf(page.layout, 'script').flatMap(({ attribs, children: [code] }) =>
+        code && isText(code) && isWanted(attribs) ? [code.data] : [],
+    );
+}
+
 /** Every object and array in the page's scripts that mention `topic`, or in the reply if it is JSON. No script is run. */
 export function embeddedJson(page: Page, topic: RegExp): (JsonObject | unknown[])[] {
-    const scripts = controlsOf(page.layout, 'script').map(({ children: [code] }) =>
-        code && isText(code) ? code.data : '',
-    );
-    const sources = isJsonReply(page) ? [page.html] : scripts.filter((code) => topic.test(code));
-    const found = sources.flatMap(valuesIn).filter(isContainer);
+    const sources = isJsonReply(page) ? [page.html] : scriptsOf(page).filter((code) => topic.test(code));
+    return containersIn(sources.flatMap(valuesIn));
+}
+
+/** The objects and arrays among `values`, and all that lie inside them. */
+export function containersIn(values: unknown[]): (JsonObject | unknown[])[] {
+    const found = values.filter(isContainer);
     for (let at = 0; at < found.length; at++) {
         Object.values(found[at]!).forEach((value) => isContainer(value) && found.push(value));
     }

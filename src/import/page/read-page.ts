@@ -4,10 +4,11 @@ import { detectLanguage } from '../text/detect-language';
 import { type Paragraph, toContent } from '../text/paragraph';
 import { LONGEST_UNSPLIT_WORDS, splitStory } from '../text/split-story';
 import { findAuthor } from './about/author';
-import { findBlock, findProceedUrl } from './about/blocked';
+import { findBlock, findProceedUrl, withholdsText } from './about/blocked';
 import { findChapterTitle } from './about/chapter-title';
 import { findStoryTitle } from './about/story-title';
 import { titleMatcher } from './about/title-parts';
+import { siteNameOf } from './addresses';
 import { isJsonReply } from './embedded-json';
 import { chapterLinks } from './links/chapter-links';
 import { findChapterList, listsWholeStory } from './links/chapter-list';
@@ -21,7 +22,8 @@ import type { ParsedPage } from './parse-page';
 import { findEmbeddedStory } from './story/embedded-story';
 import { findStory } from './story/find-story';
 import { readBody, readStory } from './story/read-story';
-import type { Titles } from './story/site-lines';
+import type { Titles } from './story/repeated-titles';
+import { withSpill } from './story/spilt-story';
 import type { Stretch } from './story/stretch';
 
 /** Markup with less text than this may be a shell that a script fills. */
@@ -33,17 +35,15 @@ function lengthOf(paragraphs: Paragraph[]): number {
 }
 
 function findStretches(page: Page): Stretch[] {
-    if (page.hinted.length > 0) {
-        return page.hinted;
-    }
-    const story = isJsonReply(page) ? undefined : findStory(page.layout, page.url);
-    return story ? [story] : [];
+    const { hinted, layout, url } = page;
+    const last = hinted.at(-1) ?? (isJsonReply(page) ? undefined : findStory(layout, url));
+    return last ? [...hinted.slice(0, -1), withSpill(layout, last)] : [];
 }
 
 function readText(page: Page, stretches: Stretch[], titles: Titles): CleanText {
     const shown = readStory(page.layout, stretches, titles);
     const isShell = lengthOf(shown.paragraphs) < LONGEST_SHELL;
-    const embedded = isShell && page.hinted.length === 0 ? findEmbeddedStory(page) : null;
+    const embedded = isShell && page.hinted.length === 0 && !withholdsText(page) ? findEmbeddedStory(page) : null;
     return embedded ? readBody(embedded, titles) : shown;
 }
 
@@ -71,6 +71,7 @@ export function readPage(parsed: ParsedPage, hints: PageHints = {}): PageReading
     const clean = readText(page, stretches, {
         chapterTitle: mayBeBook ? null : chapterTitle,
         storyTitle: serialTitle,
+        siteName: siteNameOf(page.url),
         isInPageTitle: titleMatcher(page),
     });
     const content = toContent(clean.paragraphs, clean.supportLinks);

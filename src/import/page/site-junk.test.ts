@@ -16,6 +16,10 @@ describe('story that looks like junk', () => {
         'If you are reading this, the ferry has sunk.',
         '他点开了那本小说的最新章节。',
         'The odds were 1/2/3 at best.',
+        'It was a novel/film/game sort of plot.',
+        'Orla was now 𝐋𝐯.𝟓 at last.',
+        'The file was called my_first_novel_draft.',
+        'Orla opened bestnovels.com and sighed.',
     ])('stays in mid-chapter: %s', (line) => expect(inMiddle(tags([line]))).toEqual([line]));
 
     test.each([
@@ -23,6 +27,11 @@ describe('story that looks like junk', () => {
         'Published in 1921, the book was soon banned.',
         'Updated: Strength 12',
         'March 3, 2021',
+        'ED: where are you',
+        'Translated by the monks, it made no sense.',
+        'Chapter 12 was missing from the book.',
+        'Donations had dried up that winter.',
+        '林远把本书放回书架。',
         '<a href="/glossary/orla">Orla</a> walked to the store.',
     ])('stays at the start: %s', (line) => {
         expect(entry(tags([line, ...STORY]))).toEqual([line.replace(/<.*?>/g, ''), ...STORY]);
@@ -45,6 +54,14 @@ describe('a site’s additions', () => {
         ['Read on ΙΝKΝOVEL.ϹʘM for more chapters', []],
         ['Orla ran.n/ô/vel/b//ox', ['Orla ran.']],
         ['林远走出门，墨水看书 www.inkwell.com 雨已经停了。', ['林远走出门， 雨已经停了。']],
+        ['Orla ran.𝗶𝒏𝙠w𝓮ll𝚗𝚘𝐯𝙚𝙡.𝑐૦𝐦', ['Orla ran.']],
+        ['Orla ran, іnkwеll.cσm and the ferry left.', ['Orla ran, and the ferry left.']],
+        ['“Run.”Fôlloww 𝒏ew st𝒐ries at i/n(k)w𝒆ll(.)c/om', ['“Run.”']],
+        ['She ran.Visiit ink/w𝒆ll(.)com for m𝒐re', ['She ran.']],
+        ['New chapters come out on i_nk_well.c_om', []],
+        ['林远走出门。ｗｗｗ．ｉｎｋｗｅｌｌ．ｃｏｍ雨停了。', ['林远走出门。雨停了。']],
+        ['Find it first at t e a n o v e l . c o m', []],
+        ['This translation is the property of Inkwell.', []],
         ['<a href="javascript:;">+ Show log</a>', []],
     ])('are cut: %s', (line, left) => expect(inMiddle(tags([line]))).toEqual(left));
 
@@ -52,6 +69,16 @@ describe('a site’s additions', () => {
         '<p>submitted 2 years ago by wren</p>',
         '<p>Copyright© 2019 by Wren</p>',
         '<p>7 min read</p>',
+        '<p>INKWELL</p>',
+        '<p>Chapter 12 - A Toll Is Paid</p>',
+        '<p>Translator – Wren</p><p>Final Editor – Ash</p>',
+        '<p>Translated by Wren Hale</p>',
+        '<p>Author: Ash</p><p>Sponsored by: Bram</p><p>TL: Wren</p><p>ED: Tavi</p>',
+        '<p>Title: Salt Road</p><p>Rating: PG-13</p><p>Summary: A toll is paid.</p>',
+        '<p>Please switch off your ad blocker.</p>',
+        '<p>Like this site? Donate today.</p>',
+        '<p>请把本站加入收藏夹。</p>',
+        '<p>第(2/4)页</p>',
         '<div class="post-views">Seen by 1,204 people.</div>',
         '<p>Translator: Wren</p><p>Editor: Ash</p><hr><p>Chapter 12: The Toll</p>',
     ])('are dropped from the start: %s', (markup) => expect(entry(markup, tags(STORY))).toEqual(STORY));

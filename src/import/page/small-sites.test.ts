@@ -30,6 +30,10 @@ test.each([
 
 test.each([
     ['Rain - Salt Road by Wren at Quill', '', '<h1>Salt Road</h1><h2>Rain</h2>', 'Salt Road'],
+    ['Salt Road Chapter 2 – Tea Blog', '<meta name="generator" content="WordPress">', '', 'Salt Road'],
+    ['Book 1 Chapter 2 – Salt Road', '<meta name="generator" content="WordPress">', '', 'Salt Road'],
+    ['Rain by Wren | Tea Monthly', '<meta name="generator" content="WordPress">', '<p>by Wren</p>', 'Rain'],
+    ['塩の道 ＜墨の森 昔話＞', '', '<a href="/tales/">墨の森 昔話</a>', '塩の道'],
     ['Death by Water - Chapter 2', '', '', 'Death by Water'],
     ['第2章 雨 _《盐路》小说在线阅读 - 墨水网', '', '', '盐路'],
     [

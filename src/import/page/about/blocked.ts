@@ -110,6 +110,11 @@ export function findBlock(page: Page, findings: Findings, isContents: boolean): 
     return worded ?? (standsAlone && NOT_FOUND_TITLE.test(page.title) ? 'not-found' : isLoginPage ? 'login' : null);
 }
 
+/** Whether the page says that its text is for sale. Its data may hold that text all the same, and is left unread. */
+export function withholdsText(page: Page): boolean {
+    return SOLD.test(page.html) || noticeLines(page, 0, Infinity, 0).some(({ text }) => PAYWALL.test(text));
+}
+
 /** The link that passes an adult gate. */
 export function findProceedUrl(page: Page): string | null {
     const passes = clickables(page.layout).filter(

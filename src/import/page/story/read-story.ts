@@ -7,7 +7,8 @@ import type { Layout } from '../layout/layout';
 
 import { type Stretch, wholeBox } from './stretch';
 import { joinWrappedLines } from './wrapped-lines';
-import { type Titles, withinBookFences, withoutSiteLines } from './site-lines';
+import type { Titles } from './repeated-titles';
+import { withinBookFences, withoutSiteLines } from './site-lines';
 import { pageSupportLinks, storyLines } from './story-lines';
 
 /** The cleaned text of the stretches, with every support link that the page's author gave. */

@@ -1,9 +1,10 @@
-import { findChapterLabel } from '../../text/chapter-number';
 import { cutRanges, linkedLength, type Paragraph } from '../../text/paragraph';
 import { startsWithSpeech } from '../../text/sentence-ends';
 import { toSupportLink } from '../../text/support-links';
 import { comparable } from '../../text/tidy-text';
 import { isNavigationText } from '../links/link-words';
+import { repeatsTitles, type Titles } from './repeated-titles';
+import { isSiteNotice } from './site-notices';
 import { withoutWatermark } from './watermarks';
 
 const LONGEST_SITE_LINE = 260;
@@ -21,8 +22,6 @@ const STAMP = new RegExp(
     ].join('|'),
     'i',
 );
-/** Credits and notes may come before the title, so a numbered one is looked for further down. */
-const TITLE_REACH = { plain: 3, numbered: 10 };
 
 /** A line of links, or a bracketed advert with a link in it. Support links are left for the step that collects them. */
 function isLinkLine(paragraph: Paragraph, isAtEdge: boolean): boolean {
@@ -55,58 +54,20 @@ function isLinkLine(paragraph: Paragraph, isAtEdge: boolean): boolean {
     );
 }
 
-/** Whether a line only repeats the chapter's title, alone or with the story's title or its number. */
-function repeatsTitle({ text }: Paragraph, chapterTitle: string, storyTitle: string): boolean {
-    const title = comparable(chapterTitle);
-    const line = comparable(text);
-    const withoutLabel = (words: string) =>
-        comparable(words.slice(findChapterLabel(words)?.end ?? 0)).replace(/^\d+/, '');
-    const name = withoutLabel(chapterTitle);
-    const isLabelled = findChapterLabel(text)?.start === 0;
-    return (
-        title !== '' &&
-        (line === title ||
-            line === comparable(storyTitle) + title ||
-            (name.length > 1 && withoutLabel(text) === name && (isLabelled || !/[.!?。”"]$/.test(text))))
-    );
-}
-
-/** `isInPageTitle` says whether the page's own `title` holds some words. */
-export type Titles = {
-    chapterTitle: string | null;
-    storyTitle: string | null;
-    isInPageTitle?: (text: string) => boolean;
-};
-
 /** Removes what a site adds inside the story's container: navigation, watermarks, adverts and the title again. */
 export function withoutSiteLines(paragraphs: Paragraph[], titles: Titles): Paragraph[] {
-    const { chapterTitle, storyTitle, isInPageTitle } = titles;
     const kept: Paragraph[] = [];
     paragraphs.forEach((whole, index) => {
-        const isAtStart = kept.length < EDGE;
-        const isAtEdge = isAtStart || index >= paragraphs.length - EDGE;
+        const isAtEdge = kept.length < EDGE || index >= paragraphs.length - EDGE;
         const isShort = whole.text.length < LONGEST_SITE_LINE;
-        const mayBeTitle =
-            isShort &&
-            kept.length < TITLE_REACH.numbered &&
-            (kept.length < TITLE_REACH.plain || findChapterLabel(whole.text)?.start === 0);
-        const isPageHeading =
-            kept.length === 0 &&
-            whole.role === 'heading' &&
-            chapterTitle !== null &&
-            comparable(whole.text) !== comparable(storyTitle ?? '');
-        const isTitle =
-            mayBeTitle &&
-            (repeatsTitle(whole, chapterTitle ?? '', storyTitle ?? '') ||
-                (isPageHeading && isInPageTitle?.(whole.text)));
         if (
-            isTitle ||
+            (isShort && repeatsTitles(whole, kept.length, titles)) ||
             ((isAtEdge || whole.links.length > 0) && isLinkLine(whole, isAtEdge)) ||
-            (isAtEdge && isShort && STAMP.test(whole.text))
+            (isAtEdge && isShort && (STAMP.test(whole.text) || isSiteNotice(whole)))
         ) {
             return;
         }
-        const paragraph = withoutWatermark(whole);
+        const paragraph = withoutWatermark(whole, titles.siteName);
         if (paragraph.text) {
             kept.push(paragraph);
         }
