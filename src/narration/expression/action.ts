@@ -5,7 +5,10 @@ import {
     FIGURES_OF_SPEECH,
     HOUSEWORK,
     isSoundEffect,
+    LIKENESS,
     NOT_DONE,
+    PATHS,
+    PLAIN_MOTION,
     PERILS,
     QUICK_VERBS,
     SUDDENNESS,
@@ -15,14 +18,30 @@ import {
 /** `force` is how much of a blow, chase or fall one sentence tells; `calm` is how much speaks against it. */
 export type Stir = { force: number; calm: number };
 
-const WEIGHTS = { violent: 1, quick: 0.5, peril: 0.25, sudden: 0.3, sound: 1.2, calm: 0.4, chore: 0.7 };
+const WEIGHTS = {
+    violent: 1,
+    quick: 0.5,
+    plain: 0.4,
+    path: 0.25,
+    peril: 0.25,
+    sudden: 0.3,
+    sound: 1.2,
+    calm: 0.4,
+    chore: 0.7,
+};
 const MOST_FORCE = 2.5;
 const MOST_PERILS = 3;
 /** A sentence this long has room for a stirring word or two without being stirring. */
-const ORDINARY_LENGTH = 22;
+const ORDINARY_LENGTH = 24;
 
 /** What is left of a sentence's verbs where nothing and nobody in it is at risk. */
 const HARMLESS = 0.7;
+
+const SUBJECT = /^(?:i|we|they|he|she|it|and|then)$/;
+const FINITE_VERB =
+    /(?:ed|s)$|^(?:swung|flung|leapt|dove|hit|struck|ran|threw|tore|shot|fell|flew|broke|burst|blew|drove|caught|spun|sprang|thrown|torn|fled|sank|slid|swept|smote|thrust|split|cut|bit)$/;
+const RECOLLECTED =
+    /(?<!where (?:\S+ ){1,2})\b(?:had|'d) (?:been|once|\w+ed|seen|fallen|thrown|broken|torn)\b|\b(?:would|could)\b|^if\b|\?/;
 
 function plainWeight(word: string): number {
     return DEADLY_VERBS.has(word) || VIOLENT_VERBS.has(word)
@@ -45,16 +64,26 @@ function verbWeight(words: string[], at: number): number {
     ) {
         return weight * 0.2;
     }
-    if (
-        BEFORE_A_NOUN.has(before) ||
-        (/^(?:a|an|the)$/.test(earlier) &&
-            !/(?:ed|s)$|^(?:swung|flung|leapt|dove|hit|struck|ran|threw|tore|shot|fell|flew|broke|burst|blew|drove|caught|spun|sprang)$/.test(
-                word,
-            ))
-    ) {
-        return weight * 0.4;
+    const isBare = !FINITE_VERB.test(word) && !word.endsWith('ing');
+    const isNoun = BEFORE_A_NOUN.has(before) || (isBare && !SUBJECT.test(before) && !/[^s]s$/.test(before));
+    if (isNoun) {
+        return weight * 0.3;
     }
-    return /^(?:was|were|is|are)$/.test(before) && word.endsWith('ed') ? weight * 0.6 : weight;
+    const hasPath = words.slice(at + 1, at + 5).some((next) => PATHS.has(next));
+    return weight + (hasPath ? WEIGHTS.path : 0);
+}
+
+/** "Rolling his neck, he felt better" tells of no event: a participle only adds to one. */
+function verbsWeight(words: string[]): number {
+    let [told, added] = [0, 0];
+    words.forEach((word, at) => {
+        if (word.endsWith('ing') && !/^(?:came|comes|went|goes|sent|sends)$/.test(words[at - 1] ?? '')) {
+            added += verbWeight(words, at);
+        } else {
+            told += verbWeight(words, at);
+        }
+    });
+    return told + added * (told >= WEIGHTS.quick ? 1 : 0.6);
 }
 
 /** `sentence` is narration in lower case. */
@@ -63,26 +92,24 @@ export function measureStir(sentence: string): Stir {
         return { force: WEIGHTS.sound, calm: 0 };
     }
     const wordsOf = (text: string) => text.match(/[a-z]+(?:'[a-z]+)?/g) ?? [];
-    const sudden = (sentence.match(SUDDENNESS)?.length ?? 0) * WEIGHTS.sudden;
+    const count = (phrases: RegExp) => sentence.match(phrases)?.length ?? 0;
     const written = wordsOf(sentence);
     const chores = written.filter((word) => HOUSEWORK.has(word)).length;
-    const calm = (sentence.match(CALM)?.length ?? 0) * WEIGHTS.calm + chores * WEIGHTS.chore;
     const hasVerb = written.some(plainWeight);
-    const words = hasVerb ? wordsOf(sentence.replace(FIGURES_OF_SPEECH, ' it ')) : written;
-    const verbs = words.reduce((sum, _, at) => sum + verbWeight(words, at), 0);
+    const words = hasVerb ? wordsOf(sentence.replace(FIGURES_OF_SPEECH, ' it ').replace(LIKENESS, '')) : written;
+    const isDeadly = words.some((word) => DEADLY_VERBS.has(word));
+    const calm = count(CALM) * WEIGHTS.calm + (isDeadly ? 0 : chores * WEIGHTS.chore);
+    const verbs = verbsWeight(words) + count(PLAIN_MOTION) * WEIGHTS.plain;
+    const sudden = count(SUDDENNESS) * WEIGHTS.sudden;
     const perils = Math.min(MOST_PERILS, words.filter((word) => PERILS.has(word)).length) * WEIGHTS.peril;
     const support =
         (perils + sudden + (/!\W*$/.test(sentence) ? WEIGHTS.sudden : 0)) *
-        (verbs >= WEIGHTS.quick || (perils > 0 && sudden > 0) ? 1 : 0.4);
-    const hasStakes = support > 0 || words.some((word) => DEADLY_VERBS.has(word) || /^(?:him|me|us)$/.test(word));
-    const isRecollected =
-        /(?<!where \S+ \S+ )\b(?:had|'d) (?:been|once|\w+ed|seen|fallen|thrown|broken|torn)\b|\bwould\b|^if\b/.test(
-            sentence,
-        );
+        (verbs >= WEIGHTS.plain || (perils > 0 && sudden > 0) ? 1 : 0.4);
+    const hasStakes = support > 0 || isDeadly || words.some((word) => /^(?:him|me|us)$/.test(word));
     const force =
         (verbs * (hasStakes ? 1 : HARMLESS) + support) *
-        Math.min(1, Math.sqrt(ORDINARY_LENGTH / Math.max(1, words.length))) *
-        (isRecollected ? 0.6 : 1);
+        Math.min(1, ORDINARY_LENGTH / Math.max(1, written.length)) *
+        (RECOLLECTED.test(sentence) ? 0.6 : 1);
     return { force: Math.min(MOST_FORCE, Math.max(0, force - calm)), calm };
 }
 
@@ -90,7 +117,7 @@ export function measureStir(sentence: string): Stir {
 export function isAction({ force, calm }: Stir, before: number, after: number): boolean {
     const around = before + after;
     if (force >= 0.45) {
-        return force + around * 0.7 >= 1.65;
+        return force - calm + around * 0.7 >= 1.5;
     }
     // A plain sentence is carried along in the thick of a fight, but neither starts nor ends one.
     return calm === 0 && (force > 0.1 ? around >= 2 && Math.min(before, after) >= 0.4 : Math.min(before, after) >= 1.1);

@@ -3,7 +3,15 @@ import type { TextRange } from '@/models/text-range';
 import type { Mood } from '../script';
 import { isSpeechVerb } from '../text/speech-verbs';
 import { isAction } from './action';
-import { inheritMood, type Line, moodOfLine, moodOfOpenLine, QUIET_SURROUNDINGS, type Surroundings } from './dialogue';
+import {
+    inheritMood,
+    type Line,
+    LONG_SPEECH,
+    moodOfLine,
+    moodOfOpenLine,
+    QUIET_SURROUNDINGS,
+    type Surroundings,
+} from './dialogue';
 import type { BlockReading, Passage } from './passages';
 import { plainText } from './ranges';
 import { readCues } from './speech-cues';
@@ -20,6 +28,7 @@ const FADE_AT_PARAGRAPH = 0.65;
 /** The action around a sentence at which a scene is at its height. */
 const FULL_INTENSITY = 4;
 const LONGEST_TAG = 100;
+const LAST_VERB = /([a-z]+ed|(?<=began to |started to |started )[a-z]+)(?: [a-z]+ly)?\.$/;
 
 function hear(block: BlockReading): Heard[] {
     return block.passages.map((passage) => ({
@@ -44,7 +53,9 @@ function listen(scene: Heard[], from: number, step: -1 | 1): Surroundings {
         weight *= crossing;
         around.action += weight * (passage.kind === 'narration' ? passage.stir.force : alone === 'shout' ? 0.5 : 0);
         around.heat += turn * (alone === 'intense' ? 1 : alone === 'shout' ? 0.5 : 0);
-        around.hush += turn * (alone === 'whisper' ? 1 : 0);
+        // A whispered question asks for a whispered answer.
+        const isAsked = step < 0 && passage.kind === 'speech' && passage.line.wording.isQuestion;
+        around.hush += turn * (alone === 'whisper' ? (isAsked ? 1.7 : 1) : 0);
         weight *= isTag ? 1 : FADE;
     }
     return around;
@@ -64,12 +75,13 @@ function announcedMood(previous: Heard | undefined, block: BlockReading, line: L
         return null;
     }
     const told = plainText(previous.block.outline.text, previous.passage);
-    const endsInSpeechVerb =
-        isSpeechVerb(/([a-z]+ed)(?: [a-z]+ly)?\.$/.exec(told)?.[1] ?? '') && told.length < LONGEST_TAG / 2;
+    const endsInSpeechVerb = isSpeechVerb(LAST_VERB.exec(told)?.[1] ?? '') && told.length < LONGEST_TAG * 0.6;
     const announces =
         (endsInSpeechVerb || /\b(?:spoke|speaks|voice|ear|whisper\w*)\b|[:,]$/.test(told)) &&
         previous.block.outline.quotations.length === 0;
-    return announces ? moodOfLine({ ...line, cues: readCues(told, true) }, QUIET_SURROUNDINGS) : null;
+    return announces && line.length <= LONG_SPEECH
+        ? moodOfLine({ ...line, cues: readCues(told, true) }, QUIET_SURROUNDINGS)
+        : null;
 }
 
 function settleSpeech(scene: Heard[], at: number, decided: (Mood | null)[], around: Surroundings): Mood {

@@ -26,6 +26,8 @@ export type BlockReading = { outline: Outline; passages: Passage[]; stressed: Te
 const STILL: Stir = { force: 0, calm: 0 };
 const SAID_ALOUD = /\b(?:aloud|out loud|(?:mutter|murmur|whisper|mumbl|laugh|chuckl)ed to|said to)/;
 const MAY_BE_ALOUD = /\b(?:mused|decided|reasoned|prayed|reflected|wondered\.)/;
+const ABOUT_THE_SPEAKER =
+    /\b(?:voice|tone|words)\b|^(?:His|Her|My|Tears|There (?:was|were)|(?:He|She|I) (?:was|had|is|am|could))\b/;
 const WORDY = /[\p{L}\p{N}]/u;
 
 function sentenceAt({ sentences }: Outline, offset: number): TextRange | undefined {
@@ -45,7 +47,13 @@ function narrationBeside(outline: Outline, quotation: TextRange, narration: Text
     };
 }
 
-function readQuotation(outline: Outline, quotation: Quotation, narration: TextRange[], isEnglish: boolean): Passage {
+function readQuotation(
+    outline: Outline,
+    quotation: Quotation,
+    narration: TextRange[],
+    stressed: TextRange[],
+    isEnglish: boolean,
+): Passage {
     const { text } = outline;
     const { start, end } = quotation;
     const { before, after } = narrationBeside(outline, quotation, narration);
@@ -75,16 +83,15 @@ function readQuotation(outline: Outline, quotation: Quotation, narration: TextRa
         .filter((side) => isEnglish && !leadsOn(side))
         .reduce((sum, { range, isJoined }) => addCues(sum, readCues(plainText(text, range), isJoined)), NO_CUES);
     // In `he said. His voice shook.` the sentence after the tag still speaks of this quotation.
-    const sequel =
-        after?.isJoined && isEnglish ? narration.find((range) => range.start === after.range.end + 1) : undefined;
-    const describesVoice =
-        sequel && /\b(?:voice|tone|words)\b|^(?:His|Her|My) (?:eyes|face|hands?|jaw|fists?)\b/.test(written(sequel));
-    const cues = describesVoice ? addCues(beside, readCues(plainText(text, sequel), false)) : beside;
+    const sequel = after && isEnglish ? narration.find((range) => range.start === after.range.end + 1) : undefined;
+    const describesSpeaker = sequel && ABOUT_THE_SPEAKER.test(written(sequel)) && !/[,:]$/.test(written(sequel));
+    const cues = describesSpeaker ? addCues(beside, readCues(plainText(text, sequel), false)) : beside;
     const wording = readWording(
         written(quotation),
         isEnglish ? plainText(text, quotation) : written(quotation).replace(/[A-Za-z]/g, ''),
     );
-    const line = { cues, wording, isTagged: sides.some(({ isJoined }) => isJoined), length: end - start };
+    const isStressed = stressed.some((word) => overlaps(word, quotation));
+    const line = { cues, wording, isTagged: sides.some(({ isJoined }) => isJoined), isStressed, length: end - start };
     return { kind: 'speech', start, end, line, quotation };
 }
 
@@ -129,7 +136,7 @@ export function readBlock(outline: Outline, isEnglish: boolean): BlockReading {
     const passages = inOrder<Passage>([
         ...system.map(({ start, end }): Passage => ({ kind: 'system', start, end })),
         ...[...marked, ...tagged].map(({ start, end }): Passage => ({ kind: 'thought', start, end })),
-        ...quotations.map((quotation) => readQuotation(outline, quotation, narration, isEnglish)),
+        ...quotations.map((quotation) => readQuotation(outline, quotation, narration, italics.stressed, isEnglish)),
         ...narration.map((range) => readNarration(outline, range, voiced, isEnglish)),
     ]);
     return { outline, passages, stressed: italics.stressed };

@@ -14,16 +14,29 @@ const ANNOUNCEMENT =
 
 /** "You have slain a rat!", "Mana Sense (Common)" and "Grants night vision." */
 const GAME_WORDING =
-    /^You have (?:been )?(?:slain|defeated|killed|gained|earned|received|learned|acquired|unlocked|obtained|entered|discovered|poisoned|died)\b[^.!?]{0,60}[.!]$|^[^.!?]{1,50} \((?:Common|Uncommon|Rare|Epic|Legendary|Unique|Mythic|Passive|Active|Lvl?\.? ?\d+)\)(?:$| ?[:–—-])|^(?:Allows|Grants|Increases|Reduces|Restores|Deals|Enables|Boosts|Summons) (?!of\b|in\b|were\b|are\b|like\b)[a-z\d+]/;
+    /^You have (?:been )?(?:slain|defeated|killed|gained|earned|received|learned|acquired|unlocked|obtained|entered|discovered|poisoned|died)\b[^.!?]{0,60}[.!]$|^[^.!?]{1,50} \((?:Common|Uncommon|Rare|Epic|Legendary|Unique|Mythic|Passive|Active|Lvl?\.? ?\d+)\)(?:$| ?[:–—-])|^(?:Critical (?:hit|strike)!|Your [A-Z][\w ]{1,30} (?:has|have) (?:increased|risen|reached|advanced|improved|level+ed)\b.*\d|(?:WARNING|ALERT|ERROR|CAUTION)[.!] [A-Z]{2})|\bY(?:es)? ?\/ ?No?\W*$(?<=\? .{3,12})|^(?:Allows|Grants|Increases|Reduces|Restores|Deals|Enables|Boosts|Summons) (?!of\b|in\b|were\b|are\b|like\b)[a-z\d+]/;
 
 /** What a story's "System" says aloud, in quotation marks. */
-export const SYSTEM_SPEECH = /^\W{0,3}(?:ding\b\W+\w|congratulations,? (?:to the )?host\b|host (?:has|detected)\b)/i;
+export const SYSTEM_SPEECH =
+    /^\W{0,3}(?:(?:skill|quest|title|achievement|class) (?:acquired|unlocked|gained|complete)d?:|ding\b\W+\w|congratulations,? (?:to the )?host\b|host (?:has|detected)\b)/i;
 
-function isStatusLine({ text, quotations, isHeading }: Outline): boolean {
+/** A whole paragraph in bold that speaks to the player. */
+function isBoldNotice({ text, marks }: Outline): boolean {
+    const isBold = marks.some(({ kind, start, end }) => kind === 'bold' && start <= 2 && end >= text.length - 3);
+    return (
+        isBold &&
+        /\b(?:[Yy]ou|[Yy]our|Warning|Alert|[Hh]ost|detected)\b/.test(text) &&
+        !/\b(?:I|me|my|[Tt]hanks?)\b/.test(text)
+    );
+}
+
+function isStatusLine(outline: Outline): boolean {
+    const { text, quotations, isHeading } = outline;
     if (isHeading || quotations.length > 0 || text.length > 240) {
         return false;
     }
     return (
+        isBoldNotice(outline) ||
         FIELD.test(text) ||
         ANNOUNCEMENT.test(text) ||
         GAME_WORDING.test(text) ||
@@ -48,7 +61,7 @@ export function findSystemText(outline: Outline): TextRange[] {
     if (marked.length > 0) {
         return marked;
     }
-    if (isStatusLine(outline) || /^(?:\[[^\]]*|[^[]*\]|> ?[A-Z\d[][^<"“]*)$/.test(text)) {
+    if (isStatusLine(outline) || /^(?:\[[^\]]*|[^[]*\]|>{1,3} ?[A-Z\d[][^<"“]*<*)$/.test(text)) {
         return [{ start: 0, end: text.length }];
     }
     return [...text.matchAll(BRACKETED)]

@@ -4,26 +4,29 @@ const PRONOUN = '(?:[Hh]e|[Ss]he|I|[Tt]hey|[Ww]e)';
 const NAME = String.raw`(?:(?:[Tt]he|[Hh]is|[Hh]er) (?:[a-z]+ ){0,2}[a-z]+|[A-Z][\w'’-]+(?: [A-Z][\w'’-]+){0,2})`;
 const SELF = '(?:him|her|my|them|it|our)sel(?:f|ves)';
 const INWARDLY = String.raw`(?:to ${SELF}|inwardly|internally|silently|mentally|inside|in (?:his|her|my|their) (?:own )?(?:head|mind|heart|thoughts))`;
-const THINKS = String.raw`(?:thought|thinks?|wonder(?:ed|s)?|muse[ds]|ponder(?:ed|s)|reflect(?:ed|s)|reali[sz]e[ds]|reason(?:ed|s)|decide[ds]|pray(?:ed|s))`;
+const THINKS = String.raw`(?:thought|thinks?|wonder(?:ed|s)?|muse[ds]|ponder(?:ed|s)|reflect(?:ed|s)|reali[sz]e[ds]|reason(?:ed|s)|decide[ds]|pray(?:ed|s)|notice[ds])`;
 const TELLS_SELF = String.raw`(?:told|tells?|remind(?:ed|s)?|ask(?:ed|s)?|promise[ds]?|scolded|chided|assured|reassured|warned|berated|ordered|cursed) ${SELF}`;
 const SAYS_INWARDLY = String.raw`(?:(?:[a-z]+ed|said|swore) ${INWARDLY}|(?:inwardly|internally|silently|mentally|secretly) (?:[a-z]+ed|said|swore|thought))`;
-const HELPERS = String.raw`(?:[a-z]+ly |couldn['’]t help but |could not help but |found ${SELF} |kept |had )?`;
+const HELPERS = String.raw`(?:[a-z]+ly |couldn['’]t help but |could not help but |found ${SELF} |kept |remember |had )?`;
 
 /** "she thought", "Lin Feng cursed inwardly", "thought Orla". */
-const TAG = String.raw`(?:(?:${PRONOUN}|${NAME}) ${HELPERS}(?:${TELLS_SELF}|${SAYS_INWARDLY}|${THINKS}|thinking)|(?:thought|wondered|mused) (?:poor |old |young |little )?${NAME})`;
+const LEADING_TAG = String.raw`(?!(?:In|On|At|For|With|Of|One|Some|No|That|This)\b)(?:${PRONOUN}|${NAME}) ${HELPERS}(?:${TELLS_SELF}|${SAYS_INWARDLY}|${THINKS}|thinking)`;
+const TAG = String.raw`(?:${LEADING_TAG}|(?:thought|thinks|wonder(?:ed|s)|muse[ds]) (?:poor |old |young |little )?${NAME})`;
+/** "One thought went round in his head:" */
+const THOUGHT_NAMED = String.raw`(?:[Oo]ne|[Aa]|single|first|last|only) thought\b[^.,:]{0,50}(?=:)`;
 /** What may follow a tag. Anything else makes it a report: "she thought he was late". */
 const TAG_END = String.raw`(?= ?(?:[,.:;!…—]|$)| (?:[a-z]+ly|${INWARDLY}|as|while|with|when|again|for the|at last|before|after)\b)`;
 
 const OPENING_TAG = new RegExp(`^${TAG}${TAG_END}`);
 const TAG_AFTER_THOUGHT = new RegExp(`(?<=[,?!…—] )${TAG}${TAG_END}[^,.;:!?]*[,;:]? ?`);
 const TAG_BEFORE_THOUGHT = new RegExp(
-    `\\b${TAG}(?: [a-z]+ly| ${INWARDLY})?[,:] (?!(?:and|but|then|[a-z]+ing|as|though|however|too|his|her|with)\\b)(?=\\S)`,
+    `\\b(?:${LEADING_TAG}|${THOUGHT_NAMED})(?: [a-z]+ly| ${INWARDLY})?[,:] (?!(?:and|but|then|[a-z]+ing|as|though|however|too|his|her|with)\\b)(?=\\S)`,
 );
 const MAY_HAVE_TAG =
-    /thought|think|wonder|muse|ponder|reflect|reali[sz]|reason|decide|pray|sel[fv]|ward|internally|silently|mentally|inside|secretly|head|mind|heart/;
+    /thought|think|wonder|muse|ponder|reflect|reali[sz]|reason|decide|pray|notice|sel[fv]|ward|internally|silently|mentally|inside|secretly|head|mind|heart/;
 
 /** "I think", "she realised" and the like qualify a narrator's sentence as often as they tag a thought. */
-const WEAK_TAG = /\b(?:reali[sz]e|reason|decide|pray|reflect)|^(?:I|we) (?:think|wonder)\b/i;
+const WEAK_TAG = /\b(?:reali[sz]e|reason|decide|pray|reflect|notice)|^(?:I|we) (?:think|wonder)\b/i;
 
 export function opensWithThoughtTag(text: string): boolean {
     return MAY_HAVE_TAG.test(text) && OPENING_TAG.test(text);
@@ -37,6 +40,15 @@ export function endsWithThoughtTag(text: string): boolean {
 export function soundsLikeInnerVoice(text: string): boolean {
     return /\b(?:I|[Mm]e|[Mm]y|[Ww]e|[Yy]ou|[Ll]et['’]s|is|are|isn['’]t|can['’]t|don['’]t|won['’]t|(?:[Ii]t|[Tt]hat|[Tt]here|[Ww]hat)['’]s)\b|\?/.test(
         text,
+    );
+}
+
+/** A present verb, and nothing that may be a past one. */
+function isInPresentTense(text: string): boolean {
+    return (
+        /\b(?:[Hh]e|[Ss]he|[Ii]t|[Nn]obody|[Ee]veryone) (?:never |always |just )?[a-z]+[^aius]s\b|\b(?:[Pp]eople|[Tt]hey) (?:get|do|have|say|know|think)\b/.test(
+            text,
+        ) && !/ed\b|\b(?:was|were|had)\b/.test(text)
     );
 }
 
@@ -83,11 +95,13 @@ export function findTaggedThoughts(text: string, parts: readonly TextRange[]): T
         thoughts.push(...found.map(({ start, end }) => ({ start: part.start + start, end: part.start + end })));
         // The thought goes on for as long as the sentences around it keep its voice.
         const isToldByThinker = /\bI (?:[a-z]+ly )?(?:thought|wondered|told|asked|reminded)/.test(textOf(part));
-        const keepsVoice = (other: string) =>
-            isToldByThinker
+        const isToldInPast = /\b(?:thought|wondered|told|reminded)\b/.test(textOf(part));
+        const keepsVoice = (other: string, step: number) =>
+            (isToldInPast && step > 0 && isInPresentTense(other)) ||
+            (isToldByThinker
                 ? /\?$|\b(?:is|are|am|can|will|don['’]t|can['’]t|\w+['’](?:m|ll|re))\b/.test(other)
                 : soundsLikeInnerVoice(other) ||
-                  (other.split(' ').length <= 4 && !/ed\b|^(?:He|She|They) /.test(other));
+                  (other.split(' ').length <= 4 && !/ed\b|^(?:He|She|They) /.test(other)));
         for (const step of [-1, 1]) {
             for (let near = at + step; ; near += step) {
                 const other = parts[near];
@@ -98,7 +112,12 @@ export function findTaggedThoughts(text: string, parts: readonly TextRange[]): T
                             ? other.start - (parts[near - 1]?.end ?? 0)
                             : (parts[near + 1]?.start ?? 0) - other.end,
                     ) <= 1;
-                if (!other || !isAdjacent || !keepsVoice(textOf(other)) || TAG_AFTER_THOUGHT.test(textOf(other))) {
+                if (
+                    !other ||
+                    !isAdjacent ||
+                    !keepsVoice(textOf(other), step) ||
+                    TAG_AFTER_THOUGHT.test(textOf(other))
+                ) {
                     break;
                 }
                 thoughts.push(other);
