@@ -65,6 +65,15 @@ for (const voice of ['neural', 'system']) {
     });
 }
 
+test('a wrongly decoded page stops with a reason, and nothing is marked as read', async ({ page }) => {
+    const chinese = Array(12).fill('天色渐渐暗了下来，少年背着长剑走进了山谷。').join('\n\n');
+    const garbled = new TextDecoder('gbk').decode(new TextEncoder().encode(chinese));
+    await pasteStory(page, 'The Valley', garbled);
+    await openPlayer(page);
+    await expect(page.getByRole('alert').filter({ hasText: 'Reading stopped' })).toContainText('garbled');
+    await expect(page.getByRole('slider')).toHaveValue('0');
+});
+
 test('a story from a link is read in the neural voice, with the highlight moving word by word', async ({
     page,
     sampleSite,

@@ -111,6 +111,10 @@ export function createNavigation(setup: PlayerSetup, store: PlayerStore, transpo
         const offset = request.offset === undefined ? savedPlace(chapter) : within(chapter, request.offset);
         beforeMoving();
         await enter(story, { chapter, offset, announces: offset === 0 });
+        if (request.play) {
+            // The voice may take seconds to start, and a restart meanwhile should come back to this chapter.
+            progress.enter(chapter, offset);
+        }
     }
 
     async function turnChapter(direction: 'next' | 'previous'): Promise<void> {

@@ -11,6 +11,7 @@ const LEAST_CHANGE = 0.04;
 /** Learns how fast this story is being read, for the time left and for skips beyond the rendered sound. */
 export function measurePace(store: PlayerStore, clock: Clock): void {
     let total = { characters: 0, seconds: 0 };
+    let guessedStoryId: string | null = null;
     /** The start of the sentence that is being timed. */
     let mark: { offset: number; at: number } | null = null;
 
@@ -24,8 +25,11 @@ export function measurePace(store: PlayerStore, clock: Clock): void {
     }
 
     store.subscribe(({ story, chapter, sentence, status, speed, charactersPerSecond }, before) => {
-        if (story && story.id !== before.story?.id) {
-            const guess = usualPace(story.language);
+        if (!story) {
+            guessedStoryId = null;
+        } else if (story.id !== guessedStoryId && chapter?.text) {
+            const guess = usualPace(chapter.text);
+            guessedStoryId = story.id;
             total = { characters: guess * GUESS_SECONDS, seconds: GUESS_SECONDS };
             update(store, { charactersPerSecond: guess });
         }

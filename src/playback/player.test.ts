@@ -56,6 +56,14 @@ describe('opening', () => {
         expect(world.state()).toMatchObject({ isOpening: false, error: 'That story is no longer in the library.' });
     });
 
+    test('to play makes it the chapter that the next launch comes back to, before any sound', async () => {
+        const world = await createWorld({ texts: [chapterText(1, 6), null] });
+        await world.play({ chapterId: 's-1' });
+        await world.run(0.1);
+        expect(world.ear.heard).toEqual([]);
+        expect((await getStory(world.database, 's')).currentChapterId).toBe('s-1');
+    });
+
     test('the story that is playing does not disturb it', async () => {
         const world = await playing();
         await world.play({ play: false });

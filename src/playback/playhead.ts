@@ -2,6 +2,7 @@ import type { Chapter } from '@/models/chapter';
 
 import { hasText } from './chapter-state';
 import type { NextChapters } from './next-chapters';
+import { createPassedTextNotice } from './passed-text';
 import type { PlayerState } from './player';
 import { update, type PlayerStore } from './player-store';
 import type { ProgressKeeper } from './progress-keeper';
@@ -20,8 +21,8 @@ export type Place = {
 
 /** The listener's place in the story. It reads on from there while it is stepped, and shows what is audible. */
 export type Playhead = {
-    /** `over` means that the chapter is finished and the next is not at hand. */
-    step(): Heard['phase'];
+    /** `over` means that the chapter is finished and the next is not at hand. `unreadable` is text that no voice can say. */
+    step(): Heard['phase'] | 'unreadable';
     /** Falls silent. The next step starts the sentence again. */
     hold(): void;
     moveTo(place: Place, alongWith?: Partial<PlayerState>): void;
@@ -53,12 +54,13 @@ export function createPlayhead(setup: Setup): Playhead {
     let pending: Pick<Place, 'isExact' | 'announces'> | null = {};
     let finished: Chapter | null = null;
     let soundedAt = -Infinity;
+    const notePassedText = createPassedTextNotice(setup);
 
     const source: LineSource = {
         after(line) {
             const lines = voicing.lines();
             const following = lines?.after(line);
-            const next = following ? null : nextChapters.after(line.chapter!);
+            const next = line.endsChapter ? nextChapters.after(line.chapter!) : null;
             return following ?? (next && lines?.titleBefore(next, 0)) ?? null;
         },
     };
@@ -73,7 +75,7 @@ export function createPlayhead(setup: Setup): Playhead {
         pending ??= {};
     }
 
-    function begin(chapter: Chapter): 'waiting' | 'over' | 'begun' {
+    function begin(chapter: Chapter): 'waiting' | 'over' | 'unreadable' | 'begun' {
         const lines = voicing.lines();
         if (!lines || !hasText(chapter)) {
             return 'waiting';
@@ -84,7 +86,7 @@ export function createPlayhead(setup: Setup): Playhead {
             const first = pending?.announces ? lines.titleBefore(chapter, offset) : lines.textAt(chapter, offset);
             discard();
             if (!first) {
-                return 'over';
+                return lines.unreadableAt(chapter, offset) === 'long' ? 'unreadable' : 'over';
             }
             reading = startReading(setup, first, source, voicing.casting);
         }
@@ -119,6 +121,7 @@ export function createPlayhead(setup: Setup): Playhead {
         soundedAt = isAudible ? clock.now() : soundedAt;
         if (isText && isAudible) {
             progress.note(chapter, position);
+            notePassedText(line);
         }
         update(store, {
             status: clock.now() - soundedAt < WAIT_SHOWN_AFTER_MS ? 'playing' : 'waiting',
@@ -142,13 +145,14 @@ export function createPlayhead(setup: Setup): Playhead {
             const { chapter } = store.getState();
             const beginning = chapter && pending ? begin(chapter) : 'begun';
             if (!chapter || beginning !== 'begun') {
-                return beginning === 'over' ? 'over' : 'waiting';
+                return beginning === 'begun' ? 'waiting' : beginning;
             }
             const heard = reading!.step();
             nextChapters.after(chapter);
             show(heard, chapter);
             progress.saveIfDue();
-            return heard.phase;
+            const isCutShort = heard.phase === 'over' && !heard.line.endsChapter && voicing.lines() !== null;
+            return isCutShort ? 'unreadable' : heard.phase;
         },
         hold() {
             const { chapter, position } = store.getState();

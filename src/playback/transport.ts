@@ -16,6 +16,9 @@ type Hooks = {
     onChapterEntered(): void;
 };
 
+const UNREADABLE_TEXT =
+    'The text from here on is garbled, or in another script than the story’s. Tap a sentence after it, or go to the next chapter.';
+
 export type Transport = ReturnType<typeof createTransport>;
 
 /** Decides what is sounding: the story, an aside, or nothing. Every audio event comes through `step`. */
@@ -41,6 +44,8 @@ export function createTransport(setup: PlayerSetup, store: PlayerStore, hooks: H
         }
         if (phase === 'failed') {
             fail(voicing.casting().failure());
+        } else if (phase === 'unreadable') {
+            fail(UNREADABLE_TEXT);
         } else if (phase === 'over') {
             hooks.onRunOut();
         }

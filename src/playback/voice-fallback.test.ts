@@ -55,6 +55,17 @@ describe('a rendered voice that fails', () => {
         expect(world.firstWords()).toEqual(['Chapter', 'c1s1', 'c1s2']);
     });
 
+    test('by giving a blip for a sentence is not taken to have read it', async () => {
+        const world = await start({}, ({ neural }) => {
+            neural.render = async function* () {
+                yield { samples: new Float32Array(1000), words: [] };
+            };
+        });
+        await world.untilHeard('c1s2');
+        expect(world.firstWords()).toEqual(['Chapter', 'c1s1', 'c1s2']);
+        expect(world.notices[0]).toBe('The neural voice did not say a sentence.');
+    });
+
     test('with no system voice to turn to stops the player, and marks nothing read', async () => {
         const world = await start({}, ({ neural, engine }) => {
             engine.voices = engine.voices.filter(({ isLocal }) => !isLocal);
@@ -156,7 +167,7 @@ describe('system voices', () => {
         expect(world.notices).toEqual([expect.stringMatching(/so en-good is reading/)]);
     });
 
-    test.each(['dead', 'racing', 'erroring'])('one that is %s is replaced at that sentence', async (fault) => {
+    test.each(['dead', 'racing', 'mute', 'erroring'])('one that is %s is replaced at that sentence', async (fault) => {
         const world = await start({ voiceId: 'system' }, () => {});
         await world.untilHeard('c1s3');
         await world.until(() => world.state().word === null);

@@ -17,6 +17,7 @@ export type VoiceChoice = {
 
 /** Which voice says a line, given those that have failed. */
 export type Casting = {
+    language: string;
     expression: ExpressionLevel;
     /** Null means the system voice. */
     optionFor(line: Line): VoiceOption | null;
@@ -92,6 +93,7 @@ export function createCasting(setup: CastingSetup, choice: VoiceChoice): Casting
     }
 
     return {
+        language,
         expression,
         optionFor(line) {
             const { options, dropped } = chapterOf(line);

@@ -8,6 +8,7 @@ import type { Casting } from './casting';
 import type { Governor } from './governor';
 import { quietTailSeconds } from './quiet-tail';
 import { secondsOf, speechSeconds, type Clip, type Cue, type Tape } from './tape';
+import { leastSeconds } from './too-quick';
 
 /** Works ahead of the listener, one line at a time, deciding each cue's voice and rendering it. */
 export type Renderer = {
@@ -29,6 +30,7 @@ type Setup = {
 };
 
 const SYSTEM_LEAD_SECONDS = 20;
+const LONGEST_BLIP_SECONDS = 0.5;
 
 export function createRenderer(setup: Setup): Renderer {
     const { tape, clock, budget, governor } = setup;
@@ -61,8 +63,9 @@ export function createRenderer(setup: Setup): Renderer {
             clip.sampleCount += step.value.samples.length;
             setup.onProgress();
         }
-        if (clip.sampleCount === 0) {
-            throw new Error(`The ${clip.option.name} voice gave no sound for a sentence.`);
+        const least = leastSeconds(line.said.systemText, setup.casting().language);
+        if (speechSeconds(clip) <= Math.min(least, LONGEST_BLIP_SECONDS)) {
+            throw new Error(`The ${clip.option.name} voice did not say a sentence.`);
         }
         clip.isComplete = true;
         clip.pauseSeconds -= quietTailSeconds(clip.chunks, clip.pauseSeconds);

@@ -1,18 +1,19 @@
 import type { ExpressionLevel } from '@/models/settings';
 import type { ScriptWord } from '@/narration/script';
 import type { Clock } from '@/utils/clock';
-import { isEnglish } from '@/utils/language';
 import type { InstalledVoice, SystemSpeech } from '@/voices/system/system-speech';
 import { pauseAfterUtterance, utterancesOf } from '@/voices/system/utterances';
 
-import { CHARACTERS_PER_SECOND } from '../usual-pace';
+import { usualSeconds } from '../usual-pace';
 import type { Lane, LaneReport } from './lane';
 import type { Cue, Tape } from './tape';
+import { leastSeconds } from './too-quick';
 
 const START_DEADLINE_MS = 8000;
-/** An utterance has failed if it takes this many times its estimate, or ends in this share of it. */
+/** An utterance has failed if it takes this many times its estimate. */
 const SLOWEST = 6;
-const QUICKEST = 0.12;
+// A busy app can be handed a short utterance's start and end together.
+const SHORTEST_TIMED_MS = 250;
 
 /** A cue in the engine's hands. It may be several utterances, where its mood changes. */
 type Turn = {
@@ -50,14 +51,13 @@ export function openSpeechLane(setup: Setup, firstCue: Cue, firstSpeed: number):
         return (pauseAfterUtterance(cue.line.said, expression) * 1000) / speed;
     }
 
-    /** An engine with no voice data reports each utterance done at once, which would race through the story. */
-    function wasSkipped({ cue, dueAt, expectedMs }: Turn): boolean {
-        const isForeignScript = isEnglish(voice.language) && !/[a-z]/i.test(cue.line.said.systemText);
-        return !isForeignScript && clock.now() - dueAt < expectedMs * QUICKEST;
+    /** An engine with no data for a voice, or for a script, reports the text as done without having said it. */
+    function leastMs(text: string): number {
+        return (leastSeconds(text, voice.language) * 1000) / speed;
     }
 
-    function finish(turn: Turn): void {
-        hasFailed ||= wasSkipped(turn);
+    function finish(turn: Turn, text: string): void {
+        hasFailed ||= clock.now() - turn.dueAt < leastMs(text);
         if (hasFailed) {
             return;
         }
@@ -73,7 +73,8 @@ export function openSpeechLane(setup: Setup, firstCue: Cue, firstSpeed: number):
         const { said } = cue.line;
         const from = fromWord?.systemStart ?? 0;
         const utterances = utterancesOf(said, from, { voice, expression, speed });
-        const expectedMs = ((said.systemText.length - from) / CHARACTERS_PER_SECOND / speed) * 1000;
+        const text = said.systemText.slice(from);
+        const expectedMs = (usualSeconds(text) / speed) * 1000;
         const now = clock.now();
         const restsUntil = utterances.length === 0 ? now : null;
         const turn: Turn = { cue, word: fromWord, dueAt: now, expectedMs, hasStarted: false, restsUntil };
@@ -88,10 +89,26 @@ export function openSpeechLane(setup: Setup, firstCue: Cue, firstSpeed: number):
 
         utterances.forEach(({ textStart, ...utterance }, index) => {
             const wordAt = (at: number) => said.words.findLast((w) => w.said.length && w.systemStart <= textStart + at);
+            let startedAt = -Infinity;
+
+            function start(): void {
+                turn.hasStarted = true;
+                startedAt = clock.now();
+            }
+
+            function end(): void {
+                // Timed from its own start too, or an engine that is slow to begin would seem to have spoken.
+                const least = leastMs(utterance.text);
+                hasFailed ||= least >= SHORTEST_TIMED_MS && clock.now() - startedAt < least;
+                if (index === utterances.length - 1) {
+                    finish(turn, text);
+                }
+            }
+
             speech.speak(utterance, {
-                onStart: () => report(() => (turn.hasStarted = true)),
+                onStart: () => report(start),
                 onWord: (at) => report(() => (turn.word = wordAt(at) ?? null)),
-                onDone: () => report(() => index === utterances.length - 1 && finish(turn)),
+                onDone: () => report(end),
                 onError: () => report(() => (hasFailed = true)),
             });
         });

@@ -3,16 +3,18 @@ import type { Pronunciation } from '@/models/dictionary-entry';
 import type { Narrator, Script, ScriptSentence } from '@/narration/script';
 
 import { partFrom, type Line, type LineSource } from './line';
+import { unreadableAt, type Unreadable } from './unreadable';
 
 export type Narration = { narrator: Narrator; language: string; dictionary: readonly Pronunciation[] };
 
 export type StoryLines = {
     scriptOf(chapter: Chapter): Script;
-    /** The line that starts at the word at `offset`. */
+    unreadableAt(chapter: Chapter, offset: number): Unreadable;
+    /** The line that starts at the word at `offset`. There is none in a long unreadable stretch. */
     textAt(chapter: Chapter, offset: number): Line | null;
     /** The chapter's title, which leads into the text at `offset`. */
     titleBefore(chapter: Chapter, offset: number): Line | null;
-    /** Null at the chapter's end. */
+    /** Null at the chapter's end, and before a long unreadable stretch. */
     after(line: Line): Line | null;
 };
 
@@ -44,10 +46,13 @@ export function createStoryLines({ narrator, language, dictionary }: Narration):
         return script;
     }
 
+    const isBlocked = (chapter: Chapter, offset: number) => unreadableAt(chapter, offset, language) === 'long';
+    const isOver = (chapter: Chapter, offset: number) =>
+        !partAt(scriptOf(chapter), offset) && !isBlocked(chapter, offset);
+
     function textAt(chapter: Chapter, offset: number): Line | null {
-        const script = scriptOf(chapter);
-        const part = partAt(script, offset);
-        return part && { ...part, chapter, kind: 'text', endsChapter: !partAt(script, part.said.end) };
+        const part = isBlocked(chapter, offset) ? null : partAt(scriptOf(chapter), offset);
+        return part && { ...part, chapter, kind: 'text', endsChapter: isOver(chapter, part.said.end) };
     }
 
     function titleAt(chapter: Chapter, offset: number, leadsTo: number): Line | null {
@@ -58,7 +63,7 @@ export function createStoryLines({ narrator, language, dictionary }: Narration):
         }
         const isLast = !partAt(script, part.said.end);
         const said: ScriptSentence = isLast ? { ...part.said, pauseAfter: 'heading' } : part.said;
-        return { ...part, said, chapter, kind: 'title', leadsTo, endsChapter: isLast && !textAt(chapter, leadsTo) };
+        return { ...part, said, chapter, kind: 'title', leadsTo, endsChapter: isLast && isOver(chapter, leadsTo) };
     }
 
     function titleBefore(chapter: Chapter, offset: number): Line | null {
@@ -73,7 +78,13 @@ export function createStoryLines({ narrator, language, dictionary }: Narration):
         return kind === 'title' ? titleAt(chapter, said.end, leadsTo) : textAt(chapter, said.end);
     }
 
-    return { scriptOf, textAt, titleBefore, after };
+    return {
+        scriptOf,
+        textAt,
+        titleBefore,
+        after,
+        unreadableAt: (chapter, offset) => unreadableAt(chapter, offset, language),
+    };
 }
 
 /** The lines of a text that is in no chapter. */

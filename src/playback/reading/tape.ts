@@ -1,6 +1,6 @@
 import { SAMPLE_RATE, type TimedWord, type VoiceOption } from '@/voices/voice';
 
-import { CHARACTERS_PER_SECOND } from '../usual-pace';
+import { usualSeconds } from '../usual-pace';
 import type { Line, LineSource } from './line';
 
 /** What a rendered voice has made of a line so far. */
@@ -47,7 +47,7 @@ export function secondsOf(cue: Cue): number {
     if (clip?.isComplete) {
         return speechSeconds(clip) + clip.pauseSeconds;
     }
-    return cue.line.said.systemText.length / CHARACTERS_PER_SECOND;
+    return usualSeconds(cue.line.said.systemText);
 }
 
 export function createTape(firstLine: Line, lines: LineSource): Tape {

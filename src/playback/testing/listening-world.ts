@@ -39,6 +39,7 @@ export async function createWorld({
     downloaded = [1, 2, 3].map((chapter) => chapterText(chapter, 6)),
     story = {},
     speed = 1,
+    narrator = testNarrator,
     blockMs = 20,
 } = {}) {
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'] });
@@ -88,7 +89,7 @@ export async function createWorld({
         systemVoices: createSystemVoices(device.speech, clock, () => 'en-US'),
         budget: createProcessorBudget(clock, () => platform === 'ios' && world.isLocked),
         saveSpeed: (speed) => settings.setState({ speed }),
-        loadNarrator: async () => testNarrator,
+        loadNarrator: async () => narrator,
         renderedVoicesFor: ({ premiumVoice, voiceId, language }) => [
             ...(premiumVoice ? [premiumOption] : []),
             ...(isNeuralVoice(voiceId ?? settings.getState().defaultVoiceId) && isEnglish(language)

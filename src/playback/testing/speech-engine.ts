@@ -2,6 +2,8 @@ import { WORD_SECONDS } from './test-voices';
 
 // The silence that an engine leaves before each utterance.
 const ONSET_MS = 60;
+// A mute voice is slow to start, and is then done at once.
+const FAULTY_ONSET_MS = { racing: 0, erroring: 0, mute: 600 };
 
 const INSTALLED_VOICES = [
     { id: 'en-cloud', language: 'en-US', isLocal: false, isEnhanced: true },
@@ -10,7 +12,7 @@ const INSTALLED_VOICES = [
     { id: 'fr-plain', language: 'fr-FR', isLocal: true, isEnhanced: false },
 ];
 
-/** The device's speech service, behind either platform's API. `faults[voice]` is 'dead', 'racing' or 'erroring'. */
+/** The device's speech service, behind either platform's API. `faults[voice]` is 'dead', 'racing', 'mute' or 'erroring'. */
 export function createSpeechEngine(simulation, ear) {
     let queue = [];
     let cancelled = [];
@@ -32,7 +34,7 @@ export function createSpeechEngine(simulation, ear) {
                 rate,
                 events,
                 word: -1,
-                leftMs: engine.faults[voice] ? 0 : ONSET_MS,
+                leftMs: FAULTY_ONSET_MS[engine.faults[voice]] ?? ONSET_MS,
             });
         },
         stop() {
