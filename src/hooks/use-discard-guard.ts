@@ -1,5 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback } from 'react';
+
+import { goBack } from '@/components/shell/go-back';
+import { holdPage } from '@/platform/browser-back';
 
 import { useChoices, type Question } from './use-choices';
 
@@ -11,9 +15,10 @@ export function discardQuestion(discard: () => void): Question {
     };
 }
 
-/** Asks before a screen that holds unsaved text is left, by its button, a swipe or the phone's back key. */
+/** Asks before a screen that holds unsaved text is left, by its button, a swipe, or a phone's or browser's Back. */
 export function useDiscardGuard(hasUnsavedText: boolean): void {
     const navigation = useNavigation();
     const ask = useChoices();
     usePreventRemove(hasUnsavedText, ({ data }) => ask(discardQuestion(() => navigation.dispatch(data.action))));
+    useFocusEffect(useCallback(() => (hasUnsavedText ? holdPage(goBack) : undefined), [hasUnsavedText]));
 }

@@ -8,7 +8,9 @@ import { RowFrame } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useTask } from '@/hooks/use-task';
 import type { ImportPreview } from '@/import/importer';
+import { database } from '@/runtime/database';
 import { player } from '@/runtime/player';
+import { setCurrentChapter } from '@/storage/story-storage';
 import { countOf } from '@/utils/count-of';
 
 type Props = { preview: ImportPreview; onEdit(): void; onSaved(storyId: string): void };
@@ -19,6 +21,8 @@ export function PreviewStep({ preview, onEdit, onSaved }: Props) {
     const confirm = () =>
         saving.run(async () => {
             const start = await preview.confirm();
+            // The player notes this too, but not before a reload could come.
+            await setCurrentChapter(database, start.storyId, start.chapterId);
             void player.open({ ...start, play: true });
             onSaved(start.storyId);
         });

@@ -5,6 +5,7 @@ import { AccessibilityInfo, Platform, Pressable, Text, useWindowDimensions, View
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
+import { TopLayer } from '@/platform/TopLayer';
 import { useNoticeStore, type Notice } from '@/stores/notice-store';
 
 const useToast = createToastHook(View, View);
@@ -56,8 +57,10 @@ export default function NoticeToasts({ isCopy }: { isCopy: boolean }) {
     }, [notice, isCopy]);
 
     return (
-        <OverlayProvider>
-            <ToastProvider>{notice && notice !== earlier && <ShowNotice notice={notice} />}</ToastProvider>
-        </OverlayProvider>
+        <TopLayer>
+            <OverlayProvider>
+                <ToastProvider>{notice && notice !== earlier && <ShowNotice notice={notice} />}</ToastProvider>
+            </OverlayProvider>
+        </TopLayer>
     );
 }
