@@ -32,11 +32,13 @@ function pronounce({ words, token }: Saying, { pronouncer }: Sentence, written: 
     });
 }
 
-/** Where the small capitals that open a chapter end: "THE TIDE turned" is typography, not stress. */
+/** Where capitals that are only typography end: a line set in them, or a chapter's opening "THE TIDE turned". */
 function leadInEnd({ block: { outline } }: Draft): number {
-    return outline.block.start < 200
-        ? (/^[A-Z][A-Z'’]*(?: [A-Z][A-Z'’]*,?)+(?= [a-z])/.exec(outline.text)?.[0].length ?? 0)
-        : 0;
+    const { text, quotations, block } = outline;
+    if (quotations.length === 0 && /^[^a-z!]{24,}$/.test(text)) {
+        return text.length;
+    }
+    return block.start < 200 ? (/^[A-Z][A-Z'’]*(?: [A-Z][A-Z'’]*,?)+(?= [a-z])/.exec(text)?.[0].length ?? 0) : 0;
 }
 
 export function composeSentence(

@@ -78,6 +78,7 @@ test.each([
     ['*This will never work,* she thought.', []],
     ['[WARNING: LOW MANA]', []],
     ['THE TIDE turned at dusk.', []],
+    ['ON THE SECOND DAY IT RAINED AGAIN', []],
 ])('emphasis in %s', (text, expected) => {
     expect(
         wordsOf(text)

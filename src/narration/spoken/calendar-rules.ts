@@ -3,7 +3,7 @@ import { cardinal, counted, lastPair, ordinal, plural, year } from './number-wor
 import { type Place, type Rule, rule } from './saying';
 
 const MONTHS = 'January February March April May June July August September October November December'.split(' ');
-const MONTH = `(?:${MONTHS.join('|')}|(?:Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec)\\.?)`;
+const MONTH = `(?:${MONTHS.join('|')}|${MONTHS.join('|').toUpperCase()}|(?:Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec)\\.?)`;
 const AFTER_MONTH = new RegExp(`\\b${MONTH} $`);
 const BEFORE_YEAR = new RegExp(
     String.raw`(?:\b${MONTH}(?: \d+\w{0,2})?,?|\b(?:[Ii]n|[Ss]ince|[Yy]ear|[Uu]ntil|till|circa|[Bb]efore|[Aa]fter|early|late|mid|AD|A\.D\.|Anno|(?:spring|summer|autumn|fall|winter|class|war|flood|fire) of))[ -]$`,
@@ -57,7 +57,7 @@ function date(month: string, day: string, yearDigits: string): string | null {
 }
 
 function isYear(digits: string, { before, after, sentence }: Place): boolean {
-    if (/^ ?(?:A\.?D|B\.?C|C\.?E)/.test(after)) {
+    if (/^ ?(?:A\.?D|B\.?C|C\.?E)/.test(after) || /\b(?:Year|the year) \(?$/.test(before)) {
         return true;
     }
     if (
@@ -74,7 +74,8 @@ function isYear(digits: string, { before, after, sentence }: Place): boolean {
         /(?:[+#×-]|\b(?:chapter|rank|number|costs?|paid|only|about|had|has|have|owed?|scored?|dealt|earned|gained|lost|spent|worth|took) )$/i.test(
             before,
         );
-    const isLikely = !digits.endsWith('00') && !sentence.isSystem && MAYBE_BEFORE_YEAR.test(before);
+    const opensSpan = /\b(?:from|between) $/.test(before) && /^ (?:to|and|until) [12]\d{3}\b(?<!00)/.test(after);
+    const isLikely = !digits.endsWith('00') && !sentence.isSystem && (opensSpan || MAYBE_BEFORE_YEAR.test(before));
     return (
         BEFORE_YEAR.test(before) || isLikely || (isRecent && !isQuantity) || /\b(?:[Rr]oom|[Ff]light) $/.test(before)
     );
@@ -86,11 +87,18 @@ export const CALENDAR_RULES: Rule[] = [
             ? `${clockTime(match.slice(0, 3), place)} and ${duration(['', '0', '0', match[3] ?? ''])}`
             : duration(match),
     ),
-    rule(String.raw`([1-9]|[12]\d|3[01])(?= (?:${MONTHS.join('|')})\b)`, ([day = ''], { before }) =>
+    rule(String.raw`([1-9]|[12]\d|3[01])(?:st|nd|rd|th)?(?= ${MONTH}(?![A-Za-z]))`, ([, day = ''], { before }) =>
         /\b(?:on|by|from|until|of|was|dated) $|^$|day,? $/i.test(before) ? `the ${ordinal(day)} of` : null,
     ),
     rule(String.raw`([01]?\d|2[0-4]):([0-5]\d)(?!\d)${HALF_OF_DAY}?`, clockTime),
     rule(String.raw`(1[0-2]|0?\d)\.([0-5]\d)${HALF_OF_DAY}`, clockTime),
+    // The British "at 8.30".
+    rule(/(1[0-2]|[1-9])\.([0-5][05])/, (match, place) =>
+        /\b(?:at|until|till|the) $/i.test(place.before) &&
+        /^(?:[,.!?’”'"]|$| (?:sharp|tonight|tomorrow|on|and|or|in|train|bus|that)\b)/.test(place.after)
+            ? clockTime(match, place)
+            : null,
+    ),
     rule(String.raw`(1[0-2]|[1-9])${HALF_OF_DAY}`, ([, hour = '', half]) => cardinal(hour) + halfOfDay(half)),
     rule(
         /(\d+):(\d+)/,

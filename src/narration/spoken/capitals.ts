@@ -11,10 +11,14 @@ const SPELLED = wordSet(`
 `);
 /** Said as words, and not for emphasis. */
 const SAID_AS_WORDS = wordSet(
-    'NASA NATO SWAT UNESCO UNICEF AIDS COVID ASAP AWOL LOL YOLO SCUBA IKEA LEGO ANBU FEMA DARPA JPEG GIF RAM SIM WIFI MOBA',
+    'NASA NATO SWAT UNESCO UNICEF AIDS COVID ASAP AWOL LOL YOLO SCUBA IKEA LEGO ANBU FEMA DARPA JPEG GIF PIN RAM SIM WIFI MOBA',
 );
 /** Ordinary words that are acronyms after "the" and the like. */
 const SOMETIMES_SPELLED = /^(?:US|IT|WHO|AD|PA|OR|SAT|RIP)$/;
+
+const TWO_LETTER_WORDS = wordSet(
+    'AH AM AN AS AT AW BE BY DO EH GO HA HE HI HO IF IN IS MA ME MY NO OF OH OI ON OW OX QI SO TO UH UM UP WE YA YE YO',
+);
 
 export type CapitalsReading = 'letters' | 'acronym' | 'loud';
 
@@ -53,10 +57,13 @@ export function readCapitals(word: string, sentence: Sentence, index: number): C
         return 'acronym';
     }
     const isShouting = isAmongCapitals(sentence, index);
+    const [before, after] = [tokens[index - 1]?.key ?? '', tokens[index + 1]?.key ?? ''];
+    if (before === 'the' && /^(?:US|ER|UN|DA)$/.test(word)) {
+        return 'letters';
+    }
     if (SPELLED.has(word)) {
         return isShouting && /^(?:LED|DOT|ER|UN|MIA|EX|LA|DA)$/.test(word) ? 'loud' : 'letters';
     }
-    const [before, after] = [tokens[index - 1]?.key ?? '', tokens[index + 1]?.key ?? ''];
     if (SOMETIMES_SPELLED.test(word) && !isShouting) {
         const namesSomething =
             /^(?:army|navy|government|military|dollars?|citizens?|department|guys?|support|job|company|team|system)$/.test(
@@ -66,7 +73,7 @@ export function readCapitals(word: string, sentence: Sentence, index: number): C
             ? 'letters'
             : 'loud';
     }
-    if (!/[AEIOUY]/.test(word)) {
+    if (!/[AEIOUY]/.test(word) || (word.length === 2 && !isShouting && after !== '!' && !TWO_LETTER_WORDS.has(word))) {
         return word.length <= 6 ? 'letters' : 'loud';
     }
     if (pronouncer.isKnown(word.toLowerCase())) {

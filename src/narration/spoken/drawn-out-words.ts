@@ -50,6 +50,18 @@ export function sayNoise(key: string): Said | null {
     return noise ? { spelling: noise[1], respelling: noise[2], phonemes: noise[3] } : null;
 }
 
+/** "Srrrr", "shff" and the broken-off "wh—" have no vowel, and would be spelled out. */
+export function voiceConsonants(word: string, following: string): string | null {
+    if (!/^[B-DF-HJ-NP-TV-XZb-df-hj-np-tv-xz][b-df-hj-np-tv-xz]+$/.test(word)) {
+        return null;
+    }
+    if (/^(?:[—–]|-(?!\w))/.test(following) && word.length <= 3) {
+        return `${word}uh`;
+    }
+    const [, onset, drawn] = /^(.+?)(([a-z])\3+.*)$/.exec(word) ?? [];
+    return drawn && word.length > 3 ? `${onset}u${drawn.replace(/(.)\1{2,}/g, '$1$1')}` : null;
+}
+
 /** "Nooooo" as "No" and "goooood" as "good". */
 export function unstretch(word: string, pronouncer: Pronouncer): string {
     const parts = word.split(/(([a-z])\2{2,})/i);
@@ -67,8 +79,7 @@ export function unstretch(word: string, pronouncer: Pronouncer): string {
     return (
         candidates.find((candidate) => DOUBLED.has(candidate.toLowerCase())) ??
         candidates.find((candidate) => pronouncer.isKnown(candidate)) ??
-        candidates[0] ??
-        word
+        word.replace(/([aeou])\1{2,}|([a-z])\2{2,}/gi, '$1$1$2')
     );
 }
 

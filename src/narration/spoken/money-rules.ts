@@ -37,6 +37,7 @@ export const MONEY_RULES: Rule[] = [
     rule(String.raw`(${NUMBER}) ?([$£€¥₩₽¢])(?!\d)`, ([, amount = '', symbol = ''], place) =>
         money(symbol, amount, undefined, place),
     ),
+    rule(/([$£€])(\.\d\d)/, ([, symbol = '', cents = ''], place) => money(symbol, `0${cents}`, undefined, place)),
     rule(/\$(\d+)s/, ([, amount = '']) => plural(cardinal(amount))),
     rule(/\d+g \d+s(?: \d+c)?|\d+[gs] \d+c/, ([purse = '']) =>
         purse.replace(/(\d+)([gsc])/g, (_, amount: string, coin: string) => `${cardinal(amount)} ${COINS.get(coin)}`),

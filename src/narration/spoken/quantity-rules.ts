@@ -1,6 +1,6 @@
 import { wordMap } from '../text/vocabulary';
 import { ENDS_WITH_GAUGE, STARTS_WITH_GAUGE } from './game-terms';
-import { cardinal, counted, digitByDigit, END, fraction, NUMBER, ordinal, SCALES } from './number-words';
+import { cardinal, counted, digitByDigit, END, fraction, NUMBER, ordinal, plural, SCALES } from './number-words';
 import { type Place, type Rule, rule } from './saying';
 
 const UNITS = wordMap(`
@@ -16,6 +16,7 @@ const UNITS = wordMap(`
 const UNIT = [...UNITS.keys()].sort((a, b) => b.length - a.length).join('|');
 const RICHES =
     /^ ?(?:gold|coins?|credits?|dollars?|yuan|yen|won|people|views|followers|subscribers|points|spirit|xp|exp)\b/i;
+const EXTENT = /^ (?:tall|long|wide|deep|high|thick|across|apart|away)\b/;
 const VULGAR_FRACTIONS = '[¼½¾⅐-⅞]';
 
 function measure(
@@ -41,6 +42,9 @@ function measure(
 
 function ratio([, above = '', below = '']: string[], { before, after, sentence }: Place): string {
     const isGauge = sentence.isSystem || ENDS_WITH_GAUGE.test(before) || STARTS_WITH_GAUGE.test(after);
+    if (/\b(?:part|page|step|round|wave|phase|stage) $/i.test(before)) {
+        return `${cardinal(above)} of ${cardinal(below)}`;
+    }
     if (!isGauge && /^(?:24\/7|50\/50|20\/20|9\/11|60\/40|70\/30)$/.test(`${above}/${below}`)) {
         return `${cardinal(above)} ${cardinal(below)}`;
     }
@@ -61,11 +65,19 @@ export const QUANTITY_RULES: Rule[] = [
         /(\d)['’′] ?(\d{1,2})(?:["”″]|['’]{2})?(?!\w)/,
         ([, feet = '', inches = '']) => `${cardinal(feet)} foot ${cardinal(inches)}`,
     ),
-    rule(/(\d+)(["”″'’′])(?= [a-z])/, ([, amount = '', mark = ''], { before }) =>
-        /[″′]/.test(mark) || /\b[Aa]n? $/.test(before)
-            ? `${cardinal(amount)} ${/["”″]/.test(mark) ? 'inch' : 'foot'}`
-            : null,
+    rule(/(\d+)(["”″'’′])(?= [a-z])/, ([, amount = '', mark = ''], { before, after }) => {
+        const unit = /["”″]/.test(mark) ? 'inch' : 'foot';
+        if (EXTENT.test(after)) {
+            return counted(amount, unit);
+        }
+        return /[″′]/.test(mark) || /\b[Aa]n? $/.test(before) ? `${cardinal(amount)} ${unit}` : null;
+    }),
+    // "a 50-ft wall"
+    rule(String.raw`(${NUMBER})-(${UNIT})${END}\.?(?= [a-z])`, ([, amount = '', symbol = '']) =>
+        symbol.length > 1 ? `${cardinal(amount)} ${UNITS.get(symbol)}` : null,
     ),
+    // "F-16s"
+    rule(/(\d+)s/, ([, digits = ''], { before }) => (/[A-Z]-$/.test(before) ? plural(cardinal(digits)) : null)),
     rule(
         String.raw`(${NUMBER})(?:in${END}\.?| in\.(?= [a-z])| in(?= (?:tall|long|wide|deep|high|thick)\b))`,
         ([, amount = '']) => counted(amount, 'inch'),
@@ -101,7 +113,8 @@ export const QUANTITY_RULES: Rule[] = [
     rule(String.raw`(${NUMBER})([kKMB]|bn|mil)${END}`, ([, amount = '', scale = ''], { before, after }) => {
         const isLabel =
             /\b(?:room|class|flat|apartment|unit|seat|floor|level|section|block|cell|platform|gate) $/i.test(before);
-        const isScale = scale !== 'B' || RICHES.test(after) || amount.includes('.');
+        const isScale =
+            scale !== 'B' || RICHES.test(after) || amount.includes('.') || /^ [a-z]{2,}[^aius]s\b/.test(after);
         return isLabel || !isScale ? null : `${cardinal(amount)} ${SCALES.get(scale.toLowerCase())}`;
     }),
     rule(String.raw`(${NUMBER})( ?)(${UNIT})([²³]?)(?![A-Za-z0-9'’])(?:\.(?= [a-z]))?`, measure),

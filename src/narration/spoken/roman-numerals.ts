@@ -87,5 +87,9 @@ function romanNumeral([, numeral = '', possessive = '']: string[], place: Place)
 
 export const ROMAN_NUMERAL_RULES: Rule[] = [
     rule(/WW(I{1,3}|[123])/, ([, war = '']) => `World War ${cardinal(romanValue(war) ?? war)}`),
+    rule(/([IVX]{2,})(?:st|nd|rd|th)(['’]s)?/, ([, numeral = '', possessive = ''], { before }) => {
+        const value = romanValue(numeral);
+        return value && `${/[A-Z][a-z]+(?<!The) $/.test(before) ? 'the ' : ''}${ordinal(value)}${possessive}`;
+    }),
     rule(/([IVXLCDM]+)(['’]s)?/, romanNumeral),
 ];

@@ -39,7 +39,7 @@ function rulesFor({ text }: Sentence, token: Token): Rule[] {
     // Nearly every word leaves here, without a rule being tried.
     const isOrdinary =
         /^[A-Za-z][a-z][a-z'’]*$/.test(token.text) &&
-        !/^[./@*_:+#$%-]\S|^![a-z]/.test(following) &&
+        !/^[./@*_:+#$%-]\S|^[!(][a-z]/.test(following) &&
         !isShortForm(token.key);
     return isOrdinary ? [] : NON_LATIN_WORD.test(token.text) ? SYMBOL_RULES : WORD_RULES;
 }

@@ -2,7 +2,7 @@ import { WRAP_HYPHEN } from '../text/clean-text';
 import { UNSPACED_SCRIPT } from '../text/tokens';
 import { wordMap } from '../text/vocabulary';
 import { isAmongCapitals, isInCapitals, readCapitals } from './capitals';
-import { sayNoise, unstretch } from './drawn-out-words';
+import { sayNoise, unstretch, voiceConsonants } from './drawn-out-words';
 import { STATS } from './game-terms';
 import { cardinal } from './number-words';
 import { type Said, type Saying, type Sentence, spellOut, toSaid } from './saying';
@@ -87,7 +87,7 @@ function sayClipped(word: string, { text, tokens, pronouncer }: Sentence, index:
 
 /** One English word that no rule has claimed. */
 export function sayWord(sentence: Sentence, index: number): Reading {
-    const { text: written = '', key = '' } = sentence.tokens[index] ?? {};
+    const { text: written = '', key = '', end = 0 } = sentence.tokens[index] ?? {};
     let word = written;
     if (/[^A-Za-z'’]/.test(word)) {
         // What is left of the accents after composing them is glitch text.
@@ -116,7 +116,7 @@ export function sayWord(sentence: Sentence, index: number): Reading {
     if (/^([A-Z])\1{1,4}$/.test(word) || (!isCapitals && LOWER_CASE_ACRONYM.test(key))) {
         return { words: toSaid(/^...s$/.test(word) ? `${spellOut(word.slice(0, -1))}’s` : spellOut(word)) };
     }
-    const plain = unstretch(word, sentence.pronouncer);
+    const plain = voiceConsonants(word, sentence.text.slice(end, end + 2)) ?? unstretch(word, sentence.pronouncer);
     const [, stem = plain, ending = ''] = /^([A-Z]{2,})(s|['’][sS])$/.exec(plain) ?? [];
     if (isInCapitals(stem)) {
         return sayCapitals(stem, ending, sentence, index);

@@ -24,7 +24,8 @@ function stat(key: string, written: string, { before, after, sentence }: Place):
         const isStat = !STATS_NEEDING_NUMBER.has(key) || isBesideNumber || (sentence.isSystem && /^ ?[:|]/.test(after));
         return isStat && !(key === 'per' && /^ [A-Z]{3}/.test(after)) ? (STATS.get(key) ?? null) : null;
     }
-    const isLabel = /^\.? ?(?:[:|=] ?[+-]?|\+)\d/.test(after) || (/\+\d+ $/.test(before) && key !== 'per');
+    const isListed = sentence.isSystem && /^\.? (?:\| )?[+-]?\d/.test(after) && !/^(?:per|end)$/.test(key);
+    const isLabel = isListed || /^\.? ?(?:[:|=] ?[+-]?|\+)\d/.test(after) || (/\+\d+ $/.test(before) && key !== 'per');
     return isLabel || key === 'exp' ? (STATS.get(key) ?? null) : null;
 }
 
@@ -42,7 +43,7 @@ function title(key: string, hasStop: boolean, { before, after }: Place): string 
 
 /** "Jan" and "Sun" are also names, which may end a sentence. */
 function isCalendarName(key: string, hasStop: boolean, { before, after }: Place): boolean {
-    if ((hasStop && /^[ ,]/.test(after)) || /^ \d+(?:st|nd|rd|th|,)/.test(after)) {
+    if ((hasStop && /^[ ,]/.test(after)) || /^ (?:\d+(?:st|nd|rd|th|,)|(?:19|20)\d\d\b)/.test(after)) {
         return true;
     }
     const isDated = hasStop || /^ \d/.test(after) || /(?:\b(?:in|on|of|by|until|since)|\d\w{0,2}) $/i.test(before);
@@ -99,10 +100,17 @@ export const SHORT_FORM_RULES: Rule[] = [
         'i',
     ),
     rule(/([A-Z]{1,3})&([A-Z]{1,3})/, ([, left = '', right = '']) => `${spellOut(left)} and ${spellOut(right)}`),
+    rule(/([A-Z][a-z]{2,4})[–-]([A-Z][a-z]{2,4})/, ([, ...ends]) => {
+        const names = ends.map((end) => CALENDAR_NAMES.get(end.toLowerCase()));
+        return names.every((name) => name?.endsWith('day')) ? names.join(' to ') : null;
+    }),
     rule(/([A-G])[#♯](?![\w#$%@])/, ([, note = '']) => `${note} sharp`),
     rule(/([A-Z][a-z]{2,}[a-df-hj-np-z])x(\d+)/, ([, item = '', amount = '']) => `${item} times ${cardinal(amount)}`),
     rule(/([A-Za-z]{1,6})(\.(?!\.))?/, shortForm),
     rule(/([A-Z])\.(?= ?[A-Z])/, ([, initial = '']) => initial),
+    rule(/([A-Za-z]{2,})\(s\)/, ([, word = ''], { before }) =>
+        /\b(?:1|one|an?) (?:\w+ )?$/i.test(before) ? word : `${word}s`,
+    ),
     // "No-o-o"
     rule(/([A-Za-z]+([a-z]))(?:-\2){2,}/, ([, word = '']) => word),
     // "S-P-E-L-L"

@@ -59,11 +59,16 @@ export const SYMBOL_RULES: Rule[] = [
         return /\d ?$/.test(before) ? 'to' : /(?:^|[ (])$/.test(before) && !after.startsWith(' ') ? 'about' : null;
     }),
     rule(/%/, (_, { before }) => (/[\d?] ?$/.test(before) ? 'percent' : null)),
-    rule(/&/, (_, place) => (isBetweenWords(place) ? 'and' : null)),
+    rule(/&/, (_, place) =>
+        isBetweenWords(place) || (/\S $/.test(place.before) && /^ \S/.test(place.after)) ? 'and' : null,
+    ),
     rule(/[#№]/, (_, { after, before }) => (/^\d/.test(after) && !/(?:number|no\.) $/i.test(before) ? 'number' : null)),
     rule(/@/, (_, { before, after }) => (/(?:^|[ "“])$/.test(before) && /^ ?\w/.test(after) ? 'at' : null)),
     rule(/=/, (_, place) => (isBetweenWords(place) ? 'equals' : null)),
     rule(/[×*]/, (_, { before, after }) => (/\d ?$/.test(before) && /^ ?\d/.test(after) ? 'times' : null)),
+    rule(/[²³]/, ([power], { before }) =>
+        /(?:^|[ (=])(?:[b-z]|mc)$/.test(before) ? (power === '²' ? 'squared' : 'cubed') : null,
+    ),
     rule(/√/, () => 'the square root of'),
     rule(/≠/, () => 'is not'),
     rule(/[↑↓▲▼]/, ([sign = ''], { before, sentence }) =>
@@ -83,6 +88,13 @@ export const SYMBOL_RULES: Rule[] = [
         'i',
     ),
     rule(/\//, (_, { before, after }) => {
+        if (
+            /(?:^|[ "“])(?:[a-z]{2,}|Yes|His|He|Sir)$/.test(before) &&
+            /^[A-Za-z][a-z]+\b(?![/\d])/.test(after) &&
+            !/\d\W?\w* ?[a-z]*$/.test(before)
+        ) {
+            return 'or';
+        }
         if (!/\d(?:%| ?[A-Za-z]{1,5})? ?$/.test(before) || !/^ ?\d/.test(after)) {
             return null;
         }

@@ -44,7 +44,7 @@ export const CALENDAR_NAMES = wordMap(`
 `);
 
 /** Other short forms whose full stop is not a sentence's end before a small letter. */
-export const OTHER_SHORT_FORMS = wordSet('cf al viz oz lb min max hr yr sq ft st dr mt sec yd mi');
+export const OTHER_SHORT_FORMS = wordSet('crit cf al viz oz lb min max hr yr sq ft st dr mt sec yd mi');
 
 /** Titles and labels of other languages, which are left for the voice to say. */
 export const FOREIGN_TITLES = wordSet(`

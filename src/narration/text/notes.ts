@@ -6,12 +6,12 @@ const INLINE_NOTE = new RegExp(String.raw`\(${LABEL}[^()]*\)|\[${LABEL}[^[\]]*\]
 
 /** "noon.[2]" and "thirty li [1] before", but not "Level [5]" or "Charges: [3]". */
 const REFERENCE =
-    /(?<=\b[a-z]{3,20})\(\d\)|(?<=[^\s\d:[\]])\[(?:\d{1,3}|\*{1,3})\]|(?<=(?:\b[a-z]{2,20}|[.,!?”"])\s)(?<!\b(?:level|rank|tier|to|of|at|is|was|by|the|read|number)\s)\[\d{1,2}\]/g;
+    /(?<=\b[a-z]{3,20})\(\d\)|(?<=[^\s\d:[\]])\[(?:\d{1,3}|\*{1,3})\]|(?<=[.,!?”])\[[a-z]\]|(?<=(?:\b[a-z]{2,20}|[.,!?”"])\s)(?<!\b(?:level|rank|tier|to|of|at|is|was|by|the|read|number)\s)\[\d{1,2}\]/g;
 const FARTHEST_REFERENCE = 40_000;
 
 /** "[1] A unit of length" is a footnote where the text referred to it. Otherwise it may be a choice in a game's menu. */
 function isFootnote(source: string, start: number, paragraph: string): boolean {
-    const mark = /^\s*(\[\d{1,3}\])/.exec(paragraph)?.[1];
+    const mark = /^\s*(\[\d{1,3}\]|[¹²³⁴-⁹†‡](?= ?\p{L}))/u.exec(paragraph)?.[1];
     if (!mark) {
         return false;
     }

@@ -1,7 +1,15 @@
 import type { TextRange } from '@/models/text-range';
 import { isEnglish } from '@/utils/language';
 
-import { CALENDAR_NAMES, FOREIGN_TITLES, NUMBER_LABELS, OTHER_SHORT_FORMS, SHORT_FORMS, TITLES } from './abbreviations';
+import {
+    CALENDAR_NAMES,
+    FOREIGN_TITLES,
+    NUMBER_LABELS,
+    OTHER_SHORT_FORMS,
+    SHORT_FORMS,
+    TITLES,
+    TITLES_NEEDING_STOP,
+} from './abbreviations';
 import { openingTagVerb } from './speech-verbs';
 import { DANGLING_WORDS, SENTENCE_STARTERS } from './vocabulary';
 
@@ -11,10 +19,12 @@ const LONGEST_SENTENCE = 600;
 const STOPS = String.raw`(?:[.!?…‼⁇⁈⁉。！？｡؟।։።]|(?<=[.!?…]) (?=[.!?…](?![A-Za-z])))+`;
 const BREAKS_OFF = String.raw`(?:[—–―~～♪♡♥]|-)(?=["”’'」』»\]])`;
 const CLOSERS = String.raw`(?:["”’'」』）)\]】》〉>}*_~～♪♡♥]|[“‘«](?= |$)| ?[»›](?![A-Za-zÀ-ÿ])| ”(?= |$))*`;
-const FOOTNOTE = String.raw`(?:\[\d{1,3}\]|[¹²³⁰⁴-⁹]+)?`;
+const FOOTNOTE = String.raw`(?:\[(?:\d{1,3}|[a-z])\]|[¹²³⁰⁴-⁹†‡]+)?`;
 const ENDING = new RegExp(`(${STOPS}|${BREAKS_OFF}|\\](?= ?\\[)|】(?= ?【))(${CLOSERS})${FOOTNOTE}( ?)`, 'g');
 const FIRST_WORD = /[\p{L}\p{N}][\p{L}\p{N}'’]*/u;
 const LAST_WORD = /[\p{L}\p{N}.'’]*$/u;
+/** After a full stop, "The elders agreed." is as likely a new event as a tag. */
+const MAY_BE_A_DEED = /^(?:agree|lie|read|sang|sing|manage|press|cheer|object|protest|insist|apologi)/;
 const QUOTE_CLOSER = /["”’'」』»›“‘«*_]/;
 
 type Ending = {
@@ -47,16 +57,30 @@ function endsAtEnglishStop({ word, before, next, opening, rest }: Ending): boole
     if ((CALENDAR_NAMES.has(key) && word !== key) || (key === 'in' && /\d in$/.test(before))) {
         return !/^(?:[a-z\d]|(?:Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec)\. )/.test(rest);
     }
+    // "2 tbsp. of salt" and "Fire Res. | 25%"
+    if (
+        (/\d [a-z]{2,4}$/.test(before) && isLowerCase(next)) ||
+        (/^[A-Z][a-z]{2}$/.test(word) && /^(?:[|:]|[+-]\d)/.test(rest))
+    ) {
+        return false;
+    }
     if (TITLES.has(key) && word !== key) {
         const isStreet = /^(?:st|dr)$/.test(key) && /[a-z\d,] (?:[A-Z][a-z]+|\d+\w\w) \w\w$/.test(before);
-        return isStarter && !isNextAnInitial && (isStreet || opening === '' || !/^(?:mr|mrs|ms)$/.test(key));
+        // He, An and So are surnames too, so only a title that stands for a person or a place ends a sentence.
+        const standsAlone =
+            isStreet || TITLES_NEEDING_STOP.has(key) || /(?:\b(?:the|an?|my|our|his|her)|,) \w+$/.test(before);
+        return (
+            !isNextAnInitial &&
+            (opening === '' ? isStarter && standsAlone : !/^(?:mr|mrs|ms)$/.test(key) || standsAlone)
+        );
     }
     if (/^(?:vs?|e\.g|i\.e|cf|viz|approx|p\.s|p\.p\.s|a\.k\.a|mr|mrs|dr)$/.test(key) && word !== 'V') {
         return false;
     }
     if (/^\p{Lu}$/u.test(word)) {
         const isNoInitial =
-            word === 'I' ||
+            /^[IX]$/.test(word) ||
+            /\d-.$/.test(before) ||
             /\b(?:plan|rank|grade|class|tier|type|an?|vitamin|block|point|chapter|section|team|group|option|letter|room|gate)[ -].$/i.test(
                 before,
             );
@@ -98,9 +122,9 @@ function isSentenceEnd(ending: Ending, language: string): boolean {
         return false;
     }
     if (isQuoted) {
-        return (
-            opening !== '' || !isEnglish(language) || openingTagVerb(rest, stop !== '.' && !isStarter(next)) === null
-        );
+        const verb =
+            opening === '' && isEnglish(language) ? openingTagVerb(rest, stop !== '.' && !isStarter(next)) : null;
+        return verb === null || (stop === '.' && MAY_BE_A_DEED.test(verb));
     }
     if (
         opening === '' &&
