@@ -13,11 +13,20 @@ const TRACKING_PARAMETER =
     /^(?:utm_\w*|wp_(?:page|uname|originator)|(?:fb|g|d|ms|tw|tt|y)clid|mc_[ce]id|igsh(?:id)?|_g[al]|ref(?:_src|errer)|__cf_chl\w*)(?:=|$)|^(?:ref|si|share|spm)=(?!\d+$)/i;
 
 /** The query's `name=value` pairs, as they were spelled, without those that only track the visitor. */
-export function ownParameters({ search }: URL): string[] {
+export function ownParameters({ search, pathname }: URL): string[] {
+    // A newsletter's post names who shared it in `r`, which elsewhere may be the route.
+    const isReferral = (pair: string) =>
+        pathname.startsWith('/p/') && /^(?:r|triedRedirect|showWelcomeOnShare)=/.test(pair);
     return search
         .slice(1)
         .split('&')
-        .filter((pair) => pair !== '' && !TRACKING_PARAMETER.test(pair));
+        .filter((pair) => pair !== '' && !TRACKING_PARAMETER.test(pair) && !isReferral(pair));
+}
+
+export function withoutTracking(address: string): string {
+    const url = new URL(address);
+    url.search = ownParameters(url).join('&');
+    return url.href;
 }
 
 function withoutSentenceMarks(link: string): string {
@@ -46,8 +55,7 @@ export function findLink(input: string): string {
     try {
         const url = new URL((written ? withoutSentenceMarks(written) : findBareLink(text)) ?? '');
         url.username = url.password = '';
-        url.search = ownParameters(url).join('&');
-        return url.href;
+        return withoutTracking(url.href);
     } catch {
         throw new ImportError('invalid-url', 'Enter a web address, such as https://example.com/story/chapter-1.');
     }

@@ -28,6 +28,9 @@ describe('the next chapter', () => {
             '다음화',
             '→',
             'Next: The Ferry',
+            'The Ferry »',
+            'Newer Post',
+            'Continued in Part Two',
             'Chapter 13: The Ferry',
         ].map((label) => `<a href="${TO}">${label}</a>`),
         `<a rel="next" href="${TO}">The Ferry</a>`,
@@ -51,6 +54,8 @@ describe('the next chapter', () => {
         '<a href="/salt-road/chapter-12/comment-page-2">Next</a>',
         '<a href="/other">Next Story</a>',
         '<a href="/other">Next to Nothing</a>',
+        '<a href="/shop/mugs">Our mugs »</a>',
+        '<a href="/salt-road/extras">Read more »</a>',
     ])('is not %s', (link) => {
         expect(read(html(TEXT + link))).toMatchObject({ nextUrl: null, continuationUrl: null });
     });
@@ -66,6 +71,23 @@ test.each([
     ['/n1234/2/', '<a href="/n1234/3/">次へ</a>', null],
 ])('%s is continued on another page only where the address says so', (path, link, rest) => {
     expect(read(html(TEXT + link), path).continuationUrl).toBe(rest && SITE + rest);
+});
+
+test('a theme whose "Next" leads to the chapter before is read the other way round', () => {
+    const links = `<a href="${TO}">« Prev: Chapter 13</a> <a href="/salt-road/chapter-11">Next: Chapter 11 »</a>`;
+    expect(read(html(TEXT + links))).toMatchObject({ nextUrl: SITE + TO, previousUrl: `${SITE}/salt-road/chapter-11` });
+});
+
+test.each([
+    [{ next_page_url: '/api/chapters?page=3' }, '/api/chapters?page=3'],
+    [{ pagination: { has_next: true } }, '/api/chapters?page=3'],
+    [{ totalPages: 3 }, '/api/chapters?page=3'],
+    [{ totalPages: 2 }, null],
+])('a JSON reply that wraps its list and says %j', (paging, next) => {
+    expect(read(JSON.stringify({ html: `<ul>${rows(1, 20)}</ul>`, ...paging }), '/api/chapters?page=2')).toMatchObject({
+        paths: paths(1, 20),
+        nextUrl: next && SITE + next,
+    });
 });
 
 test('a chapter names its contents, its first chapter and its previous chapter', () => {
@@ -160,6 +182,15 @@ test.each([
     ['/salt-road/list_2.html', '<a href="list_1.html">1</a> 2 <a href="list_3.html">3</a>', '/salt-road/list_3.html'],
     ['/salt-road/', '1 <a href="?offset=20">2</a> <a href="?offset=40">3</a>', '/salt-road/?offset=20'],
     ['/salt-road/', '<a href="?reviews=2">Next</a>', null],
+    ['/salt-road/', '1 <a href="?page=1">2</a> <a href="?page=2">3</a>', '/salt-road/?page=1'],
+    ['/salt-road/', '<a href="?from=1">1-20</a> <a href="?from=21">21-40</a>', '/salt-road/?from=21'],
+    [
+        '/salt-road/',
+        '<select><option value="/salt-road/">1 - 20<option value="/salt-road/2/">21 - 40</select>',
+        '/salt-road/2/',
+    ],
+    ['/salt-road/', '<a href="?before=2024-03-01">Older Posts</a>', '/salt-road/?before=2024-03-01'],
+    ['/salt-road/page/3/', '<a class="next" href="/salt-road/page/2/">Newer posts</a>', null],
 ])('the list at %s leads to its next page', (path, pager, next) => {
     expect(landing(`<ul>${rows(1, 20)}</ul><div>${pager}</div>`, path)).toMatchObject({
         paths: paths(1, 20),

@@ -43,13 +43,23 @@ function numberedNeighbour({ layout, base, url: pageUrl }: Page, wanted: number)
         );
 }
 
+/** Some blog themes count from the newest post, so that "Next" leads to the chapter before. */
+function byStoryOrder(neighbours: Record<Direction, Neighbour[]>, own: number | undefined): typeof neighbours {
+    const stepTo = ([best]: Neighbour[]) => (findChapterLabel(best?.label ?? '')?.number ?? NaN) - (own ?? NaN);
+    const [ahead, back] = [stepTo(neighbours.next), stepTo(neighbours.previous)];
+    const isTurned = (ahead === -1 || back === 1) && ahead !== 1 && back !== -1;
+    return isTurned ? { next: neighbours.previous, previous: neighbours.next } : neighbours;
+}
+
 /** Where a chapter leads: by a site rule's link, else a link that says "chapter", else the list, else any "next". */
 export function chapterLinks(
     page: Page,
-    neighbours: Record<Direction, Neighbour[]>,
+    shown: Record<Direction, Neighbour[]>,
     list: FoundList,
     title: string | null,
 ): ChapterLinks {
+    const number = installmentOf(title ?? '') ?? installmentOf(page.title.slice(0, LONGEST_TITLE));
+    const neighbours = byStoryOrder(shown, number);
     // A thread's next page holds other people's replies, not the rest of this post.
     const isPost = placeOf(page.url).startsWith('#') || /\/threads\//.test(page.url);
     const isChapter = ({ url }: Neighbour) => !isPost || /post/.test(url);
@@ -60,7 +70,6 @@ export function chapterLinks(
         pages.find((neighbour) => continuesChapter(neighbour, page.url))?.url ?? (isPost ? null : pagerNextPage(page));
 
     const place = list.current ? list.chapters.indexOf(list.current) : NaN;
-    const number = installmentOf(title ?? '') ?? installmentOf(page.title.slice(0, LONGEST_TITLE));
     const choose = ([best]: Neighbour[], step: number): string | null => {
         const listed = list.chapters[place + step]?.url;
         const found =

@@ -1,13 +1,16 @@
 import { findChapterLabel } from '../../text/chapter-number';
 import { placeOf, resolveUrl } from '../addresses';
-import { textOf } from '../dom';
+import { isPlainElement, textOf } from '../dom';
+import { isJsonReply } from '../embedded-json';
 import type { Page } from '../page';
 import type { ListedChapter } from '../page-reading';
 import { selectFirstOf } from '../select';
+import { clickTarget } from './clickables';
 import { findJsonList } from './json-list';
+import { findWrappedList } from './json-reply';
 import { findLinkList } from './link-list';
-import { type ChapterList, inReadingOrder, listedOnce } from './list-order';
-import { listedChapter } from './listed-link';
+import { type ChapterList, inReadingOrder } from './list-order';
+import { type Listing, listingOf } from './listed-link';
 import { findMenuList, menuOf, readMenu } from './menu-list';
 
 /** `source` says how sure the list is, since plain links may only look like one. `current` is the entry for the page itself. */
@@ -17,16 +20,26 @@ export type FoundList = ChapterList & {
     current: ListedChapter | undefined;
 };
 
-function hintedList(page: Page): { listed: ListedChapter[]; current?: ListedChapter } {
+function hintedList(page: Page): Listing & { current?: ListedChapter } {
     const elements = selectFirstOf(page, page.hints.chapterLinks);
     if (elements[0]?.name === 'option') {
         return readMenu(page, menuOf(elements[0]));
     }
-    const listed = elements.flatMap((element) => {
+    const links = elements.flatMap((element) => {
         const url = resolveUrl(element.attribs.href, page.base);
-        return url ? [listedChapter(element, textOf(element), url)] : [];
+        return url ? [{ element, text: textOf(element), url }] : [];
     });
-    return { listed: listedOnce(listed) };
+    return listingOf(links);
+}
+
+/** Rows that a script makes into links. */
+function clickableRows({ layout, base }: Page): ListedChapter[] {
+    const rows = layout.boxes.flatMap(({ element, firstLink, endLink }) => {
+        const url = element && firstLink === endLink && resolveUrl(clickTarget(element), base);
+        return url ? [{ element, text: textOf(element.children.find(isPlainElement) ?? element), url }] : [];
+    });
+    const numbered = rows.filter(({ text }) => findChapterLabel(text));
+    return numbered.length > 2 ? listingOf(numbered).listed : [];
 }
 
 /** On a chapter's page, a few links that include its own are more likely its neighbours or the latest posts. */
@@ -49,8 +62,8 @@ function linksToItself({ url, layout }: Page): boolean {
 
 /** `isChapter` spares the search of plain links on a page that cannot be in such a list. */
 export function findChapterList(page: Page, isChapter: boolean): FoundList {
-    const found = (listed: ListedChapter[], more: Partial<FoundList> = {}): FoundList => ({
-        ...inReadingOrder(listed),
+    const found = ({ listed, dateTexts }: Listing, more: Partial<FoundList> = {}): FoundList => ({
+        ...inReadingOrder(listed, dateTexts),
         source: 'data',
         isAside: false,
         ...more,
@@ -59,16 +72,20 @@ export function findChapterList(page: Page, isChapter: boolean): FoundList {
 
     const hinted = hintedList(page);
     if (hinted.listed.length > 0) {
-        return found(hinted.listed, { source: 'rule', current: hinted.current });
+        return found(hinted, { source: 'rule', current: hinted.current });
+    }
+    const wrapped = isJsonReply(page) && findWrappedList(page);
+    if (wrapped) {
+        return found(wrapped);
     }
     const menu = findMenuList(page);
     if (menu?.current) {
-        return found(menu.listed, { current: menu.current });
+        return found(menu, { current: menu.current });
     }
     const links = isChapter && !linksToItself(page) ? null : findLinkList(page);
     const [longest = []] = [findJsonList(page), menu?.listed ?? []].sort((a, b) => b.length - a.length);
     if (links && links.listed.length > longest.length) {
-        return found(links.listed, { source: 'links', isAside: links.isAside });
+        return found(links, { source: 'links', isAside: links.isAside });
     }
-    return found(longest);
+    return found({ listed: longest.length > 0 || isChapter ? longest : clickableRows(page) });
 }

@@ -2,10 +2,8 @@ import { findChapterLabel } from '../../text/chapter-number';
 import { namesOf } from '../dom';
 import { type Box, inherited, type Layout, type Line, rangeSums } from '../layout/layout';
 import type { Page } from '../page';
-import type { ListedChapter } from '../page-reading';
 import { type Candidate, findCandidates } from './link-candidates';
-import { listedOnce } from './list-order';
-import { listedChapter } from './listed-link';
+import { type Listing, listingOf } from './listed-link';
 
 const LATEST = /latest|newest|recent|new ?chap|last ?chap|最新|新着|mới nhất|derniers|últimos|последние/i;
 const LONGEST_LATEST_BOX = 30;
@@ -117,7 +115,7 @@ function withoutLatest({ lines }: Layout, entries: Candidate[]): Candidate[] {
 }
 
 /** The chapter links of a page in the order shown. `isAside` is true where they are only a menu or the latest few. */
-export function findLinkList(page: Page): { listed: ListedChapter[]; isAside: boolean } | null {
+export function findLinkList(page: Page): (Listing & { isAside: boolean }) | null {
     const candidates = findCandidates(page);
     const box = bestBox(page.layout, candidates);
     if (!box) {
@@ -127,9 +125,7 @@ export function findLinkList(page: Page): { listed: ListedChapter[]; isAside: bo
     const entries = withoutRowActions(listEntries(inBox));
     const settled = withoutLatest(page.layout, entries);
     const isFewLatest = entries.length - settled.length <= LONGEST_LATEST_BOX;
-    const listed = (isFewLatest && settled.length > 1 ? settled : entries).map(({ link, url }) =>
-        listedChapter(link.element, link.text, url),
-    );
+    const listed = isFewLatest && settled.length > 1 ? settled : entries;
     const isAside = (isFewLatest && settled.length === 0) || entries.every(({ isInMenu }) => isInMenu);
-    return { listed: listedOnce(listed), isAside };
+    return { ...listingOf(listed.map(({ link: { element, text }, url }) => ({ element, text, url }))), isAside };
 }

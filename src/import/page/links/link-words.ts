@@ -6,7 +6,7 @@ const PREVIOUS =
 const UNIT =
     'chapter|chap|ch|episode|ep|part|page|post|entry|threadmark|chapitre|épisode|cap[ií]tulo|capitolo|kapitel|hoofdstuk|rozdział|глава|часть|розділ|chương|bab|bölüm|الفصل|página|seite|страница|trang';
 const CONTENTS =
-    '(?:table of |back to )?contents?|toc|(?:chapter |main |novel )?index|(?:all |list of )?chapters|chapter list|threadmarks|catalog(?:ue)?|(?:fiction|novel|project|story|series) (?:page|info)|sommaire|table des matières|[ií]ndice|inhalt(?:sverzeichnis)?|оглавление|содержание|mục lục|daftar (?:isi|bab)|(?:返回|回|章[节節]|查看|全部|完整)*(?:目[录錄]|列表|[书書][页頁])|目次|목록|목차';
+    '(?:table of |back to )?contents?|toc|(?:chapter |main |novel )?index|(?:all |list of )?chapters|chapter list|master ?(?:post|list)|threadmarks|catalog(?:ue)?|(?:(?:back|return) to (?:the )?)?(?:fiction|novel|project|story|series) (?:page|info|index)|sommaire|table des matières|[ií]ndice|inhalt(?:sverzeichnis)?|оглавление|содержание|mục lục|daftar (?:isi|bab)|(?:返回|回|章[节節]|查看|全部|完整)*(?:目[录錄]|列表|[书書][页頁])|目次|목록|목차';
 const FIRST = `(?:read )?(?:the )?first (?:${UNIT})|read first|start reading|read now|(?:begin|start) (?:here|reading|the story)|(?:read|start) (?:from|at) the beginning|premier chapitre|primer cap[ií]tulo|начать чтение|đọc từ đầu|[开開]始[阅閱][读讀]|立即[阅閱][读讀]|1話目から読む`;
 
 const UNSPACED_NEXT = '下一?[章页頁节節篇话話]|次(?:の?(?:話|章|ページ|エピソード))?へ?|다음 ?[화편]?';
@@ -16,8 +16,8 @@ function direction(words: string, unspaced: string): string {
     return `(?:(?:go to|read|to) )?(?:the )?(?:(?:${UNIT}) )?(?:${words})(?: (?:${UNIT}))?|${unspaced}`;
 }
 
-const NEXT_PHRASE = direction(NEXT, UNSPACED_NEXT);
-const PREVIOUS_PHRASE = direction(PREVIOUS, UNSPACED_PREVIOUS);
+const NEXT_PHRASE = `${direction(NEXT, UNSPACED_NEXT)}|newer (?:post|entry)|(?:continued? (?:in|to|with)|on to) (?:chapter|part)`;
+const PREVIOUS_PHRASE = `${direction(PREVIOUS, UNSPACED_PREVIOUS)}|older (?:post|entry)`;
 const exactly = (phrase: string) => new RegExp(`^(?:${phrase})$`);
 
 export const LINK_WORDS = {

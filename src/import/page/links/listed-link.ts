@@ -1,7 +1,11 @@
 import type { Element } from 'domhandler';
 
+import { withoutTracking } from '../../links/find-link';
+import { findChapterLabel } from '../../text/chapter-number';
 import { isPlainElement, namesOf, parentOf, textOf } from '../dom';
 import type { ListedChapter } from '../page-reading';
+import { listedOnce } from './list-order';
+import { dateTextOf, rowsOf, titleInRow } from './list-rows';
 
 const LOCK_NAME = /(?:^|[\s_-])(?:lock|locked|padlock|premium|vip|paid|coin)(?![a-z]|-open)/i;
 const SIDE_NAME = /date|time|views?\b|count|update|release|muted|badge/i;
@@ -24,12 +28,40 @@ function cardTitle(link: Element, text: string): string {
     return aside && text.endsWith(aside) ? text.slice(0, -aside.length).trim() : text;
 }
 
-export function listedChapter(link: Element, text: string, url: string): ListedChapter {
-    const title = cardTitle(link, text).replace(TRAILING_DATE, '') || link.attribs.title || '';
+/** A card may open with its place in the list, in a box of its own that no space follows. */
+function withoutPlace(link: Element, text: string): string {
+    const [first, second] = /^\d/.test(text) ? link.children.filter(isPlainElement) : [];
+    const place = first && second ? textOf(first) : '';
+    if (!/^\d+$/.test(place) || !text.startsWith(place)) {
+        return text;
+    }
+    const rest = text.slice(place.length).trim();
+    return findChapterLabel(rest) ? rest : `${place} ${rest}`;
+}
+
+function listedChapter(link: Element, text: string, address: string): ListedChapter {
+    // Parsing every address is slow, and few of them track.
+    const url = /[?&](?:utm_|r=|ref)/.test(address) ? withoutTracking(address) : address;
+    const title = cardTitle(link, withoutPlace(link, text)).replace(TRAILING_DATE, '') || link.attribs.title || '';
     const row = parentOf(link);
     const isOwnRow =
         row !== null &&
         row.children.length < 12 &&
         row.children.filter((child) => (child as Element).name === 'a').length === 1;
     return showsLock(isOwnRow ? row : link, 3) || text.includes('🔒') ? { title, url, locked: true } : { title, url };
+}
+
+/** A list in the order shown. `dateTexts` is worked out only where the titles do not show which way it runs. */
+export type Listing = { listed: ListedChapter[]; dateTexts?(): string[] };
+
+export function listingOf(links: { element: Element; text: string; url: string }[]): Listing {
+    const elements = new Map(links.map(({ element, text, url }) => [listedChapter(element, text, url), element]));
+    const listed = listedOnce([...elements.keys()]);
+    const rows = () => rowsOf(listed.map((chapter) => elements.get(chapter)!));
+    const label = listed[0]?.title ?? '';
+    const isButtons = listed.length > 2 && listed.every(({ title }) => title === label);
+    return {
+        listed: isButtons ? rows().map((row, at) => ({ ...listed[at]!, title: titleInRow(row, label) })) : listed,
+        dateTexts: () => rows().map(dateTextOf),
+    };
 }

@@ -1,5 +1,6 @@
 import type { Element } from 'domhandler';
 
+import { parentFolderOf } from '../../links/folders';
 import { isSameSite, leadsUp, placeOf, resolveUrl } from '../addresses';
 import { isPlainElement, isText, namesOf, parentOf } from '../dom';
 import { controlsOf } from '../layout/layout';
@@ -12,17 +13,24 @@ import { LINK_WORDS, linkWords } from './link-words';
 
 export type Direction = 'next' | 'previous';
 
-/** A link that may lead on. `unit` is what its label says it leads to. */
-export type Neighbour = { url: string; score: number; unit: 'chapter' | 'page' | null };
+/** A link that may lead on. `unit` is what its `label` says it leads to. */
+export type Neighbour = { url: string; score: number; unit: 'chapter' | 'page' | null; label?: string };
 
 const SIGNS = {
     next: {
         name: /next/i,
         word: / next(?:chap\w*|page|link|btn|url)? /,
         arrow: /^(?:[>›»→⇒▶►]+|->)$/,
+        arrowedTitle: /^[^<‹«←]{2,100}[›»→]$/,
         data: 'data-next',
     },
-    previous: { name: /prev/i, word: / prev\w* /, arrow: /^(?:[<‹«←⇐◀◄]+|<-)$/, data: 'data-prev' },
+    previous: {
+        name: /prev/i,
+        word: / prev\w* /,
+        arrow: /^(?:[<‹«←⇐◀◄]+|<-)$/,
+        arrowedTitle: /^[‹«←][^>›»→]{2,100}$/,
+        data: 'data-prev',
+    },
 };
 const SCRIPT_VARIABLES = {
     next: /\b(?:next_?(?:page|url|chapter|chapter_?url|link)|url_next)["']?\s*[:=]\s*["']([^"'\s]*[/.][^"'\s]*)["']/i,
@@ -31,6 +39,8 @@ const SCRIPT_VARIABLES = {
 };
 const NOT_A_CHAPTER =
     /comment-page|[?&](?:c|comment_?|review_?)page|[?&](?:comments|reviews)=|#comments?|\/(?:login|signup|register)\b/i;
+const NOT_A_TITLE =
+    /^\W*(?:(?:back|return) to\b|(?:read|see|view|learn|show) (?:more|all)\b|(?:back|more|first|last|latest)\W*$)/i;
 
 /** What a link says where it shows only a picture or an icon. */
 function silentLabel({ attribs, children }: Element): string {
@@ -57,7 +67,7 @@ function rate(element: Element, text: string, direction: Direction): Omit<Neighb
     const isTitled =
         !isSaid &&
         LINK_WORDS[`${direction}Titled`].test(words) &&
-        (isNamed || /[:：>»→<«←\d]|chap/i.test(text) || element.children.some(isPlainElement));
+        (isNamed || /[:：>»→<«←\d]|chap|part /i.test(text) || element.children.some(isPlainElement));
     const isArrow = !label && signs.arrow.test(text);
     const opposite = LINK_WORDS[direction === 'next' ? 'previous' : 'next'];
     if (!(isNamed || isSaid || isTitled || isArrow) || opposite.test(words)) {
@@ -94,7 +104,7 @@ function unlinkedNeighbour({ layout, url }: Page, direction: Direction): string 
 
 /** Cheap signs that a link is worth rating, since a page may hold thousands. */
 const MAY_LEAD =
-    /^$|next|forw|pr[eéoó]|suiv|s[ie]gu|succ|näch|weit|vo[lr]|nast|anter|zur|popr|след|дал|пер|наст|пред|назад|sau|tiếp|trước|se[lb]|berik|sonr|önce|ال|[下次다上前이>›»→⇒▶►<‹«←⇐◀◄]/i;
+    /^$|next|newer|older|continue|on to|forw|pr[eéoó]|suiv|s[ie]gu|succ|näch|weit|vo[lr]|nast|anter|zur|popr|след|дал|пер|наст|пред|назад|sau|tiếp|trước|se[lb]|berik|sonr|önce|ال|[下次다上前이>›»→⇒▶►<‹«←⇐◀◄]/i;
 
 function mayLead({ element, text }: Clickable): boolean {
     const { attribs, parent } = element;
@@ -112,6 +122,16 @@ function isOtherPage(url: string, pageUrl: string): boolean {
     );
 }
 
+/** "The Ferry »" may lead anywhere, so it counts only where it is filed with this page, as another post is. */
+function arrowedNeighbour({ url: pageUrl, base }: Page, links: Clickable[], direction: Direction) {
+    const folder = parentFolderOf(pageUrl);
+    return links.find(({ element, href, text }) => {
+        const url = SIGNS[direction].arrowedTitle.test(text) && !NOT_A_TITLE.test(text) && resolveUrl(href, base);
+        const isInPager = /nav|pag/i.test(namesOf(parentOf(element) ?? element)) || parentOf(element)?.name === 'nav';
+        return url && parentFolderOf(url) === folder && (folder !== '/' || isInPager);
+    });
+}
+
 /** Every link that may lead to the next or the previous page, best first. */
 export function findNeighbours(page: Page, story: Stretch | undefined): Record<Direction, Neighbour[]> {
     const links = clickables(page.layout).filter(mayLead);
@@ -119,10 +139,10 @@ export function findNeighbours(page: Page, story: Stretch | undefined): Record<D
 
     const toward = (direction: Direction): Neighbour[] => {
         const found: Neighbour[] = [];
-        const add = (href: string | undefined, unit: Neighbour['unit'], score: number) => {
+        const add = (href: string | undefined, unit: Neighbour['unit'], score: number, label?: string) => {
             const url = resolveUrl(href, page.base);
             if (url && isOtherPage(url, page.url)) {
-                found.push({ url, unit, score });
+                found.push({ url, unit, score, label });
             }
         };
         for (const { element, href, text, line } of links) {
@@ -135,6 +155,7 @@ export function findNeighbours(page: Page, story: Stretch | undefined): Record<D
                     /^(?:javascript:|#$)/.test(href) ? clickTarget(element) : href,
                     rating.unit,
                     rating.score + (isWriters ? 2.5 : Number(isInStory)),
+                    text,
                 );
             }
         }
@@ -142,7 +163,8 @@ export function findNeighbours(page: Page, story: Stretch | undefined): Record<D
             add(attribs.rel === direction.slice(0, 4) ? attribs.href : undefined, null, 1.5);
         }
         if (found.length === 0) {
-            add(unlinkedNeighbour(page, direction), null, 1);
+            const arrowed = story && arrowedNeighbour(page, links, direction);
+            add(arrowed?.href ?? unlinkedNeighbour(page, direction), null, 1, arrowed?.text);
         }
         return found.sort((a, b) => b.score - a.score);
     };

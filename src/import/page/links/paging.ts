@@ -1,12 +1,17 @@
 import { folderOf, pathOf, resolveUrl } from '../addresses';
-import { isPlainElement } from '../dom';
+import { isPlainElement, textOf } from '../dom';
+import { isJsonReply } from '../embedded-json';
 import { controlsOf } from '../layout/layout';
 import type { Page } from '../page';
 import type { ListedChapter } from '../page-reading';
+import { nextJsonPage } from './json-reply';
+import { titleNumber } from './list-numbers';
 import type { Neighbour } from './neighbours';
 
 const PAGE_NUMBER = /(?:[?&](?:page|p|pg|toc|pagenum)=|\/(?:page|trang)[-/]?|index_)(\d{1,4})(?!\d)/i;
 const PAGE_SUFFIX = /(?:[_-](\d{1,2})(?=\.\w+$|$)|\/(?:page[/-]?)?(\d{1,2})$|[?&](?:page|p|pg)=(\d+)$)/;
+const RANGE = /^\D{0,10}(\d+) ?[-–~] ?\D{0,3}?(\d+)\D{0,3}$/;
+const OLDER = /^\W{0,3}(?:older(?: (?:posts|entries|chapters))?|(?:load|show) more(?: chapters)?)\W{0,3}$/i;
 
 function stemOf(url: string): string {
     return folderOf(url.replace(PAGE_NUMBER, (part) => (part.startsWith('?') ? '?' : '')).replace(/\/\.\w+$/, ''));
@@ -14,7 +19,9 @@ function stemOf(url: string): string {
 
 /** The page after this one by its number in the address, since pagers often have no "next". */
 export function numberedNextPage({ url: pageUrl, base, layout }: Page): string | null {
-    const wanted = Number(PAGE_NUMBER.exec(pageUrl)?.[1] ?? 1) + 1;
+    const countsFromZero = () =>
+        layout.links.some(({ text, href }) => text === '2' && PAGE_NUMBER.exec(href)?.[1] === '1');
+    const wanted = Number(PAGE_NUMBER.exec(pageUrl)?.[1] ?? (countsFromZero() ? 0 : 1)) + 1;
     const options = controlsOf(layout, 'select').flatMap(({ children }) => children.filter(isPlainElement));
     const hrefs = [...layout.links.map(({ href }) => href), ...options.map(({ attribs }) => attribs.value ?? '')];
     const urls = hrefs
@@ -29,7 +36,8 @@ export function numberedNextPage({ url: pageUrl, base, layout }: Page): string |
 /** Whether two addresses differ only in their query or in a page number at the end. */
 export function isPageOfSame(url: string, pageUrl: string): boolean {
     const unnumbered = (address: string) => folderOf(address).replace(/(?:\/page)?[/_-]\d{1,3}\/$|\/$/, '');
-    return unnumbered(url) === unnumbered(pageUrl);
+    // A story's own address may end in a number too.
+    return [unnumbered(pageUrl), folderOf(pageUrl).slice(0, -1)].includes(unnumbered(url));
 }
 
 /** In a pager such as "1 2 [3] 4", the link after the number that is no link or links to this page. */
@@ -51,15 +59,49 @@ function labelledNextPage({ url: pageUrl, base, layout }: Page, chapters: Listed
     return [...pages].find(([number]) => !pages.has(number - 1) && (number === 2 || pages.has(number - 2)))?.[1];
 }
 
+/** In a pager of ranges such as "1-100 101-200", as links or as a menu, the range after this page's. */
+function nextRange({ url: pageUrl, base, layout }: Page, chapters: ListedChapter[]): string | undefined {
+    const options = controlsOf(layout, 'select').flatMap(({ children }) => children.filter(isPlainElement));
+    const choices = options.map((option) => ({ text: textOf(option), href: option.attribs.value }));
+    const listed = new Set(chapters.map(({ url }) => url));
+    const ranges = [...layout.links, ...choices].flatMap(({ text, href }) => {
+        const [, from, to] = RANGE.exec(text) ?? [];
+        const url = from && /^[^#]*[/?.]/.test(href ?? '') && resolveUrl(href, base);
+        return url && !listed.has(url) && isPageOfSame(url, pageUrl) ? [{ url, from: +from, to: +to! }] : [];
+    });
+    const highest = chapters.reduce((most, chapter) => Math.max(most, titleNumber(chapter) || 0), 0);
+    const own = ranges.find(({ url }) => pathOf(url) === pathOf(pageUrl));
+    const reached = own?.to ?? ranges.find(({ from, to }) => from <= highest && highest <= to)?.to ?? highest;
+    return ranges.find(({ from }) => from === (reached || chapters.length) + 1)?.url;
+}
+
+/** A blog's archive runs newest first, so it goes on with "Older posts". */
+function olderPosts({ url: pageUrl, base, layout }: Page): string | undefined {
+    const link = layout.links.find(({ text }) => OLDER.test(text));
+    const url = resolveUrl(link?.href, base);
+    return url && isPageOfSame(url, pageUrl) ? url : undefined;
+}
+
 /** A list's next page is the list's own address with a little added, and never one of its chapters. */
 export function nextListPage(page: Page, neighbours: Neighbour[], chapters: ListedChapter[]): string | null {
+    if (isJsonReply(page)) {
+        return nextJsonPage(page);
+    }
     const stem = folderOf(page.url).replace(/(?:\/page)?[/_-]\d{1,3}\/$|\/$/, '');
-    const isMoreOfList = ({ url, unit }: Neighbour) =>
-        unit !== 'chapter' && pathOf(url).startsWith(stem) && !chapters.some((chapter) => chapter.url === url);
+    const pageNumber = (url: string) => Number(PAGE_NUMBER.exec(url)?.[1] ?? NaN);
+    // On a blog's last page, the link that the theme calls "next" leads back to newer posts.
+    const isMoreOfList = ({ url, unit, label = '' }: Neighbour) =>
+        unit !== 'chapter' &&
+        !(pageNumber(url) < pageNumber(page.url)) &&
+        !/newer/i.test(label) &&
+        pathOf(url).startsWith(stem) &&
+        !chapters.some((chapter) => chapter.url === url);
     return (
         numberedNextPage(page) ??
         neighbours.slice(0, 10).find(isMoreOfList)?.url ??
         labelledNextPage(page, chapters) ??
+        nextRange(page, chapters) ??
+        olderPosts(page) ??
         null
     );
 }

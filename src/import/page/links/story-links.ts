@@ -30,6 +30,8 @@ export function findStoryLinks(page: Page, storyTitle: string | null): StoryLink
             firstChapterUrl ??= resolveUrl(href, page.base);
         } else if (/\/(?:table-of-contents|toc|contents|navigate)\/?$/.test(href)) {
             offer(href, 3.5);
+        } else if (/\/(?:chapters|chapter-list|catalog)\/?$/.test(href) && pathOf(href).startsWith(folder)) {
+            offer(href, 3.5);
         } else if (
             title &&
             text.length >= title.length &&
