@@ -8,6 +8,7 @@ import type { Importer, ImportPreview } from '@/import/importer';
 import { storyParagraphs } from '@/import/text/story-paragraphs';
 import { getChapter, listChapters } from '@/storage/chapter-storage';
 import { createDatabase } from '@/storage/database';
+import { getStory } from '@/storage/story-storage';
 import { createClock } from '@/utils/clock';
 
 import { writeJson } from '../json-lines';
@@ -86,7 +87,7 @@ export async function runImport(source: string, { limit, allowAdult }: ImportOpt
     if (problem) {
         console.error(`The story may be incomplete. ${problem}`);
     }
-    const { title, author, language } = preview;
+    const { title, author, language } = (await getStory(db, storyId))!;
     const isCountFinal = isTotalFinal && !problem && (cap?.isLeftOutFinal ?? true);
     await writeJson({
         title,

@@ -136,11 +136,22 @@ export async function countChapters(db: Reader, storyId: string) {
     return counts!;
 }
 
-export async function hasTextElsewhere(db: Reader, { id, storyId }: ChapterSummary, text: string): Promise<boolean> {
-    const row = await db.first(
-        `SELECT 1 FROM chapters INDEXED BY chaptersByLength CROSS JOIN chapterContents ON chapterId = id
+/** The title of another chapter of the story that has this very text. */
+export async function findTitleWithText(db: Reader, { id, storyId }: ChapterSummary, text: string) {
+    const row = await db.first<{ title: string }>(
+        `SELECT title FROM chapters INDEXED BY chaptersByLength CROSS JOIN chapterContents ON chapterId = id
          WHERE storyId = ? AND deleted = 0 AND id != ? AND charCount = ? AND text = ?`,
         [storyId, id, text.length, text],
     );
-    return row !== null;
+    return row?.title ?? null;
+}
+
+/** Chapters whose pages name only the story are numbered, once their places are known. */
+export async function numberUnnamedChapters(tx: Transaction, storyId: string): Promise<void> {
+    await tx.run(
+        `UPDATE chapters SET title = 'Chapter ' || ("index" + 1), contentUpdatedAt = MAX(?2, contentUpdatedAt + 1)
+         WHERE storyId = ?1 AND deleted = 0 AND title = (SELECT title FROM stories WHERE id = ?1)
+         AND EXISTS (SELECT 1 FROM chapters WHERE storyId = ?1 AND deleted = 0 AND "index" > 0)`,
+        [storyId, tx.now()],
+    );
 }

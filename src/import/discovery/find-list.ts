@@ -6,14 +6,14 @@ import type { RuledPage } from '../sites/read-with-rules';
 import { firstListPage } from './address-numbers';
 import { numberInTitle } from './entry';
 import { type Lead, linkedLeads, ruleLeads } from './list-leads';
-import { nextListPage } from './list-page';
+import { nextListPage } from './list-pager';
 import { holdsText, mayBeBlurb, type Visit } from './read-chapter';
 import { hasKind, isSiteFailure } from './refusal';
 
 const MOST_TRIES = 4;
 
 /** `passed` are the pages on the way, which may know the title and author where the list does not. */
-export type ListSearch = { listPage: RuledPage | null; passed: RuledPage[]; requests: number; failure?: ImportError };
+export type ListSearch = { listPage: RuledPage | null; passed: RuledPage[]; failure?: ImportError };
 
 /** A chapter's contents link may lead to a home page, which lists other stories or their latest chapters. */
 function listsStoryOf(start: RuledPage, { reading: { chapters } }: RuledPage): boolean {
@@ -43,6 +43,10 @@ async function searchForList(start: RuledPage, { reader, errand }: Visit): Promi
     let failure: ImportError | undefined;
 
     function consider(opened: RuledPage, isByRule: boolean): void {
+        // Some sites answer every address with one page, and its menus are no list.
+        if (opened !== start && opened.page.html === start.page.html && holdsText(start)) {
+            return;
+        }
         passed.push(opened);
         const { chapters, kind } = opened.reading;
         const hasList = chapters.length > 0 && (isByRule || listsStoryOf(start, opened));
@@ -80,7 +84,7 @@ async function searchForList(start: RuledPage, { reader, errand }: Visit): Promi
             failure ??= error;
         }
     }
-    return { listPage, passed, requests, failure };
+    return { listPage, passed, failure };
 }
 
 /** Finds the first page of the chapter list, from any page of a story. A book on one page is its own list. */
@@ -91,7 +95,5 @@ export async function findList(start: RuledPage, visit: Visit): Promise<ListSear
     // A very long chapter of a serial is not a book, even if it links only to the contents.
     const search = numberInTitle(start.reading.chapterTitle ?? '') === null ? null : await searchForList(start, visit);
     const listed = search?.listPage?.reading.chapters.find(({ url }) => isSamePage(url, start.url));
-    return search && listed && numberInTitle(listed.title) !== null
-        ? search
-        : { listPage: start, passed: [start], requests: 0 };
+    return search && listed && numberInTitle(listed.title) !== null ? search : { listPage: start, passed: [start] };
 }

@@ -1,16 +1,19 @@
 import { parentFolderOf } from '../links/folders';
+import { areOfDifferentStories } from '../links/other-story';
 import { isSamePage, sourceKeyOf } from '../links/source-key';
 import { isSameSite } from '../page/addresses';
 import { differingNumber, likelyFirstPage } from './address-numbers';
 import { type Entry, numberInTitle, toEntry } from './entry';
-import { linksOf, type ReadChapter, readChapter, type Visit } from './read-chapter';
+import { tellNamesApart } from './page-names';
+import { hasSameText, linksOf, openChapter, type ReadChapter, readChapter, type Visit } from './read-chapter';
 import { hasKind, orNull, RefusedPage } from './refusal';
 import type { ChapterLinks } from './site-reader';
 
-const MOST_SKIPPED_PAGES = 4;
+const MOST_LOCKED_CHAPTERS = 4;
+const MOST_SKIPPED_PAGES = 12;
 const LONGEST_PLACEHOLDER_WORDS = 80;
 const PLACEHOLDER =
-    /coming soon|check back|caught up|stay tuned|no more chapters|not (?:yet )?(?:out|available|released|published|posted|written)/i;
+    /coming soon|check back|caught up|stay tuned|no more chapters|reached the (?:latest|last|newest) |not (?:yet )?(?:out|available|released|published|posted|written)/i;
 
 export type Direction = 'next' | 'previous';
 
@@ -43,6 +46,25 @@ function isPlaceholder({ title, text, next }: ReadChapter): boolean {
     return !next && text.wordCount < LONGEST_PLACEHOLDER_WORDS && PLACEHOLDER.test(`${title} ${text.text}`);
 }
 
+/** A site that answers any address with one page gives the same title and links again, or the very same text. */
+async function isSamePageAgain(from: ChapterLinks, to: ReadChapter, direction: Direction, visit: Visit) {
+    const back = OPPOSITE[direction];
+    if (to.title === from.title && from[back] !== null && to[back] === from[back]) {
+        return true;
+    }
+    if (to.sample !== from.sample) {
+        return false;
+    }
+    const [one, other] = [await openChapter(from.url, visit), to.firstPage];
+    return hasSameText(one, other) && (to.title === from.title || one.page.html === other.page.html);
+}
+
+/** A chapter with no name of its own takes the story's, until it can be numbered. */
+function titleBeside({ title, names = [] }: ChapterLinks, neighbour: ChapterLinks): string {
+    const { chapter, story } = tellNamesApart(names, neighbour.names ?? names);
+    return title || (chapter ?? story ?? '');
+}
+
 /** Whether a chapter that the list leaves out is plainly the one after `before`, and not a sequel or a blog post. */
 export function carriesOn(before: ChapterLinks, after: ChapterLinks): boolean {
     const [from, to] = [numberInTitle(before.title), numberInTitle(after.title)];
@@ -51,7 +73,7 @@ export function carriesOn(before: ChapterLinks, after: ChapterLinks): boolean {
 }
 
 /** A previous link may lead to the last page of a chapter that has several. */
-export async function readFromFirstPage(url: string, visit: Visit): Promise<ReadChapter> {
+async function readFromFirstPage(url: string, visit: Visit): Promise<ReadChapter> {
     const start = likelyFirstPage(url);
     const whole = start ? await orNull(readChapter(start, visit), visit.errand.signal) : null;
     return whole?.pageKeys.includes(sourceKeyOf(url)) ? whole : readChapter(url, visit);
@@ -66,7 +88,11 @@ export async function followLink(
 ): Promise<Step | null> {
     const locked: Entry[] = [];
     let refusal: unknown;
-    for (let links = from, skipped = 0; skipped <= MOST_SKIPPED_PAGES; skipped++) {
+    for (
+        let links = from, skipped = 0;
+        skipped <= MOST_SKIPPED_PAGES && locked.length <= MOST_LOCKED_CHAPTERS;
+        skipped++
+    ) {
         const url = links[direction];
         if (!url || (direction === 'next' ? wrapsAround(links.url, url) : wrapsAround(url, links.url))) {
             break;
@@ -80,17 +106,16 @@ export async function followLink(
         }
         try {
             const chapter = await (direction === 'next' ? readChapter : readFromFirstPage)(url, visit);
-            // A site that answers any address with one page gives the same title and the same links again.
-            const isSamePageAgain =
-                chapter.title === links.title &&
-                links[OPPOSITE[direction]] !== null &&
-                chapter[OPPOSITE[direction]] === links[OPPOSITE[direction]];
-            if (isPlaceholder(chapter) || isSamePageAgain) {
+            if (isPlaceholder(chapter) || (await isSamePageAgain(links, chapter, direction, visit))) {
                 break;
             }
             knownKey = findKnown(chapter.url);
-            if (knownKey || !chapter.isAside) {
-                return knownKey ? { locked, knownKey } : { locked, chapter };
+            if (knownKey) {
+                return { locked, knownKey };
+            }
+            const [earlier, later] = direction === 'next' ? [from, chapter] : [chapter, from];
+            if (!chapter.isAside && !areOfDifferentStories(earlier.postTitle ?? '', later.postTitle ?? '')) {
+                return { locked, chapter: { ...chapter, title: titleBeside(chapter, from) } };
             }
             links = chapter;
         } catch (error) {

@@ -1,29 +1,48 @@
 import { isSamePage } from '../links/source-key';
 import type { RuledPage } from '../sites/read-with-rules';
 import { numberInTitle } from './entry';
-import { linksOf, openChapter, type Visit } from './read-chapter';
-import { type ChapterList, readList } from './read-list';
+import { holdsText, linksOf, openChapter, type Visit } from './read-chapter';
 import { orNull } from './refusal';
 
-/** A gap stays between the same two entries, and unread pages now come before the first. */
-export function turnedRound(list: ChapterList): ChapterList {
-    const endGap = list.isComplete ? undefined : ('unread-pages' as const);
-    const entries = list.entries.map((entry, at) => {
-        const after = list.entries[at + 1];
-        return { ...entry, followsGap: after ? after.followsGap : endGap };
-    });
-    return { ...list, entries: entries.reverse() };
+function isNumbered({ reading: { chapters } }: RuledPage): boolean {
+    return chapters.filter(({ title }) => numberInTitle(title) !== null).length * 2 > chapters.length;
 }
 
-/** Reads a list in reading order. Where no number shows which way it runs, the links of its first chapter do. */
-export async function readListInOrder(listPage: RuledPage, visit: Visit, budget?: number): Promise<ChapterList> {
-    const list = await readList(listPage, visit, budget);
-    const [first, second] = list.entries;
-    const numbered = list.entries.filter(({ title }) => numberInTitle(title) !== null);
-    if (!first || !second || first.text || first.followsGap || numbered.length * 2 > list.entries.length) {
-        return list;
+/** Reads a page of a list as running the given way, unless its own numbers say otherwise. */
+export function runningAs(opened: RuledPage, listedNewestFirst: boolean): RuledPage {
+    const { reading } = opened;
+    return reading.listedNewestFirst === listedNewestFirst || isNumbered(opened)
+        ? opened
+        : { ...opened, reading: { ...reading, chapters: [...reading.chapters].reverse(), listedNewestFirst } };
+}
+
+/** Whether a chapter's links run against the list as it was read. Null where they do not lead to its neighbours. */
+function linksRunAgainst({ reading: { chapters } }: RuledPage, chapter: RuledPage): boolean | null {
+    const { url, next, previous } = linksOf(chapter);
+    const at = chapters.findIndex((listed) => isSamePage(listed.url, url));
+    const leadsBy = (link: string | null, step: number) => {
+        const neighbour = at < 0 ? undefined : chapters[at + step];
+        return link !== null && neighbour !== undefined && isSamePage(link, neighbour.url);
+    };
+    if (leadsBy(next, 1) || leadsBy(previous, -1)) {
+        return false;
     }
-    const opened = listPage.rule?.isListWhole ? null : await orNull(openChapter(first.url, visit), visit.errand.signal);
-    const previous = opened && linksOf(opened).previous;
-    return previous && isSamePage(previous, second.url) ? turnedRound(list) : list;
+    return leadsBy(next, -1) || leadsBy(previous, 1) ? true : null;
+}
+
+/**
+ * Where no number shows which way a list runs, the links between its chapters do: those of `start`, the page at hand,
+ * else those of its first chapter, else those of its last, since the newest has no next link.
+ */
+export async function orientList(listPage: RuledPage, visit: Visit, start?: RuledPage): Promise<RuledPage> {
+    const { chapters, listedNewestFirst } = listPage.reading;
+    if (chapters.length < 2 || isNumbered(listPage) || listPage.rule?.isListWhole) {
+        return listPage;
+    }
+    let isBackwards = start && holdsText(start) ? linksRunAgainst(listPage, start) : null;
+    for (const { url } of [chapters[0]!, chapters.at(-1)!]) {
+        const opened = isBackwards === null && (await orNull(openChapter(url, visit), visit.errand.signal));
+        isBackwards = opened ? linksRunAgainst(listPage, opened) : isBackwards;
+    }
+    return isBackwards ? runningAs(listPage, !listedNewestFirst) : listPage;
 }

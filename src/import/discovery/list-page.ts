@@ -9,6 +9,7 @@ import { isNavigationText } from '../page/links/link-words';
 import type { RuledPage } from '../sites/read-with-rules';
 import { differingNumber } from './address-numbers';
 import { type Entry, toEntry } from './entry';
+import { runningAs } from './list-direction';
 
 const FOLD_LABEL =
     /^\W{0,40}?(?:…|⋯|\.\.\.|[\d,]+ (?:more|hidden)\b.{0,30}|(?:show|load) (?:[\d,]+ )?(?:more|all|hidden)\b.{0,30})\W{0,40}$/i;
@@ -73,8 +74,9 @@ export function entriesOf(opened: RuledPage): ListedEntry[] {
 
 /** A last page may hold too few links to pass for a list. They are then the ones that are new, and filed like the rest. */
 export function entriesOfLaterPage(opened: RuledPage, first: RuledPage): ListedEntry[] {
+    const { listedNewestFirst } = first.reading;
     if (opened.reading.chapters.length > 0) {
-        return entriesOf(opened);
+        return entriesOf(runningAs(opened, listedNewestFirst));
     }
     const linksOn = ({ page }: RuledPage) =>
         page.all('a[href]').flatMap((link) => {
@@ -83,7 +85,7 @@ export function entriesOfLaterPage(opened: RuledPage, first: RuledPage): ListedE
         });
     const old = new Set([...linksOn(first), toEntry('', first.url)].map(({ sourceKey }) => sourceKey));
     const folder = parentFolderOf(first.reading.chapters[0]!.url);
-    return linksOn(opened).filter(({ title, url, sourceKey }) => {
+    const shown = linksOn(opened).filter(({ title, url, sourceKey }) => {
         const isPager = title === '' || isNavigationText(title) || differingNumber(url, opened.url) !== null;
         return (
             !old.has(sourceKey) &&
@@ -93,28 +95,5 @@ export function entriesOfLaterPage(opened: RuledPage, first: RuledPage): ListedE
             !isSamePage(url, opened.url)
         );
     });
-}
-
-export function nextListPage({ reading }: RuledPage): string | null {
-    return reading.kind === 'contents' ? reading.nextUrl : null;
-}
-
-/** The furthest page that the list's pager links to, and how many pages on it is. */
-export function lastListPage(opened: RuledPage): { url: string; distance: number } | null {
-    const next = nextListPage(opened);
-    if (!next) {
-        return null;
-    }
-    const listed = new Set(opened.reading.chapters.map(({ url }) => url));
-    let last = { url: next, distance: 1 };
-    for (const link of opened.page.all('a[href]')) {
-        const url = opened.page.resolve(link.attribs.href);
-        const [from, to] = (url && !listed.has(url) && differingNumber(next, url)?.values) || [NaN, NaN];
-        // The number counts either pages, or the entries to skip.
-        const distance = from <= 2 ? to - from + 1 : to / from;
-        if (url && Number.isInteger(distance) && distance > last.distance && (from <= 2 || from === listed.size)) {
-            last = { url, distance };
-        }
-    }
-    return last;
+    return listedNewestFirst ? shown.reverse() : shown;
 }

@@ -1,38 +1,47 @@
 import { ImportError } from '../import-error';
 import type { LinkOptions } from '../importer';
 import { isBeneath } from '../links/folders';
+import { isSamePage } from '../links/source-key';
 import { pathOf } from '../page/addresses';
 import type { RuledPage } from '../sites/read-with-rules';
 import { likelyFirstPage } from './address-numbers';
 import { findList, type ListSearch } from './find-list';
-import { readFromFirstPage } from './follow-link';
 import { type FoundChapters, openChain } from './open-chain';
 import { openList } from './open-list';
 import type { Opening } from './opening';
-import { holdsText, mayBeBlurb, openChapter, type Visit } from './read-chapter';
+import { requestsLeft, withinBudget } from './preview-budget';
+import { holdsText, mayBeBlurb, openChapter, openPage, readChapter, type Visit } from './read-chapter';
+import { orNull } from './refusal';
+import { authorOn, fetchAuthor, findUnreadStoryPage } from './story-author';
 
-const PREVIEW_REQUESTS = 4;
-
+/** A link may lead to a later page of a chapter. The page that it would start on must itself lead on to a second. */
 async function openStart(url: string, visit: Visit): Promise<RuledPage> {
-    const opened = await visit.reader.open({ url }, visit.errand);
-    if (!holdsText(opened) || !likelyFirstPage(opened.url)) {
-        return opened;
+    const opened = await openPage(url, visit);
+    const firstUrl = holdsText(opened) && likelyFirstPage(opened.url);
+    const first = firstUrl ? await orNull(openPage(firstUrl, visit), visit.errand.signal) : null;
+    const second = first && holdsText(first) ? first.reading.continuationUrl : null;
+    return first && second && isSamePage(likelyFirstPage(second) ?? second, first.url) ? first : opened;
+}
+
+/** Fetches what the budget allows of the chapter that listening starts at, so that Confirm has less to wait for. */
+async function fetchAhead({ linked, chapters }: FoundChapters, visit: Visit): Promise<void> {
+    const chapter = linked?.chapter ?? chapters[0];
+    if (chapter?.url && !chapter.text) {
+        await orNull(readChapter(chapter.url, withinBudget(visit)), visit.errand.signal);
     }
-    return visit.reader.open({ url: (await readFromFirstPage(opened.url, visit)).url }, visit.errand);
 }
 
 async function openWithoutList(
     start: RuledPage,
     { passed, failure }: ListSearch,
     visit: Visit,
-    budget: number,
 ): Promise<FoundChapters> {
     const leadsToFirst = ({ url }: RuledPage) => url === start.url || isBeneath(start.url, url) || !holdsText(start);
     const firstUrl =
         passed.filter(leadsToFirst).find(({ reading }) => reading.firstChapterUrl)?.reading.firstChapterUrl ?? null;
     const isLanding = !holdsText(start) || (firstUrl && (isBeneath(firstUrl, start.url) || mayBeBlurb(start)));
     if (!isLanding) {
-        return openChain(start, firstUrl, visit, budget);
+        return openChain(start, firstUrl, visit);
     }
     if (!firstUrl) {
         const isRefused = failure && failure.kind !== 'not-found';
@@ -40,7 +49,7 @@ async function openWithoutList(
             ? failure
             : new ImportError('no-text', 'The page holds neither story text nor a list of chapters.');
     }
-    const chain = await openChain(await openChapter(firstUrl, visit), null, visit, 0);
+    const chain = await openChain(await openChapter(firstUrl, visit), null, visit);
     return { ...chain, linked: chain.linked && { ...chain.linked, isAsked: false } };
 }
 
@@ -50,24 +59,27 @@ export async function openStory(url: string, visit: Visit, onProgress: LinkOptio
     const start = await openStart(url, visit);
     onProgress?.('contents');
     const search = await findList(start, visit);
-    const { listPage, passed, requests } = search;
-    const budget = PREVIEW_REQUESTS - 1 - requests;
-    const { sample, ...found } = listPage
-        ? await openList(start, listPage, visit, budget - 1, () => onProgress?.('first-chapter'))
-        : await openWithoutList(start, search, visit, budget);
+    const { listPage, passed } = search;
+    const chapters = listPage
+        ? await openList(start, listPage, visit, () => onProgress?.('first-chapter'))
+        : await openWithoutList(start, search, visit);
+    await fetchAhead(chapters, visit);
+    const { sample, title: sharedTitle, ...found } = chapters;
 
     // A bare list from an endpoint has no title of its own, and a page beside the story has another story's.
     const isBareList = ({ page }: RuledPage) => page.html.trimStart().startsWith('<') && !page.has('title');
     const isAbove = ({ url }: RuledPage) => pathOf(url) !== '' && isBeneath(start.url, url);
     const storyPages = passed.filter((opened) => (opened === listPage || isAbove(opened)) && !isBareList(opened));
     const readings = [...storyPages, start, sample].map(({ reading }) => reading);
-    return {
-        ...found,
-        title:
-            readings.find(({ storyTitle }) => storyTitle)?.storyTitle ??
-            sample.reading.chapterTitle ??
-            start.page.url.host,
-        author: readings.find(({ author }) => author)?.author ?? null,
-        language: sample.reading.language,
-    };
+    const title =
+        sharedTitle ??
+        readings.find(({ storyTitle }) => storyTitle)?.storyTitle ??
+        sample.reading.chapterTitle ??
+        start.page.url.host;
+    const authors = [...readings.map(({ author }) => author), ...passed.map((opened) => authorOn(opened, title))];
+    const opening = { ...found, title, author: authors.find(Boolean) ?? null, language: sample.reading.language };
+    const authorUrl = opening.author ? undefined : findUnreadStoryPage(start, passed);
+    return authorUrl && requestsLeft(visit) > 0
+        ? { ...opening, author: await fetchAuthor(authorUrl, title, withinBudget(visit)) }
+        : { ...opening, authorUrl };
 }

@@ -5,6 +5,8 @@ import type { NewChapter } from '@/storage/queue-storage';
 export type Opening = {
     title: string;
     author: string | null;
+    /** Where the author is unknown, a page about the story that the preview had no request left for. */
+    authorUrl?: string;
     language: string;
     /** Null for pasted text. */
     sourceUrl: string | null;

@@ -4,7 +4,9 @@ import { checkChapterCount } from '../page/limits';
 import type { ListedChapter } from '../page/page-reading';
 import type { RuledPage } from '../sites/read-with-rules';
 import { type Entry, numberInTitle, toEntry } from './entry';
-import { entriesOf, entriesOfLaterPage, lastListPage, nextListPage } from './list-page';
+import { orientList, runningAs } from './list-direction';
+import { entriesOf, entriesOfLaterPage } from './list-page';
+import { furthestListPage, guessLastListPages, nextListPage } from './list-pager';
 import type { Visit } from './read-chapter';
 import { hasKind, isSiteFailure, orNull } from './refusal';
 import { markNumberingGaps, unfold, withoutRepeats } from './tidy-list';
@@ -31,12 +33,15 @@ function listParts({ url, reading }: RuledPage): ChapterList {
 async function readVolumes({ reading }: RuledPage, visit: Visit, budget: number): Promise<ChapterList | null> {
     const isVolume = ({ title }: ListedChapter) => VOLUME_TITLE.test(title) && numberInTitle(title) === null;
     const lists: ChapterList[] = [];
+    let first: RuledPage | undefined;
     for (const { url } of reading.chapters.every(isVolume) ? reading.chapters.slice(0, Math.max(1, budget)) : []) {
         const opened = await orNull(visit.reader.open({ url }, visit.errand), visit.errand.signal);
         if (opened?.reading.kind !== 'contents' || opened.reading.chapters.every(isVolume)) {
             break;
         }
-        lists.push(await readList(opened, visit, budget === Infinity ? budget : 0));
+        first ??= await orientList(opened, visit);
+        const oriented = runningAs(opened, first.reading.listedNewestFirst);
+        lists.push(await readPages(oriented, visit, budget === Infinity ? budget : 0));
         if (!lists.at(-1)!.isComplete) {
             break;
         }
@@ -53,27 +58,23 @@ async function readVolumes({ reading }: RuledPage, visit: Visit, budget: number)
  * Reads a list from its first page, in at most `budget` more requests. Where those cannot cover a newest-first list,
  * they go to its last page, which holds chapter 1.
  */
-export async function readList(first: RuledPage, visit: Visit, budget = Infinity): Promise<ChapterList> {
-    if (first.reading.kind === 'single-page') {
-        return listParts(first);
-    }
-    const volumes = await readVolumes(first, visit, budget);
-    if (volumes) {
-        return volumes;
-    }
+async function readPages(first: RuledPage, visit: Visit, budget: number): Promise<ChapterList> {
     const { reader, errand } = visit;
     const context = { rule: first.rule, expectsList: true };
     const { listedNewestFirst } = first.reading;
-    const last = lastListPage(first);
-    const skipsToLast = listedNewestFirst && last !== null && last.distance > budget;
+    const last = furthestListPage(first);
+    const guesses = listedNewestFirst && budget < Infinity ? guessLastListPages(first) : [];
+    const skipsToLast = (guesses[0]?.distance ?? 0) > Math.max(1, budget);
     const pages = [entriesOf(first)];
     checkChapterCount((last?.distance ?? 0) * pages[0]!.length);
     const seen = new Set([sourceKeyOf(first.url), ...pages[0]!.map(({ sourceKey }) => sourceKey)]);
-    let next = skipsToLast ? last.url : nextListPage(first);
+    let next = skipsToLast ? guesses.shift()!.url : nextListPage(first);
     let failure: ImportError | null = null;
 
     for (; next && budget > 0 && !failure; budget--) {
-        const isPromised = pages.length <= (last?.distance ?? 0) && last?.distance !== 1;
+        const isPromised = skipsToLast
+            ? pages.length === 1
+            : pages.length <= (last?.distance ?? 0) && last?.distance !== 1;
         try {
             const opened: RuledPage = await reader.open({ url: next }, errand, context);
             const entries = entriesOfLaterPage(opened, first);
@@ -87,6 +88,10 @@ export async function readList(first: RuledPage, visit: Visit, budget = Infinity
         } catch (error) {
             if (!isSiteFailure(error, errand.signal)) {
                 throw error;
+            }
+            if (skipsToLast && isPromised && guesses[0] && hasKind(error, 'not-found')) {
+                next = guesses.shift()!.url;
+                continue;
             }
             // Some pagers always offer a next page, so a missing one ends the list unless it was named by number.
             [failure, next] = hasKind(error, 'not-found') && !isPromised ? [null, null] : [error, next];
@@ -113,4 +118,25 @@ export async function readList(first: RuledPage, visit: Visit, budget = Infinity
     const isWhole =
         isComplete && !entries.some(({ followsGap }) => followsGap) && (isTrusted || listed.at(-1)?.isLocked === true);
     return { entries, isComplete, isWhole, failure };
+}
+
+/** Reads a list in reading order. `start` is the page that led to it, and `budget` the requests for its further pages. */
+export async function readList(
+    first: RuledPage,
+    visit: Visit,
+    { start, budget = Infinity }: { start?: RuledPage; budget?: number } = {},
+): Promise<ChapterList> {
+    if (first.reading.kind === 'single-page') {
+        return listParts(first);
+    }
+    const volumes = await readVolumes(first, visit, budget);
+    if (volumes) {
+        return volumes;
+    }
+    const sentBefore = visit.reader.countRequests();
+    const oriented = await orientList(first, visit, start);
+    // Chapter 1 is outside the budget, and the first entry is chapter 1 unless earlier ones are on later pages.
+    const isOffBudget = !oriented.reading.listedNewestFirst;
+    const spent = Math.max(0, visit.reader.countRequests() - sentBefore - Number(isOffBudget));
+    return readPages(oriented, visit, budget - spent);
 }

@@ -78,9 +78,21 @@ export function createSiteReader(network: Network, homeUrl: string | null, allow
     return {
         open,
         ruleFor,
+        countRequests: fetchPage.countRequests,
         /** The links of the chapters read so far, by source key, so that a walk need not fetch them again. */
         linksSeen: new Map<string, ChapterLinks>(),
     };
 }
 
-export type ChapterLinks = { url: string; title: string; next: string | null; previous: string | null };
+export type ChapterLinks = {
+    url: string;
+    title: string;
+    next: string | null;
+    previous: string | null;
+    /** A blog post's whole `title`, which may name its story too. */
+    postTitle?: string;
+    /** Equal for two pages that may hold the same text. */
+    sample?: string;
+    /** What a page with no plain chapter title is called, by its headings and its `title`. */
+    names?: string[];
+};

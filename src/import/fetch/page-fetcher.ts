@@ -10,7 +10,12 @@ import type { PageReply, PageRequest, PageTransport } from './page-transport';
 export type Network = { transport: PageTransport; clock: Clock; pacer: Pacer; isOnline(): Promise<boolean> };
 
 /** Who is waiting for a request. The player's requests must work with timers frozen, so they never sleep by choice. */
-export type Errand = { waiter: 'queue' | 'listener' | 'player'; signal?: AbortSignal };
+export type Errand = {
+    waiter: 'queue' | 'listener' | 'player';
+    signal?: AbortSignal;
+    /** For a page that is only worth a try: no request is sent once the fetcher has sent this many. */
+    mostRequests?: number;
+};
 
 // `silentRetries` are for a site that gives no reply at all, where each try may take a whole timeout.
 const MANNERS = {
@@ -64,11 +69,14 @@ export function createPageFetcher({ transport, clock, pacer, isOnline }: Network
     }
 
     /** `read` judges the reply. If it finds the site unreachable, and the status may pass, the request is repeated. */
-    return async function fetchPage<Page>(request: PageRequest, errand: Errand, read: (reply: PageReply) => Page) {
+    async function fetchPage<Page>(request: PageRequest, errand: Errand, read: (reply: PageReply) => Page) {
         const url = new URL(request.url);
         const key = JSON.stringify([withoutFragment(request.url), request.form, request.headers]);
         const { retryWaitsMs, silentRetries } = MANNERS[errand.waiter];
         for (let attempt = 0; ; attempt++) {
+            if (!replies.has(key) && sent >= (errand.mostRequests ?? Infinity)) {
+                throw new ImportError('unreachable', 'The page was left for later.');
+            }
             let reply: PageReply | undefined;
             try {
                 reply = await send(key, request, errand);
@@ -93,5 +101,7 @@ export function createPageFetcher({ transport, clock, pacer, isOnline }: Network
                 await clock.sleep(retryWaitsMs[attempt]! * share, errand.signal);
             }
         }
-    };
+    }
+
+    return Object.assign(fetchPage, { countRequests: () => sent });
 }

@@ -2,7 +2,7 @@ import { identifyChapter } from '../sites/site-rules';
 import { ownParameters } from './find-link';
 
 const PART_FRAGMENT = /^#split-(\d+)$/;
-const VIEW_PARAMETER = /^(?:view_adult|phpsessid|jsessionid)=|^(?:m|amp)=[01]$/i;
+const VIEW_PARAMETER = /^(?:view_adult|textsize|phpsessid|jsessionid)=|^(?:m|amp)=[01]$/i;
 
 /** The address of one part of a story that fills a single page. */
 export function partUrl(pageUrl: string, index: number): string {

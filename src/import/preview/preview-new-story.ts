@@ -11,6 +11,7 @@ import type { Opening } from '../discovery/opening';
 import type { SiteReader } from '../discovery/site-reader';
 import type { Engine } from '../engine';
 import type { ImportCap, ImportPreview } from '../importer';
+import { findAuthorAt } from '../queue/find-author';
 
 type Source = { storyId: string; opening: Opening; reader?: SiteReader; allowAdult: boolean };
 
@@ -74,7 +75,7 @@ async function saveStory(tx: Transaction, { storyId, opening, allowAdult }: Sour
 
 export function previewNewStory({ db, jobs, status, chapterLimit }: Engine, source: Source): ImportPreview {
     const { storyId, opening, reader } = source;
-    const { title, author, language, excerpt, linked } = opening;
+    const { title, author, authorUrl, language, excerpt, linked } = opening;
     return {
         title,
         author,
@@ -96,7 +97,7 @@ export function previewNewStory({ db, jobs, status, chapterLimit }: Engine, sour
                 const saved = (await getStory(tx, storyId)) && (await resumeChapterId(tx, storyId));
                 return saved || saveStory(tx, source, chapterLimit() ?? Infinity);
             });
-            jobs.start(storyId, reader);
+            jobs.start(storyId, reader, authorUrl ? (job) => findAuthorAt(job, authorUrl, title) : undefined);
             await status.report(storyId, { phase: 'working' });
             return { storyId, chapterId };
         },

@@ -2,13 +2,14 @@ import type { ChapterSummary } from '@/models/chapter';
 import type { Transaction } from '@/storage/database';
 import {
     type ChapterText,
+    findTitleWithText,
     getChapterSummary,
-    hasTextElsewhere,
     nextPendingChapters,
     saveChapterFailure,
     saveChapterText,
 } from '@/storage/queue-storage';
 
+import { showsTitle } from '../discovery/page-names';
 import { type ReadChapter, readChapter } from '../discovery/read-chapter';
 import { hasKind, isSiteFailure } from '../discovery/refusal';
 import { ImportError } from '../import-error';
@@ -29,12 +30,16 @@ export async function saveFirstText(tx: Transaction, chapterId: string, text: Ch
     }
 }
 
-/** Some sites answer a missing address with another chapter's page, which shows in its title. */
-async function saveUnlessRepeat(tx: Transaction, chapter: ChapterSummary, { title, text }: ReadChapter): Promise<void> {
-    if (comparable(title) !== comparable(chapter.title) && (await hasTextElsewhere(tx, chapter, text.text))) {
-        return saveChapterFailure(tx, chapter.id, 'The site shows another chapter at this address.');
-    }
-    return saveFirstText(tx, chapter.id, text);
+/** Some sites answer a missing address with another chapter's page. A text is saved twice only as its page titles it. */
+async function saveUnlessRepeat(tx: Transaction, chapter: ChapterSummary, read: ReadChapter): Promise<void> {
+    const twinTitle = await findTitleWithText(tx, chapter, read.text.text);
+    const title = comparable(read.title);
+    const isRepeat =
+        twinTitle !== null &&
+        (title !== comparable(chapter.title) || title === comparable(twinTitle) || !showsTitle(read.firstPage, title));
+    return isRepeat
+        ? saveChapterFailure(tx, chapter.id, 'The site shows another chapter at this address.')
+        : saveFirstText(tx, chapter.id, read.text);
 }
 
 export function addressOf({ url }: ChapterSummary): string {

@@ -111,7 +111,9 @@ export function createStoryJobs(db: Database, network: Network, status: Download
     }
 
     return {
-        start: (storyId: string, reader?: SiteReader) => start(storyId, reader),
+        start(storyId: string, reader?: SiteReader, first?: (job: Job) => Promise<unknown>): void {
+            start(storyId, reader, async (opening) => first?.((await opening).job));
+        },
         check,
         stop,
         /** Leaves a running job alone, unless it is about to end for a connection that has just come back. */

@@ -1,7 +1,7 @@
 import { listChapters } from '@/storage/chapter-storage';
 import { countHeldChapters } from '@/storage/held-chapter-storage';
 import { editPlan, getPlan, type ImportPlan } from '@/storage/import-plan-storage';
-import { listKnownChapters } from '@/storage/queue-storage';
+import { listKnownChapters, numberUnnamedChapters } from '@/storage/queue-storage';
 import { errorMessage } from '@/utils/error-message';
 
 import { createKnownAddresses } from '../discovery/known-addresses';
@@ -86,5 +86,8 @@ export async function walkStory(job: Job): Promise<void> {
         }
         problem = errorMessage(error);
     }
-    await saveProgress(job, (tx) => editPlan(tx, storyId, { step: 'done', problem }));
+    await saveProgress(job, async (tx) => {
+        await editPlan(tx, storyId, { step: 'done', problem });
+        await (walk.hasList ? undefined : numberUnnamedChapters(tx, storyId));
+    });
 }

@@ -15,7 +15,7 @@ export function applyRules(response: PageResponse, context: PageContext = {}): R
     const page = toSitePage(parsed, context.allowAdult ?? false);
     const rule = ruleForHost(page.url) ?? context.rule ?? ruleForMarkup(page);
     const hints = typeof rule?.hints === 'function' ? rule.hints(page) : rule?.hints;
-    const reading = readPage(parsed, { ...hints, expectsList: context.expectsList });
+    const reading = readPage(parsed, { ...hints, expectsList: context.expectsList ?? hints?.expectsList });
     return { url: response.url, reading: { ...reading, ...rule?.refine?.(reading, page) }, rule, page };
 }
 

@@ -1,5 +1,6 @@
 import type { PageRequest } from '../fetch/page-transport';
 import { resolveUrl } from '../page/addresses';
+import { textOf } from '../page/dom';
 import type { ParsedPage } from '../page/parse-page';
 import { select } from '../page/select';
 
@@ -23,6 +24,10 @@ export function toSitePage(parsed: ParsedPage, allowAdult: boolean) {
         all,
         has: (selector: string) => first(selector) !== undefined,
         attribute: (selector: string, name: string) => first(selector)?.attribs[name],
+        text(selector: string): string | undefined {
+            const element = first(selector);
+            return element && textOf(element);
+        },
         link: (selector: string) => resolve(first(selector)?.attribs.href),
         /** The first group of `pattern` in the page's own path, or else in the target of the `link` selector. */
         fromPath(pattern: RegExp, link?: string): string | undefined {

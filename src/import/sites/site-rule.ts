@@ -32,6 +32,8 @@ export type SiteRule = {
     isListWhole?: boolean;
     /** Where a chapter's text is, if its page does not hold all of it. */
     textRequest?(chapterUrl: URL): PageRequest | undefined;
+    /** The chapter that a short post only announces. */
+    announcedUrl?(reading: PageReading, page: SitePage): string | undefined;
     /** Sent once the listener has agreed to pass the adult gate. */
     adultHeaders?: Record<string, string>;
     /** Titles of pages that next links pass through, but that are no chapters. */

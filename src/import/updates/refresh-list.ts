@@ -7,11 +7,11 @@ import { type Entry, toEntry } from '../discovery/entry';
 import { fillGaps } from '../discovery/fill-gaps';
 import { findList } from '../discovery/find-list';
 import { createKnownAddresses } from '../discovery/known-addresses';
-import { readListInOrder, turnedRound } from '../discovery/list-direction';
-import type { ChapterList } from '../discovery/read-list';
+import { type ChapterList, readList } from '../discovery/read-list';
 import { hasKind } from '../discovery/refusal';
 import { ImportError } from '../import-error';
 import { partIndexOf } from '../links/source-key';
+import { saveAuthor } from '../queue/find-author';
 import { type Job, saveProgress } from '../queue/job';
 import { matchByAddress } from './match-by-address';
 import { matchByText } from './match-by-text';
@@ -23,8 +23,15 @@ function runsBackwards({ entries }: ChapterList, chapters: ChapterSummary[]): bo
     return indexes.length > 3 && indexes.every((index, at) => at === 0 || index < indexes[at - 1]!);
 }
 
+/** A gap stays between the same two entries. */
+function turnedRound(list: ChapterList): ChapterList {
+    const entries = list.entries.map((entry, at) => ({ ...entry, followsGap: list.entries[at + 1]?.followsGap }));
+    return { ...list, entries: entries.reverse() };
+}
+
 /** Null where the story has no list, and its chapters are known only by their links. */
-async function fetchList(sourceUrl: string, chapters: ChapterSummary[], { visit }: Job): Promise<ChapterList | null> {
+async function fetchList(sourceUrl: string, chapters: ChapterSummary[], job: Job): Promise<ChapterList | null> {
+    const { visit } = job;
     const known = createKnownAddresses(chapters);
     const startsAtChapter = known.find(sourceUrl) !== undefined;
     const isOnePage = chapters.some(({ url }) => url && partIndexOf(url) !== null);
@@ -36,8 +43,11 @@ async function fetchList(sourceUrl: string, chapters: ChapterSummary[], { visit 
             }
             throw error;
         });
+    if (start?.reading.author && !startsAtChapter) {
+        await saveAuthor(job, start.reading.author);
+    }
     const listPage = start && (await findList(start, visit)).listPage;
-    const read = listPage && (await readListInOrder(listPage, visit));
+    const read = listPage && (await readList(listPage, visit, { start: start ?? undefined }));
     const list = read?.isComplete && runsBackwards(read, chapters) ? turnedRound(read) : read;
     if (startsAtChapter) {
         // A box of latest chapters is no list of the story.

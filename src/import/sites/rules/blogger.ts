@@ -1,4 +1,4 @@
-import { BLOG_NOTICE, preferWrittenLinks } from '../blog-posts';
+import { BLOG_NOTICE, findAnnouncedChapter, preferWrittenLinks } from '../blog-posts';
 import type { SiteRule } from '../site-rule';
 
 export const blogger: SiteRule = {
@@ -11,6 +11,7 @@ export const blogger: SiteRule = {
         chapterTitle: ['.post-title'],
     },
     asideTitle: BLOG_NOTICE,
+    announcedUrl: findAnnouncedChapter,
     refine(reading, page) {
         if (reading.kind !== 'chapter') {
             return undefined;

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { htmlPage, link, proseOf, range } from '../../testing/fixture-site';
 import { expectWholeStory } from '../../testing/test-importer';
@@ -49,3 +49,63 @@ test.each([true, false])(
         });
     },
 );
+
+const post = (title, body, rest = '') =>
+    htmlPage(
+        `${title} | Quill Translations`,
+        `<article><h1 class="entry-title">${title}</h1><div class="entry-content">${body}</div></article>${rest}`,
+    );
+
+describe('a blog that posts two stories in turn', () => {
+    const pathOf = (at) => at >= 1 && at <= 14 && `/2024/03/${10 + at}/post-${at}/`;
+    const titleOf = (at) => (at % 2 ? `The Crossing Chapter ${(at + 1) / 2}` : `Iron Orchard Chapter ${40 + at / 2}`);
+    const archive = (page) => {
+        const posts = [13, 11, 9, 7, 5, 3, 1].slice(page * 3 - 3, page * 3);
+        const excerpts = posts.map(
+            (at) =>
+                `<article><h2 class="entry-title">${link(pathOf(at), titleOf(at))}</h2><div class="entry-content">${proseOf('excerpt', 8)}</div></article>`,
+        );
+        const older = link(page < 3 && `/category/crossing/page/${page + 1}/`, 'Older posts');
+        return htmlPage('The Crossing | Quill Translations', excerpts.join('') + older);
+    };
+    const site =
+        (hasCategories) =>
+        ({ path }) => {
+            if (path.startsWith('/category/crossing/')) {
+                return archive(Number(/\d/.exec(path)?.[0] ?? 1));
+            }
+            const at = range(1, 14).find((number) => pathOf(number) === path);
+            const category = link(
+                hasCategories && `/category/${at % 2 ? 'crossing' : 'iron'}/`,
+                'More',
+                'rel="category tag"',
+            );
+            const byDate =
+                link(pathOf(at - 1), titleOf(at - 1), 'rel="prev"') +
+                link(pathOf(at + 1), titleOf(at + 1), 'rel="next"');
+            return (
+                at && post(titleOf(at), proseOf(at % 2 ? (at + 1) / 2 : `iron${at}`), `<nav>${category}${byDate}</nav>`)
+            );
+        };
+
+    test.each([
+        [true, pathOf(9)],
+        [true, '/category/crossing/'],
+        [false, pathOf(9)],
+    ])('gives one of them (categories: %s, from %s)', (hasCategories, path) =>
+        expectWholeStory(site(hasCategories), path, 7),
+    );
+});
+
+test('a post that announces a chapter leads to it', async () => {
+    const site = ({ path }) => {
+        const at = Number(/^\/crossing\/chapter-([1-4])\/$/.exec(path)?.[1]);
+        const nav =
+            link(at > 1 && `../chapter-${at - 1}/`, 'Previous') + link(at < 4 && `../chapter-${at + 1}/`, 'Next');
+        return path === '/2024/03/09/new-release/'
+            ? post('Chapter 3', `<p>A day late, but it is done. Read it ${link('/crossing/chapter-3/', 'here')}.</p>`)
+            : at > 0 && post(`Chapter ${at}`, `${proseOf(at)}<p>${nav}</p>`);
+    };
+
+    expect(await expectWholeStory(site, '/2024/03/09/new-release/', 4)).toMatchObject({ startsAt: 3 });
+});
