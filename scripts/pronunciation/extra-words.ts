@@ -66,4 +66,5 @@ export const NAMES = `
     lyanna=lee-AN-uh lysander=ligh-SAN-dur maelis=MAY-lis maeve=mayv malachi=MAL-uh-kigh morgana=mor-GAH-nuh
     niamh=neev nyx=niks persephone=pur-SEF-uh-nee raelyn=RAY-lin rhys=rees saoirse=SEER-shuh selene=suh-LEEN
     seraphina=sair-uh-FEE-nuh siobhan=shih-VAWN sylas=SIGH-lus sylvara=sil-VAR-uh thalia=THAH-lee-uh theron=THAIR-un
-    vaelen=VAY-lun valeria=vuh-LEER-ee-uh xander=ZAN-dur yggdrasil=IG-druh-sil zephyra=ZEF-ih-ruh`;
+    vaelen=VAY-lun valeria=vuh-LEER-ee-uh xander=ZAN-dur yggdrasil=IG-druh-sil zephyra=ZEF-ih-ruh
+    animagus=an-ih-MAY-gus auror=OR-ur azkaban=AZ-kuh-ban gryffindor=GRIF-in-dor patreon=PAY-tree-on quidditch=KWID-ich`;

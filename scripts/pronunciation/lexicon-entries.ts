@@ -6,6 +6,7 @@ import { demoteStress } from '@/narration/pronunciation/phonemes';
 import { readStrictRespelling } from '@/narration/pronunciation/sound-spelling';
 
 import { INTERJECTIONS, NAMES, SECOND_READINGS, WORDS } from './extra-words';
+import { CORRECTED_WORDS, MISSING_WORDS } from './ordinary-words';
 import { classesOf } from './word-classes';
 
 const wordsIn = (list: string) => list.trim().split(/\s+/);
@@ -44,9 +45,11 @@ export function lexiconEntries(): Map<string, LexiconEntry> {
         }
         entries.set(word, { phonemes: withoutRemark(phonemes), classes: classesOf(word) });
     }
-    for (const [word, phonemes] of readList(`${WORDS} ${INTERJECTIONS}`)) {
-        const isSound = !WORDS.includes(` ${word}=`);
-        entries.set(word, { phonemes, classes: classesOf(word).replace('--', isSound ? 'R-' : 'N-') });
+    for (const [word, phonemes] of readList(`${CORRECTED_WORDS} ${MISSING_WORDS} ${WORDS}`)) {
+        entries.set(word, { phonemes, classes: classesOf(word).replace('--', 'N-') });
+    }
+    for (const [word, phonemes] of readList(INTERJECTIONS)) {
+        entries.set(word, { phonemes, classes: classesOf(word).replace('--', 'R-') });
     }
     for (const [word, phonemes] of readList(NAMES)) {
         entries.set(word, { phonemes, classes: '--' });
