@@ -2,6 +2,9 @@ import type { AnyNode, Element, Text } from 'domhandler';
 
 import { tidyText } from '../text/tidy-text';
 
+/** Shared by all tags that have none, so that the work of reading them can be skipped. */
+export const NO_ATTRIBUTES: Element['attribs'] = {};
+
 // Comparing `type` in place is several times faster than the library's guards on an engine with no JIT.
 export function isText(node: AnyNode): node is Text {
     return (node.type as string) === 'text';
@@ -19,6 +22,9 @@ const LONGEST_NAMES = 400;
 
 /** The element's class and id, where a page's author says what it is for. */
 export function namesOf({ attribs }: Element): string {
+    if (attribs === NO_ATTRIBUTES) {
+        return '';
+    }
     const names = attribs.id ? `${attribs.class ?? ''} ${attribs.id}` : (attribs.class ?? '');
     return names.length > LONGEST_NAMES ? names.slice(0, LONGEST_NAMES) : names;
 }

@@ -70,6 +70,10 @@ const markup = fc
                 '</a>',
                 '<ruby>字<rt>zi',
                 '<sup>2</sup>',
+                '<p>Rain.</p>',
+                '<a href="/y">on</a>',
+                '<span></span>',
+                '<b class=x>&amp;</b>',
             ],
             ...[
                 '<script>if (a<b) "</p>"</script>',
@@ -111,7 +115,7 @@ function outline({ children }) {
 test('builds the same tree as htmlparser2 does with its own tokenizer', () => {
     fc.assert(
         fc.property(markup, (source) => outline(parseHtml(source).document) === outline(parseDocument(source))),
-        { seed: 1, numRuns: 500 },
+        { seed: 1, numRuns: 2000 },
     );
 });
 

@@ -3,7 +3,7 @@ import type { SupportLink } from '@/models/chapter';
 import { withoutAuthorNotes } from './author-notes';
 import { withoutCredits } from './credits';
 import { silenceFootnotes } from './footnotes';
-import { breakLongParagraph } from './long-paragraphs';
+import { breakLongParagraphs } from './long-paragraphs';
 import type { Paragraph } from './paragraph';
 import { isSceneBreak, sceneBreak } from './scene-break';
 import { findSupportLinks, uniqueSupportLinks } from './support-links';
@@ -23,7 +23,7 @@ export function withoutSpareBreaks(paragraphs: Paragraph[]): Paragraph[] {
 export function cleanParagraphs(written: Paragraph[]): CleanText {
     const supportLinks: SupportLink[] = [];
     const paragraphs: Paragraph[] = [];
-    for (const paragraph of written.flatMap(breakLongParagraph)) {
+    for (const paragraph of breakLongParagraphs(written)) {
         const found = findSupportLinks(paragraph);
         found.forEach(({ link }) => supportLinks.push(link));
         const rest = withoutPleas(paragraph, found);

@@ -1,19 +1,24 @@
 /** Kana and Chinese characters, as the inside of a character class. */
 export const UNSPACED_LETTERS = '\\u3040-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff';
 
-const PIECE_LENGTH = 20_000;
-const SPACED_LETTER = '[0-9A-Za-z\\u00c0-\\u1fff\\uac00-\\ud7af]';
-const WORD = new RegExp(`[${UNSPACED_LETTERS}]|${SPACED_LETTER}[^\\s${UNSPACED_LETTERS}]*`, 'g');
+const SPACED_LETTERS = '0-9A-Za-z\\u00c0-\\u1fff\\uac00-\\ud7af';
+const GAP = `[^${UNSPACED_LETTERS}${SPACED_LETTERS}]*`;
+const IN_WORD = `[^\\s${UNSPACED_LETTERS}]`;
+const WORD = `[${UNSPACED_LETTERS}]|[${SPACED_LETTERS}]${IN_WORD}*(?!${IN_WORD})`;
+
+/** Stepping over many words at once is far quicker than matching each, and makes no strings. */
+const STRIDES = [50, 1].map((words) => ({ words, pattern: new RegExp(`(?:${GAP}(?:${WORD})){${words}}`, 'y') }));
 
 /** Words between spaces. A Chinese or Japanese character counts as one, as those languages' sites count. */
 export function countWords(text: string): number {
     let count = 0;
-    // A piece at a time, so that a whole book's words are never held at once.
-    for (let start = 0; start < text.length;) {
-        const lineEnd = text.indexOf('\n', start + PIECE_LENGTH);
-        const end = lineEnd < 0 ? text.length : lineEnd;
-        count += text.slice(start, end).match(WORD)?.length ?? 0;
-        start = end;
+    let at = 0;
+    for (const { words, pattern } of STRIDES) {
+        pattern.lastIndex = at;
+        while (pattern.test(text)) {
+            count += words;
+            at = pattern.lastIndex;
+        }
     }
     return count;
 }

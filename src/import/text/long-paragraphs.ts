@@ -31,8 +31,7 @@ function rangesByPiece<Range extends TextRange>(ranges: Range[]): (end: number) 
     };
 }
 
-/** A text that lost its line ends becomes paragraphs of a size that can be shown and split into chapters. */
-export function breakLongParagraph(paragraph: Paragraph): Paragraph[] {
+function breakLongParagraph(paragraph: Paragraph): Paragraph[] {
     const { text } = paragraph;
     if (text.length <= LONGEST_PARAGRAPH) {
         return [paragraph];
@@ -48,4 +47,10 @@ export function breakLongParagraph(paragraph: Paragraph): Paragraph[] {
         }
     }
     return pieces;
+}
+
+/** A text that lost its line ends becomes paragraphs of a size that can be shown and split into chapters. */
+export function breakLongParagraphs(paragraphs: Paragraph[]): Paragraph[] {
+    const hasLong = paragraphs.some(({ text }) => text.length > LONGEST_PARAGRAPH);
+    return hasLong ? paragraphs.flatMap(breakLongParagraph) : paragraphs;
 }

@@ -20,11 +20,7 @@ export function plainParagraph(text: string): Paragraph {
 }
 
 export function linkedLength({ links }: Paragraph): number {
-    let length = 0;
-    for (const { start, end } of links) {
-        length += end - start;
-    }
-    return length;
+    return links.length === 0 ? 0 : links.reduce((length, { start, end }) => length + end - start, 0);
 }
 
 /** The part of a paragraph that `ranges` cover, with its marks and links moved to match. `ranges` are in order. */

@@ -64,6 +64,9 @@ export function toSupportLink(href: string): SupportLink | null {
 /** Where a paragraph links to a support service or types out its address. */
 export function findSupportLinks({ text, links }: Paragraph): (LinkRange & { link: SupportLink })[] {
     const typed = /\.[a-z]{2}/i.test(text) ? [...text.matchAll(BARE_ADDRESS)] : [];
+    if (typed.length === 0 && links.length === 0) {
+        return [];
+    }
     const typedLinks = typed.map(({ index, 0: address }) => ({
         start: index,
         end: index + address.length,

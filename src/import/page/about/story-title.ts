@@ -30,8 +30,9 @@ function linkedTitle(page: Page, written: string[]): string | undefined {
     const parts = (
         endsWithSite && (written.length > 2 || !isChapterName(written[1]!)) ? written.slice(0, -1) : written
     ).map(comparable);
-    const rated = page.layout.links.flatMap(({ text, href }) => {
-        const url = isInTitle(text) && !isChapterName(text) && !isSiteName(page, text) && resolveUrl(href, page.base);
+    const named = page.layout.links.filter(({ text }) => isInTitle(text));
+    const rated = named.flatMap(({ text, href }) => {
+        const url = !isChapterName(text) && !isSiteName(page, text) && resolveUrl(href, page.base);
         if (!url || pathOf(url) === '' || pathOf(url) === pathOf(page.url) || NOT_A_TITLE_LINK.test(url)) {
             return [];
         }

@@ -2,6 +2,7 @@ import type { Document } from 'domhandler';
 import { decodeHTMLAttribute } from 'entities/decode';
 import { Parser } from 'htmlparser2';
 
+import { NO_ATTRIBUTES } from '../dom';
 import { createTagScanner } from './tag-scanner';
 import { createTreeBuilder } from './tree-builder';
 
@@ -15,12 +16,20 @@ export type ParsedHtml = {
 
 const ATTRIBUTE = /([^\s/=]+)(?:\s*=\s*(?:"([^"]*)"|'([^']*)'|(\S*)))?/g;
 
+/** An engine stores a property far faster under a name from the program than under one cut from a page. */
+const COMMON_NAMES = new Map(
+    ['class', 'id', 'href', 'style', 'src', 'alt', 'title', 'rel', 'type', 'name', 'value'].map((name) => [name, name]),
+);
+
 function parseAttributes(source: string): Attributes {
     const attributes: Attributes = {};
     ATTRIBUTE.lastIndex = 0;
-    for (let match = ATTRIBUTE.exec(source); match; match = ATTRIBUTE.exec(source)) {
+    let match = ATTRIBUTE.exec(source);
+    while (match) {
         const value = match[2] ?? match[3] ?? match[4] ?? '';
-        attributes[match[1]!.toLowerCase()] ??= value.includes('&') ? decodeHTMLAttribute(value) : value;
+        const name = COMMON_NAMES.get(match[1]!) ?? match[1]!.toLowerCase();
+        attributes[name] ??= value.includes('&') ? decodeHTMLAttribute(value) : value;
+        match = ATTRIBUTE.lastIndex < source.length ? ATTRIBUTE.exec(source) : null;
     }
     return attributes;
 }
@@ -31,17 +40,19 @@ export function parseHtml(html: string): ParsedHtml {
     let source = '';
 
     function currentAttributes(isImplied: boolean): Attributes {
-        const key = isImplied ? '' : source;
-        let attributes = known.get(key);
+        if (isImplied || !source) {
+            return NO_ATTRIBUTES;
+        }
+        let attributes = known.get(source);
         if (!attributes) {
-            attributes = parseAttributes(key);
-            known.set(key, attributes);
+            attributes = parseAttributes(source);
+            known.set(source, attributes);
         }
         return attributes;
     }
 
-    const { document, handler } = createTreeBuilder(currentAttributes);
-    const Tokenizer = createTagScanner((attributes) => (source = attributes));
+    const { document, handler, onText, onLeaf } = createTreeBuilder(currentAttributes);
+    const Tokenizer = createTagScanner({ onAttributes: (attributes) => (source = attributes), onText, onLeaf });
     new Parser(handler, { Tokenizer, detachStrings: false }).end(html);
     return { document, attributeText: [...known.keys()].join('\n') };
 }

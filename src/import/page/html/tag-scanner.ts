@@ -1,7 +1,10 @@
 import type { Tokenizer, TokenizerCallbacks } from 'htmlparser2';
 
-// A tag, or the start of a comment or a declaration. Nothing after the name can fail, so it never backtracks.
-const MARKUP = /<(?:(\/?)([a-zA-Z][^\s/>]*)([^>=]*(?:=\s*(?:"[^"]*"|'[^']*')?[^>=]*){0,500})>?|!--|[!?/][^>]*>?)/g;
+const TAG_START = /<\/?[a-zA-Z][^\s/>]*/y;
+// Nothing in it can fail, so it never backtracks.
+const ATTRIBUTES = /[^>=]*(?:=\s*(?:"[^"]*"|'[^']*')?[^>=]*){0,500}/y;
+/** A declaration, or a broken end tag. */
+const OTHER_MARKUP = /<[!?/][^>]*>?/y;
 const PICTURE_END = /<\/svg\s*>|<(?:svg|p|div)[\s>]/gi;
 const RAW_TEXT_ENDS = new Map(
     ['script', 'style', 'title', 'textarea', 'xmp', 'iframe', 'noembed', 'noframes'].map((name) => [
@@ -10,39 +13,75 @@ const RAW_TEXT_ENDS = new Map(
     ]),
 );
 
+/** Tags that mostly hold only text, with their end tags. */
+const LEAF_ENDS = new Map(
+    ['p', 'a', 'span', 'em', 'i', 'b', 'strong', 'time', 'label'].map((name) => [name, `</${name}>`]),
+);
+
+/** What the scanner hands over without going through the parser. */
+export type Shortcuts = {
+    /** The unparsed attributes of the tag that is about to open. */
+    onAttributes(source: string): void;
+    onText(text: string): void;
+    /** Offers an element that holds only text. Returns false where the parser's rules might move it. */
+    onLeaf(name: string, text: string): boolean;
+};
+
 function search(pattern: RegExp, html: string, from: number): RegExpExecArray | null {
     pattern.lastIndex = from;
     return pattern.exec(html);
 }
 
-function commentEnd(html: string, start: number): number {
+/** Where a sticky pattern's match at `from` ends, or -1. Unlike `exec`, this makes no objects. */
+function endOf(pattern: RegExp, html: string, from: number): number {
+    pattern.lastIndex = from;
+    return pattern.test(html) ? pattern.lastIndex : -1;
+}
+
+/** Where the comment or declaration at `start` ends, or -1 for a `<` that is only text. */
+function remarkEnd(html: string, start: number): number {
+    if (!html.startsWith('<!--', start)) {
+        return endOf(OTHER_MARKUP, html, start);
+    }
     const end = html.indexOf('-->', start + 2);
     return end < 0 ? html.length : end + 3;
 }
 
-function scan(html: string, parser: TokenizerCallbacks, onAttributes: (source: string) => void): void {
+function scan(html: string, parser: TokenizerCallbacks, { onAttributes, onText, onLeaf }: Shortcuts): void {
     const neverClosed = new Set<string>();
     let at = 0;
-    for (let match = search(MARKUP, html, at); match; match = search(MARKUP, html, at)) {
-        const start = match.index;
-        if (start > at) {
-            parser.ontext(at, start);
-        }
-        at = MARKUP.lastIndex;
-        const name = match[2];
-        if (name === undefined) {
-            at = match[0] === '<!--' ? commentEnd(html, start) : at;
+    for (let start = html.indexOf('<'); start >= 0; start = html.indexOf('<', at > start ? at : start + 1)) {
+        const nameEnd = endOf(TAG_START, html, start);
+        const isBare = nameEnd < 0 || html[nameEnd] === '>';
+        const attributesEnd = isBare ? nameEnd : endOf(ATTRIBUTES, html, nameEnd);
+        const tagEnd = nameEnd < 0 ? remarkEnd(html, start) : attributesEnd + (html[attributesEnd] === '>' ? 1 : 0);
+        if (tagEnd < 0) {
             continue;
         }
-        if (match[1]) {
-            parser.onclosetag(start + 2, start + 2 + name.length);
+        if (start > at) {
+            onText(html.slice(at, start));
+        }
+        at = tagEnd;
+        if (nameEnd < 0) {
+            continue;
+        }
+        if (html[start + 1] === '/') {
+            parser.onclosetag(start + 2, nameEnd);
             continue;
         }
 
-        const attributes = match[3]!;
-        const tag = name.toLowerCase();
+        const name = html.slice(start + 1, nameEnd);
+        const attributes = html.slice(nameEnd, attributesEnd);
         onAttributes(attributes);
-        parser.onopentagname(start + 1, start + 1 + name.length);
+        const leafEnd = LEAF_ENDS.get(name);
+        const textEnd = leafEnd ? html.indexOf('<', at) : -1;
+        if (textEnd >= 0 && html.startsWith(leafEnd!, textEnd) && onLeaf(name, html.slice(at, textEnd))) {
+            at = textEnd + leafEnd!.length;
+            continue;
+        }
+
+        const tag = name.toLowerCase();
+        parser.onopentagname(start + 1, nameEnd);
         if (attributes.endsWith('/')) {
             parser.onselfclosingtag(at - 1);
         } else {
@@ -59,13 +98,13 @@ function scan(html: string, parser: TokenizerCallbacks, onAttributes: (source: s
             if (end < 0) {
                 neverClosed.add(tag);
             } else if (end > at) {
-                parser.ontext(at, end);
+                onText(html.slice(at, end));
                 at = end;
             }
         }
     }
     if (at < html.length) {
-        parser.ontext(at, html.length);
+        onText(html.slice(at));
     }
 }
 
@@ -74,7 +113,7 @@ function scan(html: string, parser: TokenizerCallbacks, onAttributes: (source: s
  * own steps through each character in JavaScript, and with no JIT that alone takes longer than all the cleaning. This
  * one finds whole tags with the engine's regular expressions, and hands over each tag's attributes unparsed.
  */
-export function createTagScanner(onAttributes: (source: string) => void): typeof Tokenizer {
+export function createTagScanner(shortcuts: Shortcuts): typeof Tokenizer {
     return class {
         running = true;
         private html = '';
@@ -89,7 +128,7 @@ export function createTagScanner(onAttributes: (source: string) => void): typeof
         }
 
         end(): void {
-            scan(this.html, this.parser, onAttributes);
+            scan(this.html, this.parser, shortcuts);
             this.parser.onend();
         }
     } as unknown as typeof Tokenizer;

@@ -102,7 +102,8 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
 
     function visitBox(element: Element, kind: TagKind | undefined, zone: Zone | null, look: Look): void {
         writer.endLine(box, role);
-        const [outer, outerRole] = [box, role];
+        const outer = box;
+        const outerRole = role;
         box = newBox(element, outer, zone);
         role = kind === 'heading' ? 'heading' : role;
         const cells = element.name === 'tr' ? dataCells(element) : null;

@@ -48,10 +48,9 @@ export function controlsOf({ controls }: Layout, tag: string): Element[] {
 
 /** Sums a number over any range of items in constant time. */
 export function rangeSums(values: number[]): (first: number, end: number) => number {
-    const before = [0];
-    let sum = 0;
-    for (const value of values) {
-        before.push((sum += value));
+    const before = new Float64Array(values.length + 1);
+    for (let index = 0; index < values.length; index++) {
+        before[index + 1] = before[index]! + values[index]!;
     }
     return (first, end) => before[end]! - before[first]!;
 }

@@ -1,7 +1,7 @@
 import { compile } from 'css-select';
 import type { AnyNode, Element } from 'domhandler';
 
-import { namesOf } from '../dom';
+import { namesOf, NO_ATTRIBUTES } from '../dom';
 import { eachRule } from './css-rules';
 
 /** What a page's own styles do to an element's text. */
@@ -29,6 +29,7 @@ const UTILITY_CLASSES =
 /** Text that is folded away until the reader or a script opens it is still story. */
 const REVEALED_LATER =
     /spoiler|sp-body|collaps|read-?more|(?:^| )S:\d|\b(?:sm|md|lg|xl):(?:block|flex|grid|inline)|\bd-\w\w-/i;
+const ENDS_IN_NAME = /[.#][\w-]+\s*(?:,|$)/;
 const RULES_PER_NAME = 24;
 const NO_LOOK: Look = {};
 
@@ -57,6 +58,7 @@ export function createLookReader(css: string): (element: Element) => Look {
     let order = 0;
     eachRule(UTILITY_CLASSES + css, (selectors, declarations) => {
         if (
+            !ENDS_IN_NAME.test(selectors) ||
             !/display|visibility|speak|font-s|font-w|white-space|-\d{4}|overflow|opacity|color\s*:\s*transp/i.test(
                 declarations,
             )
@@ -89,7 +91,8 @@ export function createLookReader(css: string): (element: Element) => Look {
     function rulesOf({ attribs: { class: classes = '', id } }: Element): Rule[] {
         let rules = rulesByClasses.get(classes);
         if (!rules) {
-            rules = classes.split(/\s+/).flatMap((name) => rulesFor(`.${name}`));
+            const names = classes.split(/\s+/).filter((name) => blocksByName.has(`.${name}`));
+            rules = names.flatMap((name) => rulesFor(`.${name}`));
             rulesByClasses.set(
                 classes,
                 rules.sort((a, b) => a.order - b.order),
@@ -100,11 +103,16 @@ export function createLookReader(css: string): (element: Element) => Look {
 
     const inlineLooks = new Map<string, Look>();
     return (element) => {
+        if (element.attribs === NO_ATTRIBUTES) {
+            return NO_LOOK;
+        }
         const { style, hidden, class: classes, id } = element.attribs;
         let look = hidden === undefined ? NO_LOOK : { hidden: true };
-        for (const rule of classes || id ? rulesOf(element) : []) {
-            rule.matches ??= matcherFor(rule.selector);
-            look = rule.matches(element) ? { ...look, ...rule.look } : look;
+        if (classes || id) {
+            for (const rule of rulesOf(element)) {
+                rule.matches ??= matcherFor(rule.selector);
+                look = rule.matches(element) ? { ...look, ...rule.look } : look;
+            }
         }
         if (style) {
             const inline = inlineLooks.get(style) ?? lookOf(style);

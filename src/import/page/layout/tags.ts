@@ -1,4 +1,4 @@
-import type { Element } from 'domhandler';
+import type { ChildNode, Element } from 'domhandler';
 
 import { endsSentence } from '../../text/sentence-ends';
 import { isText, textOf } from '../dom';
@@ -30,17 +30,18 @@ export function holdsPassages(element: Element): boolean {
 
 /** A long run of text whose only structure is its line ends. A stylesheet in another file must be keeping them. */
 export function holdsTypedText({ name, children }: Element): boolean {
-    let text = '';
-    for (const child of children) {
+    let length = 0;
+    for (let child: ChildNode | null | undefined = children[0]; child; child = child.next) {
         if (isText(child)) {
-            text += child.data;
+            length += child.data.length;
         } else if ((child as Element).name === 'br' || TAGS.get((child as Element).name) === 'block') {
             return false;
         }
     }
-    if (text.length < SHORTEST_TYPED_TEXT) {
+    if (length < SHORTEST_TYPED_TEXT) {
         return false;
     }
+    const text = children.map((child) => (isText(child) ? child.data : '')).join('');
     const lines = text.split('\n').map((line) => line.trim());
     const filled = lines.filter(Boolean);
     const hasBlankLines = name !== 'p' && lines.length - filled.length > 4;

@@ -1,6 +1,6 @@
 import type { Element } from 'domhandler';
 
-import { isPlainElement, namesOf, parentOf, textOf } from '../dom';
+import { isPlainElement, namesOf, NO_ATTRIBUTES, parentOf, textOf } from '../dom';
 import type { Zone } from './layout';
 
 function anyWord(words: string): RegExp {
@@ -40,16 +40,16 @@ const BY_NAME: [Zone, RegExp][] = [
     ['system', anyWord('system|status|stats?|stat ?(?:block|box|sheet)|blue ?box|litrpg|notification')],
 ];
 
-const BY_TAG: Record<string, Zone | undefined> = {
-    nav: 'furniture',
-    footer: 'furniture',
-    dialog: 'furniture',
-    figcaption: 'furniture',
-    label: 'furniture',
-    pirate: 'dropped',
-    subtxt: 'dropped',
-    table: 'system',
-};
+const BY_TAG = new Map<string, Zone>([
+    ['nav', 'furniture'],
+    ['footer', 'furniture'],
+    ['dialog', 'furniture'],
+    ['figcaption', 'furniture'],
+    ['label', 'furniture'],
+    ['pirate', 'dropped'],
+    ['subtxt', 'dropped'],
+    ['table', 'system'],
+]);
 const BY_ROLE = new Map<string | undefined, Zone>([
     ['navigation', 'furniture'],
     ['banner', 'furniture'],
@@ -91,9 +91,12 @@ export function createZoneReader(): (element: Element) => Zone | null {
         if (name === 'body' || name === 'html' || name === 'main') {
             return null;
         }
-        const names = attribs.id ? namesOf(element).replace(/\d+/g, '0') : namesOf(element);
         const signsQuotation = name === 'footer' && parentOf(element)?.name === 'blockquote';
-        const byTag = Object.hasOwn(BY_TAG, name) && !signsQuotation ? BY_TAG[name] : null;
+        const byTag = signsQuotation ? null : BY_TAG.get(name);
+        if (attribs === NO_ATTRIBUTES) {
+            return byTag ?? null;
+        }
+        const names = attribs.id ? namesOf(element).replace(/\d+/g, '0') : namesOf(element);
         return (
             (names && zoneOfNames(names)) ||
             byTag ||

@@ -1,9 +1,12 @@
-import { namesOf } from '../dom';
+import type { Element } from 'domhandler';
+
+import { namesOf, NO_ATTRIBUTES } from '../dom';
 import type { Box } from '../layout/layout';
 import { nameWords } from '../layout/zones';
 
 const STORY_NAME =
     / (?:(?:chapter|chap|chp|chr|entry|post|article|story|novel|episode|reading|reader|read|text|message|fic|book) ?(?:content|text|body|inner|raw|c)|userstuff|honbun|bb wrapper|prose) /;
+const MAY_NAME_STORY = /cont|text|body|inner|raw|[-_]c\b|stuff|honbun|wrapper|prose/i;
 const BLURB_NAME = / (?:summary|synopsis|description|desc|excerpt|blurb|intro) /;
 const PART_OF_A_PARAGRAPH = new Set(['p', 'tr', 'tbody', 'li']);
 
@@ -11,12 +14,21 @@ function wordsOf({ element }: Box): string {
     return element ? nameWords(`${namesOf(element)} ${element.attribs.itemprop ?? ''}`) : '';
 }
 
+/** Elements that are written alike share their attributes, so each wording is judged once. */
+const verdicts = new WeakMap<Element['attribs'], boolean>();
+
 export function isNamedAsStory(box: Box): boolean {
-    const { class: classes, id, itemprop } = box.element?.attribs ?? {};
-    return (
-        /cont|text|body|inner|raw|[-_]c\b|stuff|honbun|wrapper|prose/i.test(`${classes} ${id} ${itemprop}`) &&
-        STORY_NAME.test(wordsOf(box))
-    );
+    const attributes = box.element?.attribs;
+    if (!attributes || attributes === NO_ATTRIBUTES) {
+        return false;
+    }
+    let verdict = verdicts.get(attributes);
+    if (verdict === undefined) {
+        const names = `${attributes.class} ${attributes.id} ${attributes.itemprop}`;
+        verdict = MAY_NAME_STORY.test(names) && STORY_NAME.test(wordsOf(box));
+        verdicts.set(attributes, verdict);
+    }
+    return verdict;
 }
 
 export function isMain({ element }: Box): boolean {

@@ -11,7 +11,7 @@ const CUT_UP = /[/_].*[/_]|[/_].*\.c|\.c[/_]|[([]\.[)\]]/;
 const WORD = new RegExp(`[^\\s${UNSPACED_LETTERS}。，！？“「」]+(?: dot [\\w/]{2,8})?`, 'g');
 const LONGEST_NAME = 80;
 /** The end of a sentence that a name is stuck to. */
-const SENTENCE_END = /^(?!www\.)[\p{Script=Latin}\d'’"*-]*[.!?…,”"]+[’']?(?![./])/u;
+const SENTENCE_END = /^(?!www\.)[A-Za-z\u00c0-\u017f\u1e00-\u1eff\d'’"*-]*[.!?…,”"]+[’']?(?![./])/u;
 
 const LOOK_ALIKES: Record<string, string> = {
     a: 'аᴀα',

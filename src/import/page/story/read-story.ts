@@ -1,5 +1,5 @@
 import { type CleanText, cleanParagraphs } from '../../text/clean-paragraphs';
-import { breakLongParagraph } from '../../text/long-paragraphs';
+import { breakLongParagraphs } from '../../text/long-paragraphs';
 import { findSupportLinks, uniqueSupportLinks } from '../../text/support-links';
 import { parseHtml } from '../html/parse-html';
 import { layOut } from '../layout/lay-out';
@@ -14,7 +14,7 @@ import { pageSupportLinks, storyLines } from './story-lines';
 /** The cleaned text of the stretches, with every support link that the page's author gave. */
 export function readStory(layout: Layout, stretches: Stretch[], titles: Titles): CleanText {
     const lines = withinBookFences(stretches.flatMap((stretch) => joinWrappedLines(storyLines(layout, stretch))));
-    const { paragraphs, supportLinks } = cleanParagraphs(withoutSiteLines(lines.flatMap(breakLongParagraph), titles));
+    const { paragraphs, supportLinks } = cleanParagraphs(withoutSiteLines(breakLongParagraphs(lines), titles));
     const typedInNotes = layout.boxes
         .filter(({ zone, parent }) => (zone === 'note' || zone === 'dropped') && parent?.zone !== zone)
         .flatMap(({ firstLine, endLine }) => layout.lines.slice(firstLine, endLine).flatMap(findSupportLinks));

@@ -63,13 +63,16 @@ export function storyLines(layout: Layout, { box: container, firstLine, endLine 
         return !box.zone || (outer && outer !== 'system') || isMisnamed(box) ? outer : box.zone;
     });
 
-    return lines.flatMap((line): Line[] => {
+    const kept: Line[] = [];
+    for (const line of lines) {
         const zone = zoneOf(line.box);
         if (zone === 'footnotes' || zone === 'system') {
-            return [{ ...line, role: zone === 'system' ? 'system' : 'unspoken' }];
+            kept.push({ ...line, role: zone === 'system' ? 'system' : 'unspoken' });
+        } else if (!zone) {
+            kept.push(line);
         }
-        return zone ? [] : [line];
-    });
+    }
+    return kept;
 }
 
 /** The support links that are the author's: not those that readers leave in comments or in other posts of a thread. */

@@ -36,9 +36,10 @@ const CHINESE_NOTICE =
 const SPLICED_ADDRESS =
     /(?<=[\u4e00-\u9fff][，。！？])[^\s，。！？“”]{1,6}[书書说說网網阁閣] ?www\.[\w.]{4,30} ?(?=[\u4e00-\u9fff])/gi;
 const LOAD_FAILURE = /[（(][^（()）]{0,12}加[载載]失[败敗][^（()）]{0,30}[)）]/g;
-/** One cheap test that nearly every line of a story fails, and every watermark after a line's start passes. */
-const MAY_BE_MARKED =
-    /[.)\]:][a-zA-Z/]| \. c|Amazon|Royal R|ranslat|stolen|pirated|scraped|ing this|ead this| dot |[/本章载載机機页頁秒快\ud835\u0391-\u03c9\u1d00-\u1d2b\u24b6-\u24e9\uff41-\uff5a]/;
+/** Cheap tests that nearly every line of a story fails, and every watermark after a line's start passes one of. */
+const INNER_STOP = /[.)\]:][a-zA-Z]/;
+const RARE_SIGN = /[/\u0391-\u03c9\u1d00-\u1d2b\u24b6-\u24e9本章载載机機页頁秒快\ud835\uff41-\uff5a]/;
+const TELLING_WORD = /Amazon|Royal R|ranslat|stolen|pirated|scraped|g this|d this| dot | \. c/;
 
 function namesFictionSite(text: string, siteName: string): boolean {
     const unspaced = text.toLowerCase().replace(/ /g, '');
@@ -84,7 +85,8 @@ export function withoutWatermark(whole: Paragraph, siteName = ''): Paragraph {
     if (OPENS_AS_NOTICE.test(whole.text)) {
         return { ...whole, text: '' };
     }
-    if (!MAY_BE_MARKED.test(whole.text) || findSupportLinks(whole).length > 0) {
+    const mayBeMarked = INNER_STOP.test(whole.text) || RARE_SIGN.test(whole.text) || TELLING_WORD.test(whole.text);
+    if (!mayBeMarked || findSupportLinks(whole).length > 0) {
         return whole;
     }
     const paragraph = [LOAD_FAILURE, SPLICED_ADDRESS].reduce(cutMatches, withoutDisguisedNames(whole, siteName));
