@@ -23,7 +23,7 @@ import { CALIBRATION_PASSAGE } from './calibration/passage';
 import { nodeModels } from './node-models';
 import { prepareVoice } from './prepare-voice';
 
-/** With pauses. The passage has short words and no dialogue: at this pace, mixed fiction comes out at 165 to 175. */
+/** With pauses. The passage has short words and no dialogue: at this pace, mixed fiction comes out at about 160. */
 const WORDS_PER_MINUTE = 188;
 /** The mean level of a sentence. It leaves room for a shout. */
 const LEVEL_DB = -23;
