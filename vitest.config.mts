@@ -10,6 +10,8 @@ export default defineConfig({
     },
     test: {
         include: ['{src,server,cli,scripts,sample-site}/**/*.test.{ts,tsx}'],
+        // The default leaves a core idle, which on two cores is half the machine.
+        maxWorkers: '100%',
         testTimeout: 120_000,
         hookTimeout: 120_000,
     },

@@ -35,6 +35,7 @@ function project({ watchPlugins: _watchPlugins, ...preset }) {
 module.exports = {
     globalSetup: here('compile-styles.js'),
     projects: [project(getIOSPreset()), project(getAndroidPreset())],
+    maxWorkers: 2,
     testTimeout: 300_000,
     // The app's background work never ends.
     forceExit: true,
