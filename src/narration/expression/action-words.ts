@@ -24,7 +24,7 @@ export const QUICK_VERBS = inflectedSet(`
     ignite blaze launch loose unleash attack evade feint recoil hurdle scrabble slide slid slip trip pin wrestle swarm
     sink sank bury caught plough plow smack slap whistle arc rear rocket veer swoop lance thud thunder bounce bowl
     scatter split snarl bellow wheel pelt lob punt buck pitch rock shudder overturn flip clamp connect miss land hiss barge wrest gallop cartwheel zip slither whack
-    stamp hook flatten dent puncture bang squeal shoulder elbow spear sway tip pop swat strip stun
+    stamp hook flatten dent puncture bang squeal shoulder elbow spear sway tip pop swat strip stun skitter
 `);
 
 /** Things that a fight or a disaster is made of. */
@@ -48,7 +48,7 @@ export const PATHS = wordSet(
 /** "Went" and "came" tell of a fall or a rush only with a path like these. */
 export const PLAIN_MOTION = anyPhrase(
     `
-    (?:went|goes|go) (?:straight |right |clean )?(?:flying|sprawling|through|over(?! to)|under|for|after|out the window|back against), (?:came|comes) (?:away|through|loose|off|apart|in (?:low|fast|hard)|up (?:with|on one)),
+    (?:went|goes|go) (?:straight |right |clean )?(?:flying|sprawling|through|over(?! to)|under|for|after|out the window|back against), (?:came|comes) (?:away|through|loose|off|apart|in (?:low|fast|hard)|up (?:with|on one|\\w+ing)),
     lost (?:his|her|my|their|an?) (?:grip|footing|balance|stirrup), put (?:\\w+ ){2}(?:through|into) (?:the|his|its), (?:dropp?ed|drops|landed|lands) on (?:him|her|me|them|top), on all fours, at a (?:dead )?run
 `,
     'g',

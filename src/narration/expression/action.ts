@@ -97,15 +97,15 @@ export function measureStir(sentence: string): Stir {
     const chores = written.filter((word) => HOUSEWORK.has(word)).length;
     const hasVerb = written.some(plainWeight);
     const words = hasVerb ? wordsOf(sentence.replace(FIGURES_OF_SPEECH, ' it ').replace(LIKENESS, '')) : written;
-    const isDeadly = words.some((word) => DEADLY_VERBS.has(word));
-    const calm = count(CALM) * WEIGHTS.calm + (isDeadly ? 0 : chores * WEIGHTS.chore);
+    const hasVictim = words.some((word) => DEADLY_VERBS.has(word) || /^(?:him|me|us)$/.test(word));
+    const calm = count(CALM) * WEIGHTS.calm + (hasVictim ? 0 : chores * WEIGHTS.chore);
     const verbs = verbsWeight(words) + count(PLAIN_MOTION) * WEIGHTS.plain;
     const sudden = count(SUDDENNESS) * WEIGHTS.sudden;
     const perils = Math.min(MOST_PERILS, words.filter((word) => PERILS.has(word)).length) * WEIGHTS.peril;
     const support =
         (perils + sudden + (/!\W*$/.test(sentence) ? WEIGHTS.sudden : 0)) *
         (verbs >= WEIGHTS.plain || (perils > 0 && sudden > 0) ? 1 : 0.4);
-    const hasStakes = support > 0 || isDeadly || words.some((word) => /^(?:him|me|us)$/.test(word));
+    const hasStakes = support > 0 || hasVictim;
     const force =
         (verbs * (hasStakes ? 1 : HARMLESS) + support) *
         Math.min(1, ORDINARY_LENGTH / Math.max(1, written.length)) *

@@ -32,7 +32,7 @@ function isCall({ cues, wording, isTagged, length }: Line, around: Surroundings,
     const alarm = wording.alarm * Math.min(1, (2 * SHORT_CALL) / length);
     const urgency =
         alarm * 0.7 +
-        Math.min(1, around.action / 2) * 0.9 +
+        Math.min(1, around.action / 1.6) * 0.9 +
         Math.min(1, cues.calls) * 0.7 +
         (alarm > 0 ? Math.min(0.35, cues.heat) : 0) +
         (wording.exclaimed === 1 && length < SHORT_CALL ? 0.3 : 0);
@@ -81,6 +81,9 @@ export function inheritMood(line: Line, neighbour: Mood | null, isSameSentence: 
     }
     if (neighbour === 'shout') {
         return line.wording.exclaimed > 0 ? 'shout' : null;
+    }
+    if (neighbour === 'intense' && line.cues.heat >= 0.5) {
+        return neighbour;
     }
     // Nobody keeps up a whisper or a snarl through a lecture.
     return line.isTagged ||

@@ -25,9 +25,9 @@ export const HUSHED = anyPhrase(`
     under ${OWN} breath, (?:(?:lower|dropp?|sink)(?:ed|ing|s)|sank) ${OWN} (?:voice|tone), ${OWN} voice (?:\\w+ )?down(?! to a [^wm]| the), voice (?:\\w+ )?(?:dropp?(?:ed|ing|s)|lowered|sank|sinks), (?:ke(?:pt|eps|eping)|pitch\\w+) (?:${OWN} voice|it) (?:low|down|soft|quiet),
     (?:barely|scarcely|hardly|almost in) ?(?:audibl[ey]|(?:making )?a sound|above a \\w+), (?:barely|scarcely|hardly|no|little) (?:(?:more|louder) than )?(?:an? )?(?:breath|air|thread)(?=[.,]| of sound),
     (?:barely|scarcely|hardly|not|without) mov\\w+ ${OWN} (?:lips|mouth), lips (?:barely|scarcely|hardly) mov\\w+, hushed, undertones?, sotto voce, in (?:a|the) (?:very )?(?:low|small|tiny|faint)(?:est)? (?:\\w+ )?(?:of )?voices?, (?:ghost|thread|wisp) of (?:a )?(?:voice|sound),
-    (?:in|into|against|to|by|at|beside|near|brush\\w+) ${OWN} ear, ${OWN} ears (?:alone|only), (?:mouth|lips) (?:close )?(?:to|against) the \\w+,
+    (?:in|into|against|to|by|at|beside|near|brush\\w+) ${OWN} ear, ${OWN} ears (?:alone|only), (?:mouth|lips) (?:close )?(?:to|against) the \\w+, lips (?:at|against) ${OWN} \\w+,
     (?:only|no one|nobody|none) ${FEW_WORDS}(?:could|would|can|will) (?:over)?hear, so (?:that )?${FEW_WORDS}(?:wouldn't|couldn't|won't|can't|(?:would|could) not) (?:over)?hear,
-    (?:out of|from) the (?:corner|side) of ${OWN} mouth, behind ${OWN} (?:hand|fan|sleeve|menu), finger to ${OWN} lips, (?:so as|careful|trying) not to (?:wake|be (?:over)?heard), conspiratorially, inaudibl[ey]
+    (?:out of|from) the (?:corner|side) of ${OWN} mouth, behind ${OWN} (?:hand|fan|sleeve|menu), finger to ${OWN} lips, (?:so as|careful|trying) not to (?:wake|be (?:over)?heard), conspiratorially, soundlessly, inaudibl[ey]
 `);
 
 /** Said of a voice, these make a whisper. Said of anything else, they mean nothing. */
@@ -47,7 +47,7 @@ export const PASSION = anyPhrase(`
     rage, fury, furious, livid, enraged, seething, wrath, hate(?! (?:to|how|it|that|the|you|him|her)), hatred, loathing, venom, menace, murderous, murder in, killing intent, savage,
     terror, terrified, petrified, panic(?:ked|king)?, panic-stricken, hysteri(?:a|cal), anguish(?:ed)?, despair, grief, agony, (?:so|never) (?:\\w+ )?(?:angry|frightened|afraid|scared),
     (?:in|with|of|for|from) (?:\\w+ )?(?:anger|horror|fear|fright|dread|contempt|desperation), (?:was|were|started|starts|began|begins|is|am|\\w+'[ms]|for) (?:\\w+ )?(?:cry|crying|sob|sobbing|weep|weeping), (?:broke|breaks) down(?=[.,]| and),
-    tears (?:\\w+ )?(?:ran|run|stream|spill|roll|pour|fell|fall|came|come|slid)\\w*, (?:burst\\w* into|in|with) tears, (?:trembling|shaking) (?:with|from head|all over|so), shoulders (?:heav|shak|shook)\\w*, (?:through|between) (?:${OWN} )?(?:\\w+ ){0,2}(?:teeth|tears|sobs), (?:gritt?|clench|bar|grind|gnash)\\w* ${OWN} (?:teeth|jaw), (?:face|chin) crumpl\\w+
+    tears (?:\\w+ )?(?:ran|run|stream|spill|roll|pour|fell|fall|came|come|slid)\\w*, (?:burst\\w* into|in|with) tears, (?:trembling|shaking) (?:with|from head|all over|so), shoulders (?:heav|shak|shook)\\w*, (?:through|between) (?:${OWN} )?(?:\\w+ ){0,2}(?:teeth|tears|sobs), (?:gritt?|clench|bar|grind|gnash)\\w* ${OWN} (?:teeth|jaw), teeth (?:bared|gritted|clenched), (?:face|chin) crumpl\\w+, (?:composure|control|temper|patience) (?:\\w+ )?(?:broke|snapped|cracked|gave)
 `);
 
 /** Ways of speaking in anger, fear or grief. */
@@ -57,6 +57,11 @@ export const HEATED_VOICE = anyPhrase(`
     (?:voice|tone|words?) ${FEW_WORDS}(?:shook|shak\\w+|trembl\\w+|crack\\w+|broke|break\\w+|splinter\\w+|quaver\\w+|waver\\w+|wobbl\\w+|hitch\\w+|thick|raw|ragged|tight|taut|hard|harden\\w+|harsh|cold|ice|icy|frost|steel|flint|acid|poison|venom\\w*|deadly|dangerous|shrill|unsteady|not (?:\\w+ )?steady|rasp),
     (?:shaking|trembling|broken|cold|icy|deadly|dangerous|strangled|choked|ragged|terrible) (?:voice|tone|calm), (?:rawness|tremor|catch|crack|edge|ice|steel|poison|threat) (?:in|to) ${OWN} voice
 `);
+
+/** An author seldom stops to describe a voice that is ordinary. */
+export const CHANGED_VOICE = anyPhrase(
+    'voice (?:\\w+ )?(?:like|that|came out|went|goes|turned|had gone|was not), (?:each|every) (?:word|syllable)',
+);
 
 /** Signs that lean that way, and decide only together or with the words spoken. */
 export const UPSET = anyPhrase(

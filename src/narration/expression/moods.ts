@@ -142,6 +142,7 @@ export function decideMoods(block: BlockReading, before: BlockReading[], after: 
         } else if (
             passage.kind === 'narration' &&
             !passage.isTag &&
+            !passage.isGesture &&
             isAction(passage.stir, past.action, coming.action)
         ) {
             mood = 'action';

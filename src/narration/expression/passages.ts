@@ -12,10 +12,13 @@ import { readWording } from './speech-words';
 import { findSystemText, SYSTEM_SPEECH } from './system-text';
 import { endsWithThoughtTag, findTaggedThoughts, opensWithThoughtTag, soundsLikeInnerVoice } from './thoughts';
 
-/** A stretch in one voice. Narration is cut into sentences, and `isTag` marks the ones that only say who spoke. */
+/**
+ * A stretch in one voice. Narration is cut into sentences: `isTag` marks the ones that only say who spoke, and
+ * `isGesture` a speaker's small movements.
+ */
 export type Passage = TextRange &
     (
-        | { kind: 'narration'; stir: Stir; isTag: boolean }
+        | { kind: 'narration'; stir: Stir; isTag: boolean; isGesture: boolean }
         | { kind: 'speech'; line: Line; quotation: Quotation }
         | { kind: 'thought' | 'system' }
     );
@@ -108,8 +111,9 @@ function readNarration(outline: Outline, range: TextRange, voiced: TextRange[], 
                       : plain,
               )
             : STILL;
+    const isGesture = outline.quotations.length > 0 && stir.force < 0.9;
     const isTag = sharesSentence && (stir.force < 1.5 || (plain.length < 50 && openingTagVerb(plain.trim()) !== null));
-    return { kind: 'narration', ...range, stir, isTag };
+    return { kind: 'narration', ...range, stir, isTag, isGesture };
 }
 
 export function readBlock(outline: Outline, isEnglish: boolean): BlockReading {

@@ -1,6 +1,7 @@
 import { HEATED_VERBS, SHOUTING_VERBS, WHISPERING_VERBS } from '../text/speech-verbs';
 import {
     CALLS,
+    CHANGED_VOICE,
     CHEERFUL,
     CRIES,
     DISTANT,
@@ -28,7 +29,8 @@ const FALSE_CHEER =
 const NOT_A_VOICE =
     /\b(?:breathe|breathing|mouth|grate|rage|curse|demand|bark)\b|\bbreathed (?:and|hard|out|\w+ly)|\b(?:wind|fire|engines?|thunder|guns?|cannons?|kettle|brakes|tires|tyres|leaves|river|stream|sea|muscles|stomach|twig|branch|door|rain|steam|dog|wol(?:f|ves)|metal|storm) \w+|\b(?:snapp?|breath|mouth|grat|chok|spit|bark|demand|curs|swor|rag|fum|gasp|boom|thunder|beg)\w* (?:his|her|my|their|a|an|the(?! words?)|in|open|shut|up|deeply|of|was|off|on(?! it| the words?))\b|\b(?:the|of) thunder\b/g;
 /** Where a tag turns to something else that is going on: "she said, as the kettle screamed". */
-const ASIDE = / (?:as|while|when|before|after|until|because) (?=(?:the|an?|he|she|i|they|we|it|his|her|my) )/;
+const ASIDE =
+    / (?:(?<! as \w+ )as|while|when|before|after|until|because) (?=(?:the|an?|he|she|i|they|we|it|his|her|my) )/;
 /** Verbs that calm speakers are given too. */
 const MILD_VERB = /\b(?:demand|gasp|rasp|bark|curs|swor|beg)/;
 const SIGN_OF_UPSET = 0.55;
@@ -38,7 +40,7 @@ export function readCues(narration: string, isTag: boolean): Cues {
     const text = narration.replace(DENIED, '').replace(FALSE_CHEER, 'glared');
     const [tag = ''] = text.split(ASIDE);
     const manner = VOICE.test(text) ? text : isTag ? tag : '';
-    const wordsOf = (part: string) => part.replace(NOT_A_VOICE, '').match(/[a-z]+/g) ?? [];
+    const wordsOf = (part: string): string[] => part.replace(NOT_A_VOICE, '').match(/[a-z]+/g) ?? [];
     const words = wordsOf(text);
     const spoken = manner === text ? words : wordsOf(manner);
     const verb = (isOfKind: (word: string) => boolean) => (spoken.some(isOfKind) ? 1 : words.some(isOfKind) ? 0.5 : 0);
@@ -60,10 +62,10 @@ export function readCues(narration: string, isTag: boolean): Cues {
                 has(PASSION),
                 has(HEATED_VOICE, manner),
                 has(HEATED_VOICE) * SIGN_OF_UPSET,
-                has(/\bvoice\b/) * 0.2,
+                has(CHANGED_VOICE) * SIGN_OF_UPSET,
             ) +
             Math.min(2, text.match(UPSET)?.length ?? 0) * SIGN_OF_UPSET,
-        hiss: verb((word) => isHiss(word) && word !== 'hissing'),
+        hiss: verb(isHiss) * (words.includes('hissing') ? 0.5 : 1),
         cheer: has(CHEERFUL),
         calls: Math.max(has(CALLS, manner), has(DISTANT) * (manner ? 1 : 0.6), has(CRIES, manner) * 0.7),
         soft: Math.min(2, text.match(SOFT)?.length ?? 0) * 0.5,

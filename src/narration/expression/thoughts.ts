@@ -1,6 +1,6 @@
 import type { TextRange } from '@/models/text-range';
 
-const PRONOUN = '(?:[Hh]e|[Ss]he|I|[Tt]hey|[Ww]e)';
+const PRONOUN = '(?:[Hh]e|[Ss]he|it|I|[Tt]hey|[Ww]e)';
 const NAME = String.raw`(?:(?:[Tt]he|[Hh]is|[Hh]er) (?:[a-z]+ ){0,2}[a-z]+|[A-Z][\w'’-]+(?: [A-Z][\w'’-]+){0,2})`;
 const SELF = '(?:him|her|my|them|it|our)sel(?:f|ves)';
 const INWARDLY = String.raw`(?:to ${SELF}|inwardly|internally|silently|mentally|inside|in (?:his|her|my|their) (?:own )?(?:head|mind|heart|thoughts))`;

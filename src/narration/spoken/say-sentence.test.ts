@@ -86,6 +86,8 @@ const CASES = {
         ['“TAKE US TO THE ER!” It was an AU.', 'Take us to the E R! | It was an A U.'],
         ['“Krrrk. I wh—”', 'Kurrk. | I whuh—'],
         ['“Fine.” The elders agreed.', 'Fine. | The elders agreed.'],
+        ['“But—” Ida tried.', 'But— Ida tried.'],
+        ['It ran at 90 rpm.', 'It ran at ninety R P M.'],
         ['The US sent an NPC.', 'The U S sent an N P C.'],
     ],
     silences: [
@@ -93,6 +95,7 @@ const CASES = {
         ['Thanks (o^▽^o) and sorry m(_ _)m :smile: (a lot).', 'Thanks and sorry, a lot.'],
         ['Her shixiong(1) ran. (ED: cute) He fell in ’09.', 'Her shixiong ran. | He fell in oh nine.'],
         ['Night.\n\n~oOo~\n\nDay.\n\n“…”\n\nDusk.', 'Night. <scene> Day. <beat> Dusk.'],
+        ['Dusk.\n\nOOO\n\nDawn.', 'Dusk. <scene> Dawn.'],
         ['Chapter 2: Ash\n\nIt fell.', 'Chapter two: Ash. <heading> It fell.'],
         ['Ten li.[1] He ran (TL: a pun) home.\n\n[1] A unit.\n\nEnd.', 'Ten li. | He ran home. <paragraph> End.'],
         ['Ten taels.† He ran.[a]\n\n† A unit.\n\nEnd.', 'Ten taels. | He ran. <paragraph> End.'],

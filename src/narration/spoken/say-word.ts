@@ -11,7 +11,8 @@ type Reading = Omit<Saying, 'start' | 'end'>;
 
 const CLIPPED_ENDS = wordMap('th:the, o:of, an:and, t:to, ol:old, wi:with');
 const CLIPPED_STARTS = wordMap('em:AH0 M, im:IH0 M, er:ER0, n:AH0 N, cause:K AH0 Z, bout:B AW1 T');
-const LOWER_CASE_ACRONYM = /^(?:[hmsx]p|npcs?|rpgs?|mmos?|dps|tv|pvp|pve|aoe|btw|idk|omg|wtf|brb|afk|pc|phd)$/;
+const LOWER_CASE_ACRONYM =
+    /^(?:[hmsx]p|npcs?|rpgs?|mmos?|dps|tv|pvp|pve|aoe|btw|idk|omg|wtf|brb|afk|pc|phd|[rb]pm|fps)$/;
 const LETTER_FOLLOWS =
     /\b(?:plan|rank|grade|class|tier|type|team|group|block|section|point|option|exhibit|vitamin|letter|an|straight)\W{1,2}$/i;
 

@@ -7,7 +7,7 @@ export function pauseOfDecoration(line: string): Pause | null {
     if (!line) {
         return 'paragraph';
     }
-    if (isSceneBreak(line)) {
+    if (isSceneBreak(line) || /^(?:O{3,}|o{3,}|0{3,})$/.test(line)) {
         return 'scene';
     }
     if (/[\p{L}\p{N}]/u.test(line)) {

@@ -25,7 +25,7 @@ const PLAIN_VERBS = inflectedSet(`
 `);
 
 /** Not ways of speaking, but web fiction tags with them. */
-const GESTURE_VERBS = inflectedSet('laugh chuckle giggle sigh snort snicker cackle');
+const GESTURE_VERBS = inflectedSet('laugh chuckle giggle sigh snort snicker cackle try');
 
 /** Tags of several words, which count as "said". */
 const PHRASAL_TAG =
