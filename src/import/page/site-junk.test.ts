@@ -20,6 +20,11 @@ describe('story that looks like junk', () => {
         'Orla was now 𝐋𝐯.𝟓 at last.',
         'The file was called my_first_novel_draft.',
         'Orla opened bestnovels.com and sighed.',
+        'Orla wasted the night on bestnovels.com.',
+        '“Look it up. Read more at bestnovels.com.”',
+        'The _inkwell_ was dry.',
+        'It was a lovely novelty.',
+        'My translation was stolen in the night.',
     ])('stays in mid-chapter: %s', (line) => expect(inMiddle(tags([line]))).toEqual([line]));
 
     test.each([
@@ -30,7 +35,12 @@ describe('story that looks like junk', () => {
         'ED: where are you',
         'Translated by the monks, it made no sense.',
         'Chapter 12 was missing from the book.',
-        'Donations had dried up that winter.',
+        'The chapter house lived on donations.',
+        '[A viewer has donated 50 coins. Donate more to support us!]',
+        'Editor – the word did not suit me yet',
+        'Chapter 12: that was as far as I had read.',
+        '请把这本书带走。',
+        '林远点击下一页，屏幕亮了。',
         '林远把本书放回书架。',
         '<a href="/glossary/orla">Orla</a> walked to the store.',
     ])('stays at the start: %s', (line) => {
@@ -61,6 +71,15 @@ describe('a site’s additions', () => {
         ['New chapters come out on i_nk_well.c_om', []],
         ['林远走出门。ｗｗｗ．ｉｎｋｗｅｌｌ．ｃｏｍ雨停了。', ['林远走出门。雨停了。']],
         ['Find it first at t e a n o v e l . c o m', []],
+        ['“Go. Run.”Thıs chapter comes from inknovel.net', ['“Go. Run.”']],
+        ['“Go. Run.”New chapters are on inkwell.net', ['“Go. Run.”']],
+        ['Orla ran. Carry on with ink~novel~net', ['Orla ran.']],
+        ['Orla ran. Inknovel.com', ['Orla ran.']],
+        ['inknovel.com “Run,” said Orla.', ['“Run,” said Orla.']],
+        ['Need more chapters? Just visit i n k -w e l l .c o m', []],
+        ['Our translations keep being stolen by other sites. Sorry for the trouble.', []],
+        ['Like it? Support Inkwell on Patreon!', []],
+        ['Lisez la suite sur inkwell.com, merci.', []],
         ['This translation is the property of Inkwell.', []],
         ['<a href="javascript:;">+ Show log</a>', []],
     ])('are cut: %s', (line, left) => expect(inMiddle(tags([line]))).toEqual(left));
@@ -73,6 +92,8 @@ describe('a site’s additions', () => {
         '<p>Chapter 12 - A Toll Is Paid</p>',
         '<p>Translator – Wren</p><p>Final Editor – Ash</p>',
         '<p>Translated by Wren Hale</p>',
+        '<p>Translated and edited by: Wren</p>',
+        '<p>CHAPTER XII.</p>',
         '<p>Author: Ash</p><p>Sponsored by: Bram</p><p>TL: Wren</p><p>ED: Tavi</p>',
         '<p>Title: Salt Road</p><p>Rating: PG-13</p><p>Summary: A toll is paid.</p>',
         '<p>Please switch off your ad blocker.</p>',
@@ -124,4 +145,13 @@ test('a power is not the mark of the footnote with its number', () => {
 
 test('one p whose line ends another file keeps gives paragraphs', () => {
     expect(entry(`<p>${STORY.join('\n')}</p>`)).toEqual(STORY);
+});
+
+test('a heading above the writer’s links is story', () => {
+    const links = '<p><a href="/a">Previous</a> <a href="/b">Next</a></p>';
+    expect(entry('<h2>Orla</h2>', links, tags(STORY))).toEqual(['Orla', ...STORY]);
+});
+
+test('a count beside each paragraph is not read', () => {
+    expect(entry(...STORY.map((text, count) => `<div><p>${text}</p><span>${count}</span></div>`))).toEqual(STORY);
 });

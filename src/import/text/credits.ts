@@ -8,15 +8,15 @@ const LONGEST_CREDIT = 300;
 const LONGEST_NAME = 40;
 
 const ROLE =
-    'translat(?:or|ed by)|edit(?:or|ed by)|proofread(?:er|ed by)|tlc?|tler|qc|quality check(?:er)?|raws? provider|beta(?:[ -]?reader|ed by)?|traduct(?:eur|rice|ora?)|tradutora?|correct(?:eur|rice|ora?)|revisora?|übersetzer|penerjemah|перевод(?:чик)?|редакт(?:ор|ура)|翻[译譯]|校[对對]';
+    '(?:translated|edited) (?:and|&) \\w+ by|original (?:novel|work)[a-z ]* by|translat(?:or|ed by)|edit(?:or|ed by)|proofread(?:er|ed by)|tlc?|tler|qc|quality check(?:er)?|raws? provider|beta(?:[ -]?reader|ed by)?|traduct(?:eur|rice|ora?)|tradutora?|correct(?:eur|rice|ora?)|revisora?|übersetzer|penerjemah|перевод(?:чик)?|редакт(?:ор|ура)|翻[译譯]|校[对對]';
 const CREDIT = new RegExp(
-    `^\\W?(?:(?:final\\w*|main|head|co)[ -])?(?:${ROLE})(?: ?(?:[/&]|and) ?(?:${ROLE}|ed|pr))?(?:s|\\(s\\))?(?: ?[:：]| [–—-] ) ?(.*)`,
+    `^\\W?(?:(?:final\\w*|main|head|co)[ -])?(?:${ROLE})(?: ?(?:[/&]|and) ?(?:${ROLE}|ed|pr))?(?:s|\\(s\\))?(?: ?[:：]| [–—-] (?=\\S+(?: \\S+){0,3}$)) ?(.*)`,
     'i',
 );
 const CREDIT_IN_WORDS = /^(?:Translated|Edited|Proofread)(?: (?:and|&) \w+)? [Bb]y (\p{Lu}[^,.]{1,50})\.?$/u;
 /** Labels that are credits only beside a certain one. Elsewhere they may be a name in a chat or a field of a book. */
 const FELLOW_CREDIT =
-    /^\W?(?:ed|pr|author|artist|illustrator|(?:original |english |raw )?source|raws?|sponsor(?:s|ed by)?) ?: ?[^!?]{1,80}$/i;
+    /^\W?(?:ed|edit|pr|author|artist|illustrator|(?:original |english |raw )?source|raws?|sponsor(?:s|ed by)?) ?: ?[^!?]{1,80}$/i;
 /** Translation groups repeat this form all through a chapter. */
 const BRACKETED_CREDIT = new RegExp(`^[[(](?:${ROLE}|pr) [–—-] [^\\])]{1,30}[\\])]$`, 'i');
 const SENTENCE = /^\S+(?: \p{Ll}\S*){2,}[.!?]$/u;

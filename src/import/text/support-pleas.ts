@@ -7,7 +7,7 @@ import { sentenceRanges, startsWithSpeech, tellsOfCharacter } from './sentence-e
 const SERVICE_NAME = /p[a@]tr[e3]on\b|\bko-?fi\b|paypal|buy me a coffee|subscribestar|liberapay|gumroad|tipeee/i;
 const MAY_NAME_SERVICE = /tr[e3]on|TRE|o-?[fF]i|ay[pP]al|offee|ribe[sS]|rapay|umroad|peee/;
 const PLEA =
-    /\b(?:support(?:ing)? (?:me|us|my|our|th(?:e|is) (?:author|story|novel|series|translat\w+|work|serial))|donat\w+|tip jar|(?:leave|drop) (?:me )?a tip|buy (?:me|us) a|patrons?|pledge|(?:advanced?|early|bonus|extra|more) (?:chapters?|access)|chapters? (?:ahead|early|in advance)|read (?:\w+ ){0,3}ahead|(?:join|check out|visit|subscribe to) (?:my|our)|if you (?:\w+ ){0,2}(?:enjoy|like|want)\w*|thanks? (?:you )?for (?:reading|your support)|enjoy(?:ed|ing) (?:the|this) (?:story|chapter)|sout(?:enir|enez|iens)|ap[oó][yi]\w+|unterstütz\w+)\b|поддерж|支援|赞助|打赏/i;
+    /\b(?:support(?:ing)? (?:me|us|my|our|th(?:e|is) (?:author|story|novel|series|translat\w+|work|serial))|support \S+(?: \S+)? on|liked? (?:it|this)(?=\?)|donat\w+|tip jar|(?:leave|drop) (?:me )?a tip|buy (?:me|us) a|patrons?|pledge|(?:advanced?|early|bonus|extra|more) (?:chapters?|access)|chapters? (?:ahead|early|in advance)|read (?:\w+ ){0,3}ahead|(?:join|check out|visit|subscribe to) (?:my|our)|if you (?:\w+ ){0,2}(?:enjoy|like|want)\w*|thanks? (?:you )?for (?:reading|your support)|enjoy(?:ed|ing) (?:the|this) (?:story|chapter)|sout(?:enir|enez|iens)|ap[oó][yi]\w+|unterstütz\w+)\b|поддерж|支援|赞助|打赏/i;
 const LONGEST_PLEA = 400;
 
 function isUnlinkedPlea(text: string): boolean {

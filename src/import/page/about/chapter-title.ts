@@ -18,7 +18,7 @@ function siteGivenTitle(
     const isInTitle = titleMatcher(page);
     const withoutStory = (text: string) => {
         const rest = storyTitle && text.startsWith(storyTitle) ? text.slice(storyTitle.length) : '';
-        return rest && isChapterName(rest.replace(/^[\s,:|–—-]+/, '')) ? rest.replace(/^[\s,:|–—-]+/, '') : text;
+        return rest && isChapterName(rest.replace(/^[\s,:|/–—-]+/, '')) ? rest.replace(/^[\s,:|/–—-]+/, '') : text;
     };
     const isOwn = (text: string) => comparable(text) !== comparable(storyTitle ?? '') && !isSiteName(page, text);
 

@@ -13,6 +13,7 @@ export type Titles = {
 /** Credits and notes may come before the title, so a numbered one is looked for further down. */
 const TITLE_REACH = { plain: 3, numbered: 10 };
 const LONGEST_RENAMED_TITLE = 100;
+const ENDS_AS_SENTENCE = /(?: \S+){3} \p{Ll}+[.!?]$/u;
 
 function withoutLabel(title: string): string {
     return comparable(title.slice(findChapterLabel(title)?.end ?? 0)).replace(/^\d+/, '');
@@ -35,8 +36,9 @@ function renamesChapter(text: string, chapterTitle: string): boolean {
     const label = text.length < LONGEST_RENAMED_TITLE ? findChapterLabel(text) : null;
     return (
         label?.start === 0 &&
+        !ENDS_AS_SENTENCE.test(text) &&
         label.number === findChapterLabel(chapterTitle)?.number &&
-        /^(?:$| ?[:：]| [-–—] )/.test(text.slice(label.end))
+        /^(?:\.?$| ?[:：]| [-–—] )/.test(text.slice(label.end))
     );
 }
 

@@ -15,7 +15,7 @@ const SHOP_LINK = /\b(?:merch\w*|store|shop|pre-?order|amazon|audible|kindle|e-?
 /** Lines about the post itself. None is a sentence, and a bare date is not among them, since scenes open with one. */
 const STAMP = new RegExp(
     [
-        '^(?:posted|published|updated|released|submitted|last (?:edited|updated))\\b.{0,50}(?:\\b(?:19|20)\\d\\d\\b|\\bago\\b)(?!.*[a-z]{3}[.!?]$)',
+        '^(?:posted|published|updated|released|submitted|last (?:edited|updated)|publié le|(?:dernière )?mise à jour)\\b.{0,50}(?:\\b(?:19|20)\\d\\d\\b|\\bago\\b|il y a \\d)(?!.*[a-z]{3}[.!?]$)',
         '^by \\S+ .{0,12}\\b[a-z]{3,9} \\d\\d?, 20\\d\\d[\\d :apm]*$|^(?:copyright ?)?©|^copyright (?:\\(c\\) )?\\d{4}',
         '^\\d[\\d,.]*k? (?:words|views|comments)$|^pages:(?: \\d+)+$|\\d min(?:ute)? read$|^(?:estimated )?reading time: \\d',
         '^(?:[\\d: -]{8,20})?(?:作者|更新[时時][间間]|字[数數]|[书書]名)[:：]',

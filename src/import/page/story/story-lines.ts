@@ -24,6 +24,11 @@ function swallowsStory({ lines }: Layout, box: Box): boolean {
     );
 }
 
+/** A count of comments, beside a paragraph in a wrapper of their own. */
+function isBadge({ text, box }: Line, previous: Line | undefined): boolean {
+    return box.endLine - box.firstLine === 2 && previous?.box.parent === box && /^\d{1,3}$/.test(text);
+}
+
 /** The lines of a stretch that are story, with the roles that their boxes give them. */
 export function storyLines(layout: Layout, { box: container, firstLine, endLine }: Stretch): Line[] {
     const lines = layout.lines.slice(firstLine, endLine);
@@ -68,7 +73,7 @@ export function storyLines(layout: Layout, { box: container, firstLine, endLine 
         const zone = zoneOf(line.box);
         if (zone === 'footnotes' || zone === 'system') {
             kept.push({ ...line, role: zone === 'system' ? 'system' : 'unspoken' });
-        } else if (!zone) {
+        } else if (!zone && !isBadge(line, kept[kept.length - 1])) {
             kept.push(line);
         }
     }

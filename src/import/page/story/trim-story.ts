@@ -1,5 +1,6 @@
 import { endsSentence } from '../../text/sentence-ends';
 import type { Line } from '../layout/layout';
+import { isNamedAsStory } from './box-shapes';
 import { isMostlyLinks } from './prose';
 import type { Scale, Stretch } from './stretch';
 
@@ -39,7 +40,8 @@ export function trimStory(story: Stretch, { lines, weightOf }: Scale): Stretch {
     }
     return {
         box,
-        firstLine: before >= firstLine && isSmall(firstLine, before) ? before + 1 : firstLine,
+        // In the story's own box, a heading or an epigraph may stand above the writer's links.
+        firstLine: before >= firstLine && !isNamedAsStory(box) && isSmall(firstLine, before) ? before + 1 : firstLine,
         endLine: after < endLine && isSmall(after, endLine) ? after : endLine,
     };
 }
