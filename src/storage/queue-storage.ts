@@ -103,6 +103,12 @@ export async function getChapterSummary(db: Reader, id: string): Promise<Chapter
     return row && fromRow<ChapterSummary>(row);
 }
 
+export async function getChapterAt(db: Reader, storyId: string, index: number): Promise<ChapterSummary | null> {
+    const sql = 'SELECT * FROM chapters WHERE storyId = ? AND deleted = 0 AND "index" = ?';
+    const row = await db.first<Row>(sql, [storyId, index]);
+    return row && fromRow<ChapterSummary>(row);
+}
+
 export async function findChapterBySource(db: Reader, sourceKey: string): Promise<ChapterSummary | null> {
     const row = await db.first<Row>(
         `SELECT chapters.* FROM chapters JOIN stories ON stories.id = storyId

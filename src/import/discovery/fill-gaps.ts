@@ -1,9 +1,9 @@
 import { ImportError } from '../import-error';
 import { checkChapterCount } from '../page/limits';
+import type { Visit } from './chapter-page';
 import type { Entry } from './entry';
 import { carriesOn, entryOf, followLink, linksAt } from './follow-link';
 import { createKnownAddresses } from './known-addresses';
-import type { Visit } from './read-chapter';
 import { orNull } from './refusal';
 
 type GapOptions = { limit: number; isSettled(before: Entry, after: Entry): boolean };

@@ -2,10 +2,10 @@ import { isBeneath, parentFolderOf } from '../links/folders';
 import { isSamePage } from '../links/source-key';
 import type { RuledPage } from '../sites/read-with-rules';
 import { identifyChapter } from '../sites/site-rules';
+import { holdsText, linksOf, mayBeBlurb } from './chapter-page';
 import { type Entry, findEntry, toEntry } from './entry';
 import { entryOfPage } from './open-chain';
-import { holdsText, linksOf, mayBeBlurb } from './read-chapter';
-import type { ChapterList } from './read-list';
+import type { ChapterList } from './read-list-pages';
 
 /** A chapter that the list has under another address still links to the entries on both sides of its own. */
 function placeByNeighbours(start: RuledPage, { entries, isComplete }: ChapterList): number {

@@ -4,10 +4,10 @@ import { isBeneath, parentFolderOf } from '../links/folders';
 import { isSamePage, sourceKeyOf } from '../links/source-key';
 import type { RuledPage } from '../sites/read-with-rules';
 import { firstListPage } from './address-numbers';
+import { holdsText, mayBeBlurb, type Visit } from './chapter-page';
 import { numberInTitle } from './entry';
 import { type Lead, linkedLeads, ruleLeads } from './list-leads';
 import { nextListPage } from './list-pager';
-import { holdsText, mayBeBlurb, type Visit } from './read-chapter';
 import { hasKind, isSiteFailure } from './refusal';
 
 const MOST_TRIES = 4;

@@ -2,10 +2,12 @@ import { parentFolderOf } from '../links/folders';
 import { areOfDifferentStories } from '../links/other-story';
 import { isSamePage, sourceKeyOf } from '../links/source-key';
 import { isSameSite } from '../page/addresses';
+import { isPositional } from '../sites/site-rules';
 import { differingNumber, likelyFirstPage } from './address-numbers';
+import { hasSameText, linksOf, openChapter, type Visit } from './chapter-page';
 import { type Entry, numberInTitle, toEntry } from './entry';
 import { tellNamesApart } from './page-names';
-import { hasSameText, linksOf, openChapter, type ReadChapter, readChapter, type Visit } from './read-chapter';
+import { type ReadChapter, readChapter } from './read-chapter';
 import { hasKind, orNull, RefusedPage } from './refusal';
 import type { ChapterLinks } from './site-reader';
 
@@ -69,7 +71,13 @@ function titleBeside({ title, names = [] }: ChapterLinks, neighbour: ChapterLink
 export function carriesOn(before: ChapterLinks, after: ChapterLinks): boolean {
     const [from, to] = [numberInTitle(before.title), numberInTitle(after.title)];
     const isSameFolder = parentFolderOf(after.url) === parentFolderOf(before.url) && parentFolderOf(after.url) !== '/';
-    return isSameFolder || (from !== null && to !== null && to > from);
+    const [place = NaN, nextPlace = NaN] =
+        differingNumber(sourceKeyOf(before.url), sourceKeyOf(after.url))?.values ?? [];
+    return (
+        isSameFolder ||
+        (isPositional(after.url) && nextPlace === place + 1) ||
+        (from !== null && to !== null && to > from)
+    );
 }
 
 /** A previous link may lead to the last page of a chapter that has several. */

@@ -1,7 +1,7 @@
 import { isSamePage } from '../links/source-key';
 import type { RuledPage } from '../sites/read-with-rules';
+import { holdsText, linksOf, openChapter, type Visit } from './chapter-page';
 import { numberInTitle } from './entry';
-import { holdsText, linksOf, openChapter, type Visit } from './read-chapter';
 import { orNull } from './refusal';
 
 function isNumbered({ reading: { chapters } }: RuledPage): boolean {

@@ -4,8 +4,8 @@ import { pathOf } from '../page/addresses';
 import type { RuledPage } from '../sites/read-with-rules';
 import type { SiteRule } from '../sites/site-rule';
 import { firstListPage } from './address-numbers';
+import { holdsText, linksOf, mayBeBlurb } from './chapter-page';
 import { numberInTitle } from './entry';
-import { holdsText, linksOf, mayBeBlurb } from './read-chapter';
 
 const MOST_GUESSES = 2;
 const QUOTED_LIST_PATH =

@@ -24,7 +24,9 @@ export function furthestListPage(opened: RuledPage): (ListPage & { isLast: boole
     let furthest = { url: next, distance: 1, isLast: false };
     for (const link of opened.page.all('a[href]')) {
         const url = opened.page.resolve(link.attribs.href);
-        const [from, to] = (url && !listed.has(url) && differingNumber(next, url)?.values) || [NaN, NaN];
+        const [from, to] = (url &&
+            !listed.has(url) &&
+            differingNumber(withoutFragment(next), withoutFragment(url))?.values) || [NaN, NaN];
         // The number counts either pages, or the entries to skip.
         const distance = from <= 2 ? to - from + 1 : to / from;
         if (url && Number.isInteger(distance) && distance >= furthest.distance && (from <= 2 || from === listed.size)) {

@@ -49,6 +49,14 @@ test.each([100, 4])(
     },
 );
 
+test('pages that go back through the story, while their rows go forwards, are read in order', async () => {
+    const layout = { newestFirst: true, perPage: 4, editRows: (rows) => rows.reverse() };
+    const app = testImporter(plainSerial(serialChapters(1, 11), layout));
+    const { storyId } = await app.importLink('/tale/');
+
+    expect(await app.marks(storyId)).toEqual(range(1, 11));
+});
+
 test('no page is asked for twice', async () => {
     const app = testImporter(plainSerial(serialChapters(1, 30)));
     await app.importLink('/tale/chapter-20');

@@ -1,13 +1,13 @@
 import { isSamePage } from '../links/source-key';
 import type { RuledPage } from '../sites/read-with-rules';
 import { differingNumber } from './address-numbers';
+import { hasSameText, linksOf, openChapter, type Visit, wholeTextOf } from './chapter-page';
 import { type Entry, numberInTitle, toEntry } from './entry';
 import { entryOf, followLink } from './follow-link';
 import { createKnownAddresses } from './known-addresses';
 import { excerptOf, type Opening } from './opening';
 import { namesOnPage, tellNamesApart } from './page-names';
 import { requestsLeft, withinBudget } from './preview-budget';
-import { hasSameText, linksOf, openChapter, type Visit, wholeTextOf } from './read-chapter';
 import { orNull } from './refusal';
 import type { ChapterLinks } from './site-reader';
 

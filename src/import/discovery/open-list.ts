@@ -1,14 +1,15 @@
 import { ImportError } from '../import-error';
 import { isSamePage } from '../links/source-key';
 import type { RuledPage } from '../sites/read-with-rules';
+import { hasSameText, holdsText, linksOf, openChapter, type Visit, wholeTextOf } from './chapter-page';
 import { type Entry, findEntry, numberInTitle, toEntry } from './entry';
 import { findLinked } from './find-linked';
 import { type FoundChapters, openChain } from './open-chain';
 import { excerptOf } from './opening';
 import { requestsLeft, withinBudget } from './preview-budget';
-import { hasSameText, holdsText, linksOf, openChapter, type Visit, wholeTextOf } from './read-chapter';
-import { type ChapterList, readList } from './read-list';
-import { isSiteFailure } from './refusal';
+import { readList } from './read-list';
+import type { ChapterList } from './read-list-pages';
+import { isSiteFailure, orNull } from './refusal';
 
 const MOST_UNREADABLE_OPENERS = 3;
 
@@ -29,7 +30,7 @@ async function openFirstReadable(entries: Entry[], visit: Visit, tries: number) 
 }
 
 function mayStartMidStory(listPage: RuledPage, { entries }: ChapterList): boolean {
-    return !listPage.rule?.isListWhole && (holdsText(listPage) || (numberInTitle(entries[0]!.title) ?? 0) > 1);
+    return (holdsText(listPage) && !listPage.rule?.isListWhole) || (numberInTitle(entries[0]!.title) ?? 0) > 1;
 }
 
 /** A box of latest chapters looks like a list, but its first chapter has a previous one. */
@@ -38,6 +39,15 @@ function startsMidStory(first: RuledPage, listPage: RuledPage, list: ChapterList
     const isElsewhere = (url: string) =>
         !isSamePage(url, listPage.url) && findEntry(list.entries, toEntry('', url)) < 0;
     return mayStartMidStory(listPage, list) && previous !== null && isElsewhere(previous);
+}
+
+/** Where chapter 1 is on a page of the list that was not reached, a "first chapter" link saves reading all the pages. */
+async function withLinkedFirst(list: ChapterList, url: string | null, visit: Visit): Promise<ChapterList | null> {
+    const first = url ? await orNull(openChapter(url, visit), visit.errand.signal) : null;
+    if (!url || !first || linksOf(first).previous || findEntry(list.entries, toEntry('', url)) >= 0) {
+        return null;
+    }
+    return { ...list, entries: [toEntry(linksOf(first).title, url), ...list.entries] };
 }
 
 /** Where later checks begin. A list that is on every chapter's page is read from the first. */
@@ -53,9 +63,10 @@ export async function openList(
     visit: Visit,
     onFirstChapter: () => void,
 ): Promise<FoundChapters> {
+    const firstUrl = start.reading.firstChapterUrl ?? listPage.reading.firstChapterUrl;
     let list = await readList(listPage, visit, { start, budget: requestsLeft(visit) - 1 });
-    if (list.entries[0]?.followsGap && !holdsText(start)) {
-        list = await readList(listPage, visit);
+    if (list.entries[0]?.followsGap && !(holdsText(start) && findLinked(start, list))) {
+        list = (await withLinkedFirst(list, firstUrl, visit)) ?? (await readList(listPage, visit));
     }
     const { entries } = list;
     if (entries.length === 0) {
@@ -76,7 +87,6 @@ export async function openList(
               linked ? 1 : MOST_UNREADABLE_OPENERS,
           );
     if (first.opened && startsMidStory(first.opened, listPage, list)) {
-        const firstUrl = start.reading.firstChapterUrl ?? listPage.reading.firstChapterUrl;
         const isAsked = linked !== null;
         const chain = await openChain(linked && holdsText(start) ? start : first.opened, firstUrl, visit);
         return { ...chain, linked: chain.linked && { ...chain.linked, isAsked } };

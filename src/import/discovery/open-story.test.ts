@@ -41,6 +41,18 @@ describe('the preview takes at most four requests', () => {
         expect(await app.marks(storyId)).toEqual(range(1, 10));
     });
 
+    test('on one with no numbers and no last page, by its link to the first chapter', async () => {
+        const site = withoutLastLink(plainSerial(NAMED, { newestFirst: true, perPage: 2 }));
+        const app = testImporter(
+            edited(site, (page) => page.replace('<ul>', `${link('/tale/elm', 'Start reading')}<ul>`)),
+        );
+        const { previewRequests, storyId, chapterId } = await app.importLink('/tale/');
+
+        expect(previewRequests).toBeLessThanOrEqual(4);
+        expect(await app.marks(storyId)).toEqual(range(1, 10));
+        expect((await app.chapters(storyId))[0]).toMatchObject({ id: chapterId, title: 'Under the elm' });
+    });
+
     const paged = (links) =>
         edited(plainSerial(serialChapters(1, 5), { links }), (page, { path, query }) => {
             const at = Number(query.get('page') ?? 1);

@@ -1,27 +1,18 @@
 import { ImportError } from '../import-error';
 import type { LinkOptions } from '../importer';
 import { isBeneath } from '../links/folders';
-import { isSamePage } from '../links/source-key';
 import { pathOf } from '../page/addresses';
 import type { RuledPage } from '../sites/read-with-rules';
-import { likelyFirstPage } from './address-numbers';
+import { holdsText, mayBeBlurb, openChapter, type Visit } from './chapter-page';
 import { findList, type ListSearch } from './find-list';
 import { type FoundChapters, openChain } from './open-chain';
 import { openList } from './open-list';
+import { openStart } from './open-start';
 import type { Opening } from './opening';
 import { requestsLeft, withinBudget } from './preview-budget';
-import { holdsText, mayBeBlurb, openChapter, openPage, readChapter, type Visit } from './read-chapter';
+import { readChapter } from './read-chapter';
 import { orNull } from './refusal';
 import { authorOn, fetchAuthor, findUnreadStoryPage } from './story-author';
-
-/** A link may lead to a later page of a chapter. The page that it would start on must itself lead on to a second. */
-async function openStart(url: string, visit: Visit): Promise<RuledPage> {
-    const opened = await openPage(url, visit);
-    const firstUrl = holdsText(opened) && likelyFirstPage(opened.url);
-    const first = firstUrl ? await orNull(openPage(firstUrl, visit), visit.errand.signal) : null;
-    const second = first && holdsText(first) ? first.reading.continuationUrl : null;
-    return first && second && isSamePage(likelyFirstPage(second) ?? second, first.url) ? first : opened;
-}
 
 /** Fetches what the budget allows of the chapter that listening starts at, so that Confirm has less to wait for. */
 async function fetchAhead({ linked, chapters }: FoundChapters, visit: Visit): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Visit } from './read-chapter';
+import type { Visit } from './chapter-page';
 
 const PREVIEW_REQUESTS = 4;
 

@@ -8,6 +8,17 @@ import { identifyChapter, ruleForHost } from '../sites/site-rules';
 import { RefusedPage, refusalOf } from './refusal';
 
 const MOST_GATES = 2;
+const LONGEST_FORWARDING_WORDS = 40;
+
+/** Where a page that holds next to nothing sends the browser at once. Static hosts have no other way to redirect. */
+function refreshTarget({ reading, page, url }: RuledPage): string | undefined {
+    if (reading.wordCount > LONGEST_FORWARDING_WORDS || reading.chapters.length > 0) {
+        return undefined;
+    }
+    const order = page.attribute('meta[http-equiv="refresh" i]:not(noscript *)', 'content') ?? '';
+    const target = page.resolve(/^\s*[0-5]\s*[;,]\s*url\s*=\s*['"]?([^'"]+)/i.exec(order)?.[1]);
+    return target === url ? undefined : target;
+}
 
 export type SiteReader = ReturnType<typeof createSiteReader>;
 
@@ -60,7 +71,9 @@ export function createSiteReader(network: Network, homeUrl: string | null, allow
             throw new ImportError('invalid-url', `The story links to ${asked.host}, which is a private address.`);
         }
         try {
-            return await fetchPage(withConsent(request), errand, (reply) => read(reply, asked, context));
+            const opened = await fetchPage(withConsent(request), errand, (reply) => read(reply, asked, context));
+            const movedTo = gates < MOST_GATES && refreshTarget(opened);
+            return movedTo ? open({ url: movedTo }, errand, context, gates + 1) : opened;
         } catch (error) {
             const gate = error instanceof RefusedPage && error.kind === 'adult-gate' ? error.opened : null;
             if (!gate?.reading.proceedUrl || !allowAdult || gates >= MOST_GATES) {
@@ -81,6 +94,8 @@ export function createSiteReader(network: Network, homeUrl: string | null, allow
         countRequests: fetchPage.countRequests,
         /** The links of the chapters read so far, by source key, so that a walk need not fetch them again. */
         linksSeen: new Map<string, ChapterLinks>(),
+        /** The source keys in the lists read so far. None of them is a later page of another chapter. */
+        listedKeys: new Set<string>(),
     };
 }
 

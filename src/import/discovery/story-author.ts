@@ -2,7 +2,7 @@ import { isSamePage } from '../links/source-key';
 import { pathOf } from '../page/addresses';
 import type { RuledPage } from '../sites/read-with-rules';
 import { comparable } from '../text/tidy-text';
-import type { Visit } from './read-chapter';
+import type { Visit } from './chapter-page';
 import { orNull } from './refusal';
 
 /** A page that a chapter links to may be about the site or another story, so it must have the story's title. */

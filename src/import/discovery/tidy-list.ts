@@ -13,6 +13,12 @@ export function withoutRepeats(entries: ListedEntry[]): ListedEntry[] {
     return entries.filter(({ sourceKey }, index) => places.get(sourceKey) === index);
 }
 
+/** Whether the pages of a list go back through the story, although the rows of each go forwards. */
+export function countDown(pages: Entry[][]): boolean {
+    const numberOf = (entry?: Entry) => numberInTitle(entry?.title ?? '') ?? NaN;
+    return pages.slice(1).every((page, at) => numberOf(page.at(-1)) + 1 === numberOf(pages[at]![0]));
+}
+
 export function markNumberingGaps(entries: Entry[]): void {
     const numbers = entries.map(({ title }) => numberInTitle(title) ?? NaN);
     // One number that is out of line with both its neighbours is a slip of the pen.

@@ -30,6 +30,7 @@ describe('the next chapter', () => {
             'Next: The Ferry',
             'The Ferry »',
             'Newer Post',
+            'Continue',
             'Continued in Part Two',
             'Chapter 13: The Ferry',
         ].map((label) => `<a href="${TO}">${label}</a>`),

@@ -9,3 +9,12 @@ test('a page that repeats another chapter is not stored', async () => {
     const { storyId } = await app.importLink('/tale/');
     expect(await app.marks(storyId)).toEqual([1, 2, 3, 'failed', 5]);
 });
+
+test('a dead link in the list is made good by the chapter before it', async () => {
+    const editRows = (rows) => rows.map((row) => row.replace('chapter-3', 'old-slug'));
+    const app = testImporter(plainSerial(serialChapters(1, 5), { editRows }));
+    const { storyId } = await app.importLink('/tale/');
+
+    expect(await app.check(storyId)).toBe(0);
+    expect(await app.marks(storyId)).toEqual([1, 2, 3, 4, 5]);
+});

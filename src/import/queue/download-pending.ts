@@ -10,12 +10,12 @@ import {
 } from '@/storage/queue-storage';
 
 import { showsTitle } from '../discovery/page-names';
-import { type ReadChapter, readChapter } from '../discovery/read-chapter';
+import type { ReadChapter } from '../discovery/read-chapter';
 import { hasKind, isSiteFailure } from '../discovery/refusal';
-import { ImportError } from '../import-error';
 import { isLoopback } from '../links/hosts';
 import { comparable } from '../text/tidy-text';
 import { type Job, saveProgress } from './job';
+import { readListedChapter } from './read-listed-chapter';
 
 const LOOPBACK_LANES = 4;
 const LOOPBACK_BATCH = 64;
@@ -42,13 +42,6 @@ async function saveUnlessRepeat(tx: Transaction, chapter: ChapterSummary, read: 
         : saveFirstText(tx, chapter.id, read.text);
 }
 
-export function addressOf({ url }: ChapterSummary): string {
-    if (!url) {
-        throw new ImportError('not-found', 'This chapter has no page to download it from.');
-    }
-    return url;
-}
-
 /** Downloads the story's queued chapters, from the one being listened to. A chapter that fails keeps its place. */
 export async function downloadPending(job: Job): Promise<void> {
     const { db, storyId, visit } = job;
@@ -57,7 +50,7 @@ export async function downloadPending(job: Job): Promise<void> {
 
     async function download(chapter: ChapterSummary): Promise<void> {
         try {
-            const read = await readChapter(addressOf(chapter), visit);
+            const read = await readListedChapter(db, chapter, visit);
             refusals = 0;
             await saveProgress(job, (tx) => saveUnlessRepeat(tx, chapter, read));
         } catch (error) {

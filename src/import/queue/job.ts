@@ -1,8 +1,10 @@
 import type { Database, Topic, Transaction } from '@/storage/database';
 import { addToNewChapterBadge } from '@/storage/check-storage';
+import { findChapterBySource } from '@/storage/queue-storage';
 
-import type { Visit } from '../discovery/read-chapter';
-import { throwIfStopped } from '../fetch/page-fetcher';
+import type { Visit } from '../discovery/chapter-page';
+import type { SiteReader } from '../discovery/site-reader';
+import { type Errand, throwIfStopped } from '../fetch/page-fetcher';
 
 /** One run of background work on a story. It may be stopped at any moment: what is left to do is in the database. */
 export type Job = {
@@ -13,6 +15,10 @@ export type Job = {
     news: { count: number } | null;
     onProgress(): void;
 };
+
+export function visitFor(db: Database, reader: SiteReader, errand: Errand): Visit {
+    return { reader, errand, isSaved: async (sourceKey) => (await findChapterBySource(db, sourceKey)) !== null };
+}
 
 export class StoryDeleted extends Error {
     constructor() {

@@ -10,8 +10,9 @@ import type { Engine } from '../engine';
 import { ImportError } from '../import-error';
 import { isPositional } from '../sites/site-rules';
 import { fingerprintOf, isRevisionOf, isStubOf } from '../updates/fingerprint';
-import { addressOf, saveFirstText } from './download-pending';
-import { StoryDeleted, writeToStory } from './job';
+import { saveFirstText } from './download-pending';
+import { StoryDeleted, visitFor, writeToStory } from './job';
+import { addressOf, readListedChapter } from './read-listed-chapter';
 
 async function freshReader({ db, network }: Engine, chapter: ChapterSummary) {
     return createSiteReader(network, chapter.url, (await getPlan(db, chapter.storyId)).allowAdult);
@@ -28,7 +29,7 @@ export async function fetchForPlayer(
     // The running job may hold the page already, but for a failed chapter what it holds is the failure.
     const reader = (chapter.fetchState === 'pending' && jobs.readerOf(storyId)) || (await freshReader(engine, chapter));
     try {
-        const { text } = await readChapter(addressOf(chapter), { reader, errand: { waiter } });
+        const { text } = await readListedChapter(db, chapter, visitFor(db, reader, { waiter }));
         await writeToStory(db, storyId, ['chapters'], (tx) => saveFirstText(tx, id, text));
     } catch (error) {
         // Where the site did not answer, the queue still has its more patient turn.
@@ -52,10 +53,7 @@ export async function downloadAgain(engine: Engine, chapterId: string, hasChecke
         return fetchForPlayer(engine, chapter, 'listener');
     }
     const url = addressOf(chapter);
-    const { text } = await readChapter(url, {
-        reader: await freshReader(engine, chapter),
-        errand: { waiter: 'listener' },
-    });
+    const { text } = await readChapter(url, visitFor(db, await freshReader(engine, chapter), { waiter: 'listener' }));
     const [online, saved] = [fingerprintOf(text.text), fingerprintOf(chapter.text)];
     if (isStubOf(online, saved)) {
         throw new ImportError(

@@ -10,7 +10,7 @@ import { ImportError } from '../import-error';
 import { checkStory } from '../updates/check-story';
 import { advanceStory } from './advance-story';
 import type { DownloadStatus, WorkState } from './download-status';
-import { type Job, StoryDeleted } from './job';
+import { type Job, StoryDeleted, visitFor } from './job';
 
 type Run = { stopper: AbortController; finished: Promise<void>; reader?: SiteReader; isWantedAgain?: boolean };
 
@@ -30,7 +30,7 @@ export function createStoryJobs(db: Database, network: Network, status: Download
             throw new StoryDeleted();
         }
         run.reader ??= createSiteReader(network, story.sourceUrl, (await getPlan(db, storyId)).allowAdult);
-        const visit = { reader: run.reader, errand: { waiter: 'queue', signal: run.stopper.signal } } as const;
+        const visit = visitFor(db, run.reader, { waiter: 'queue', signal: run.stopper.signal });
         const job = { db, storyId, visit, news: null, onProgress: () => status.reportProgress(storyId) };
         return { job, sourceUrl: story.sourceUrl };
     }

@@ -1,6 +1,7 @@
+import { parentFolderOf } from '../../links/folders';
 import { findChapterLabel } from '../../text/chapter-number';
 import { LONGEST_TITLE } from '../about/title-parts';
-import { isSameSite, pathOf, placeOf, resolveUrl } from '../addresses';
+import { isSameSite, placeOf, resolveUrl } from '../addresses';
 import type { Page } from '../page';
 import type { PageReading } from '../page-reading';
 import { selectFirstOf } from '../select';
@@ -25,7 +26,9 @@ function installmentOf(title: string): number | undefined {
 
 /** A link that is named only by its chapter's title, where that is numbered one on from this page's. */
 function numberedNeighbour({ layout, base, url: pageUrl }: Page, wanted: number): string | undefined {
-    const firstFolder = (url: string) => /^\/\D[^/]*\//.exec(pathOf(url))?.[0];
+    // `/series/salt/chapter-6` may link to `/series/iron/chapter-7` in a box of other stories.
+    const storyFolder = (url: string) =>
+        /^\/\D[^/]*\/(?:(?!vol|arc|book-|chap)[^/]+\/)?/.exec(parentFolderOf(url))?.[0];
     return layout.links
         .filter(
             ({ text, box }) =>
@@ -38,7 +41,7 @@ function numberedNeighbour({ layout, base, url: pageUrl }: Page, wanted: number)
             (url) =>
                 url &&
                 isSameSite(url, pageUrl) &&
-                firstFolder(url) === firstFolder(pageUrl) &&
+                storyFolder(url) === storyFolder(pageUrl) &&
                 placeOf(url) !== placeOf(pageUrl),
         );
 }

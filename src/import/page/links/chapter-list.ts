@@ -62,8 +62,8 @@ function linksToItself({ url, layout }: Page): boolean {
 
 /** `isChapter` spares the search of plain links on a page that cannot be in such a list. */
 export function findChapterList(page: Page, isChapter: boolean): FoundList {
-    const found = ({ listed, dateTexts }: Listing, more: Partial<FoundList> = {}): FoundList => ({
-        ...inReadingOrder(listed, dateTexts),
+    const found = ({ listed, direction }: Listing, more: Partial<FoundList> = {}): FoundList => ({
+        ...inReadingOrder(listed, direction),
         source: 'data',
         isAside: false,
         ...more,
@@ -83,9 +83,10 @@ export function findChapterList(page: Page, isChapter: boolean): FoundList {
         return found(menu, { current: menu.current });
     }
     const links = isChapter && !linksToItself(page) ? null : findLinkList(page);
-    const [longest = []] = [findJsonList(page), menu?.listed ?? []].sort((a, b) => b.length - a.length);
-    if (links && links.listed.length > longest.length) {
+    const json = findJsonList(page);
+    const longest = menu && menu.listed.length > json.listed.length ? menu : json;
+    if (links && links.listed.length > longest.listed.length) {
         return found(links, { source: 'links', isAside: links.isAside });
     }
-    return found({ listed: longest.length > 0 || isChapter ? longest : clickableRows(page) });
+    return found(longest.listed.length > 0 || isChapter ? longest : { listed: clickableRows(page) });
 }

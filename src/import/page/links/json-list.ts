@@ -3,11 +3,17 @@ import { tidyText } from '../../text/tidy-text';
 import { resolveUrl } from '../addresses';
 import { embeddedJson, isJsonObject, type JsonObject, stringAt } from '../embedded-json';
 import type { Page } from '../page';
-import type { ListedChapter } from '../page-reading';
+import { dateDirection } from './list-dates';
+import { trend } from './list-numbers';
+import type { Listing } from './listed-link';
 
 const LIST_KEY = /chapter|episode|^parts$|^toc$/i;
+const VOLUMES_KEY = /volume|season|^(?:arcs|sections|groups)$/i;
 const TITLE_KEYS = ['title', 'name', 'chapterTitle', 'chapter_title', 'chapterName', 'chapter_name'];
 const URL_KEYS = ['url', 'link', 'href', 'permalink', 'path'];
+const PLACE_KEYS = ['order', 'position', 'index', 'number'];
+const DATE_KEY = /date|publish|created|released/i;
+const MENTIONS_LIST = /(?:chapters|episodes|chapter_?list|"parts"|"toc"|"hasPart")["']?\s*[:=]\s*\[/i;
 
 function isLocked(entry: JsonObject): boolean {
     const isSet = (key: string) => entry[key] === true || entry[key] === 1;
@@ -35,35 +41,52 @@ function addressMaker(page: Page, entries: JsonObject[]): (entry: JsonObject) =>
     return () => undefined;
 }
 
-/** The longest list of chapters in the page's scripts, or in a reply that is JSON. */
-export function findJsonList(page: Page): ListedChapter[] {
-    const containers = embeddedJson(page, /(?:chapters|episodes|chapter_?list|"parts"|"toc")["']?\s*[:=]\s*\[/i);
-    const named = new Set(
-        containers
-            .filter(isJsonObject)
-            .flatMap((object) => Object.keys(object).flatMap((key) => (LIST_KEY.test(key) ? [object[key]] : []))),
+function namedLists(object: JsonObject): unknown[][] {
+    return Object.entries(object).flatMap(([key, value]) =>
+        LIST_KEY.test(key) && Array.isArray(value) ? [value] : [],
     );
-    const lists = containers.filter(Array.isArray).map((array) => {
-        const entries = array
-            .filter(isJsonObject)
-            .filter((entry) => stringAt(entry, TITLE_KEYS) && entry['@type'] !== 'ListItem');
-        const chapterLike = entries.filter(
-            (entry) =>
-                findChapterLabel(stringAt(entry, TITLE_KEYS)!) ||
-                /chapter|episode/i.test(stringAt(entry, URL_KEYS) ?? ''),
-        );
-        if (
-            entries.length === 0 ||
-            !(named.has(array) || (chapterLike.length > 1 && chapterLike.length * 2 > entries.length))
-        ) {
-            return [];
-        }
-        const addressOf = addressMaker(page, entries);
-        return entries.flatMap((entry) => {
-            const url = resolveUrl(addressOf(entry), page.base);
-            const title = tidyText(stringAt(entry, TITLE_KEYS)!).trim();
-            return url ? [isLocked(entry) ? { title, url, locked: true } : { title, url }] : [];
-        });
+}
+
+function directionOf(entries: JsonObject[]): number {
+    const placeKey = PLACE_KEYS.find((key) => entries.every((entry) => typeof entry[key] === 'number'));
+    const dateKeys = Object.keys(entries[0] ?? {}).filter((key) => DATE_KEY.test(key));
+    const byPlace = placeKey ? trend(entries.map((entry) => entry[placeKey] as number)) : 0;
+    return byPlace || dateDirection(entries.map((entry) => stringAt(entry, dateKeys) ?? ''));
+}
+
+function listingIn(page: Page, array: unknown[], isNamed: boolean): Listing {
+    const entries = array
+        .filter(isJsonObject)
+        .filter((entry) => stringAt(entry, TITLE_KEYS) && entry['@type'] !== 'ListItem');
+    const chapterLike = entries.filter(
+        (entry) =>
+            findChapterLabel(stringAt(entry, TITLE_KEYS)!) || /chapter|episode/i.test(stringAt(entry, URL_KEYS) ?? ''),
+    );
+    if (entries.length === 0 || !(isNamed || (chapterLike.length > 1 && chapterLike.length * 2 > entries.length))) {
+        return { listed: [] };
+    }
+    const addressOf = addressMaker(page, entries);
+    const listed = entries.flatMap((entry) => {
+        const url = resolveUrl(addressOf(entry), page.base);
+        const title = tidyText(stringAt(entry, TITLE_KEYS)!).trim();
+        return url ? [isLocked(entry) ? { title, url, locked: true } : { title, url }] : [];
     });
-    return lists.reduce((longest, list) => (list.length > longest.length ? list : longest), []);
+    return { listed, direction: () => directionOf(entries) };
+}
+
+/** The longest list of chapters in the page's scripts, or in a reply that is JSON. */
+export function findJsonList(page: Page): Listing {
+    const containers = embeddedJson(page, MENTIONS_LIST);
+    const arrays = containers.filter(Array.isArray);
+    const objects = containers.filter(isJsonObject);
+    const volumes = objects.flatMap((object) =>
+        Object.entries(object).flatMap(([key, value]) =>
+            VOLUMES_KEY.test(key) && Array.isArray(value) ? [value] : [],
+        ),
+    );
+    const joined = volumes.map((list) => list.filter(isJsonObject).flatMap((volume) => namedLists(volume)[0] ?? []));
+    const named = new Set([...objects.flatMap(namedLists), ...joined]);
+    return [...arrays, ...joined]
+        .map((array) => listingIn(page, array, named.has(array)))
+        .reduce((longest, list) => (list.listed.length > longest.listed.length ? list : longest), { listed: [] });
 }

@@ -34,6 +34,7 @@ const NOT_A_CHAPTER = new RegExp(
 );
 const PAGER_LINK = /[?&](?:page|p|toc)=\d{1,3}$|\/page[-/]\d+\/?$/;
 const TOP_LEVEL_FILE = /^\/(?!about|contact|links|privacy|terms|faq|news)[^/?]+\.html?$/;
+const SHORT_LABEL = /^(?:v\d+ ?)?c\d+\b/i;
 const LONGEST_PAGER = 15;
 const BUTTONS = [LINK_WORDS.next, LINK_WORDS.previous, LINK_WORDS.first, LINK_WORDS.last, LINK_WORDS.contents];
 
@@ -86,7 +87,8 @@ export function findCandidates(page: Page): (Candidate | null)[] {
         }
         const path = pathOf(url);
         const isBelow = folder !== '/' && path.startsWith(folder);
-        const isNumbered = looksLikeChapter(text) && !/^\d+ (?:comments?|reviews?|\w+ ago)/i.test(text);
+        const isNumbered =
+            (looksLikeChapter(text) || SHORT_LABEL.test(text)) && !/^\d+ (?:comments?|reviews?|\w+ ago)/i.test(text);
         const isAnnounced = titleSaysContents || (line > listHeading && line < listEnd);
         const isListed = isInList(box) || (isAnnounced && !isInMenu(box) && lines[line]?.links.length === 1);
         const depthSign = isBelow ? (/\d/.test(path.slice(folder.length)) ? 1 : 0.5) : 0;

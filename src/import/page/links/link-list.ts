@@ -1,4 +1,5 @@
 import { findChapterLabel } from '../../text/chapter-number';
+import { folderOf } from '../addresses';
 import { namesOf } from '../dom';
 import { type Box, inherited, type Layout, type Line, rangeSums } from '../layout/layout';
 import type { Page } from '../page';
@@ -6,6 +7,8 @@ import { type Candidate, findCandidates } from './link-candidates';
 import { type Listing, listingOf } from './listed-link';
 
 const LATEST = /latest|newest|recent|new ?chap|last ?chap|最新|新着|mới nhất|derniers|últimos|последние/i;
+const SITE_PAGE =
+    /^(?:(?:support|about|contact)(?: (?:me|us|the \w+))?|donate|shop|discord|glossary|characters|cast|maps?|fan ?art|faq)\W*$|^(?:book|vol(?:ume)?|arc)\b.{0,20} (?:contents|index|toc)$/i;
 const LONGEST_LATEST_BOX = 30;
 
 /** The kind of row that a link sits in. The entries of one list share it. */
@@ -114,6 +117,19 @@ function withoutLatest({ lines }: Layout, entries: Candidate[]): Candidate[] {
     });
 }
 
+/** A hand-made list links to the site's other pages, and to other lists, in the same way as to its chapters. */
+function withoutSitePages(entries: Candidate[]): Candidate[] {
+    const isMostlyNumbered = entries.filter(({ link }) => /\d/.test(link.text)).length * 2 > entries.length;
+    return isMostlyNumbered ? entries.filter(({ link }) => !SITE_PAGE.test(link.text)) : entries;
+}
+
+/** A site's menu may unfold every story that it has, each in a folder of its own. */
+function ownBranch({ url }: Page, entries: Candidate[]): Candidate[] {
+    const folder = /^\/[^/\d]+\//.exec(folderOf(url))?.[0];
+    const own = folder ? entries.filter(({ place }) => place.startsWith(folder)) : [];
+    return own.length > 1 && entries.every(({ isInMenu }) => isInMenu) ? own : entries;
+}
+
 /** The chapter links of a page in the order shown. `isAside` is true where they are only a menu or the latest few. */
 export function findLinkList(page: Page): (Listing & { isAside: boolean }) | null {
     const candidates = findCandidates(page);
@@ -122,7 +138,7 @@ export function findLinkList(page: Page): (Listing & { isAside: boolean }) | nul
         return null;
     }
     const inBox = candidates.slice(box.firstLink, box.endLink).filter((candidate) => candidate !== null);
-    const entries = withoutRowActions(listEntries(inBox));
+    const entries = ownBranch(page, withoutSitePages(withoutRowActions(listEntries(inBox))));
     const settled = withoutLatest(page.layout, entries);
     const isFewLatest = entries.length - settled.length <= LONGEST_LATEST_BOX;
     const listed = isFewLatest && settled.length > 1 ? settled : entries;

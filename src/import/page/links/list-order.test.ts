@@ -62,3 +62,44 @@ test('a chapter that is linked again with a tracking parameter is listed once', 
 
     expect(titlesOf(`<ul>${rows.join('')}${row(3)}</ul>`)).toEqual(range(1, 6).map((at) => `Chapter ${at}`));
 });
+
+const entry = (at) => ({ title: NAMES[at - 1], url: `/read/${NAMES[at - 1]}` });
+
+test.each([
+    [
+        'by their order',
+        {
+            chapters: range(1, 6)
+                .map((at) => ({ ...entry(at), order: at }))
+                .reverse(),
+        },
+    ],
+    [
+        'by their dates',
+        {
+            chapters: range(1, 6)
+                .map((at) => ({ ...entry(at), createdAt: `2024-03-0${at}` }))
+                .reverse(),
+        },
+    ],
+    ['across volumes', { volumes: [range(1, 4), range(5, 6)].map((numbers) => ({ chapters: numbers.map(entry) })) }],
+])('chapters in JSON are read %s', (_, data) => {
+    expect(titlesOf(`<script>window.story = ${JSON.stringify(data)};</script>`)).toEqual(NAMES);
+});
+
+test('a hand-made list has its split links joined, and the site’s other pages left out', () => {
+    const rows = range(1, 4).map((at) => `<p><a href="c${at}">Chapter 1</a><a href="c${at}">${at}</a></p>`);
+
+    expect(titlesOf(`${rows.join('')}<p><a href="tips-1">Support me</a></p>`)).toEqual(
+        range(11, 14).map((at) => `Chapter ${at}`),
+    );
+});
+
+test('a site menu that unfolds two stories gives this one’s chapters', () => {
+    const other = range(1, 9).map((at) => `<li><a href="/iron/c${at}">Chapter ${at}</a></li>`);
+    const menu = `<nav><ul>${range(1, 4)
+        .map((at) => row(at))
+        .join('')}</ul><ul>${other.join('')}</ul></nav>`;
+
+    expect(landing(menu).paths).toEqual(range(1, 4).map((at) => `/salt-road/c${at}`));
+});

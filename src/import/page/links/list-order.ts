@@ -1,7 +1,6 @@
 import { placeOf } from '../addresses';
 import { checkChapterCount } from '../limits';
 import type { ListedChapter } from '../page-reading';
-import { dateDirection } from './list-dates';
 import { unshuffled, withVolumesInOrder } from './list-layouts';
 import { addressNumber, lastNumber, titleNumber, trend } from './list-numbers';
 
@@ -48,8 +47,8 @@ function fallsByAddress(chapters: ListedChapter[], byTitle: number): boolean {
     return direction < 0 && -direction * 2 >= chapters.length - 1;
 }
 
-/** The titles' numbers say which way a list runs, else its dates, else its addresses. `dateTexts` has one for each row. */
-export function inReadingOrder(listed: ListedChapter[], dateTexts: () => string[] = () => []): ChapterList {
+/** The titles' numbers say which way a list runs, else its dates, else its addresses. */
+export function inReadingOrder(listed: ListedChapter[], byDate = () => 0): ChapterList {
     checkChapterCount(listed.length);
     const allNumbers = listed.map(titleNumber);
     const latest = latestCount(allNumbers);
@@ -59,7 +58,7 @@ export function inReadingOrder(listed: ListedChapter[], dateTexts: () => string[
     if (sorted) {
         return { chapters: sorted, listedNewestFirst: byTitle < 0 && numbers[0]! > numbers.at(-1)! };
     }
-    const direction = Math.abs(byTitle) * 4 >= chapters.length ? byTitle : dateDirection(dateTexts());
+    const direction = Math.abs(byTitle) * 4 >= chapters.length ? byTitle : byDate();
     const listedNewestFirst = direction === 0 ? fallsByAddress(chapters, byTitle) : direction < 0;
     return { chapters: withVolumesInOrder(listedNewestFirst ? chapters.reverse() : chapters), listedNewestFirst };
 }

@@ -1,9 +1,12 @@
-import type { Element } from 'domhandler';
+import type { AnyNode, Element } from 'domhandler';
+import { textContent } from 'domutils';
 
 import { withoutTracking } from '../../links/find-link';
 import { findChapterLabel } from '../../text/chapter-number';
+import { tidyText } from '../../text/tidy-text';
 import { isPlainElement, namesOf, parentOf, textOf } from '../dom';
 import type { ListedChapter } from '../page-reading';
+import { dateDirection } from './list-dates';
 import { listedOnce } from './list-order';
 import { dateTextOf, rowsOf, titleInRow } from './list-rows';
 
@@ -28,6 +31,14 @@ function cardTitle(link: Element, text: string): string {
     return aside && text.endsWith(aside) ? text.slice(0, -aside.length).trim() : text;
 }
 
+/** An editor may leave one link in pieces that stand side by side. */
+function wholeLabel(link: Element, text: string): string {
+    const isPiece = (node: AnyNode | null): node is Element =>
+        node !== null && isPlainElement(node) && node.name === 'a' && node.attribs.href === link.attribs.href;
+    const pieces = [link.prev, link, link.next].filter(isPiece);
+    return pieces.length > 1 ? tidyText(textContent(pieces)).trim() : text;
+}
+
 /** A card may open with its place in the list, in a box of its own that no space follows. */
 function withoutPlace(link: Element, text: string): string {
     const [first, second] = /^\d/.test(text) ? link.children.filter(isPlainElement) : [];
@@ -36,13 +47,16 @@ function withoutPlace(link: Element, text: string): string {
         return text;
     }
     const rest = text.slice(place.length).trim();
-    return findChapterLabel(rest) ? rest : `${place} ${rest}`;
+    return findChapterLabel(rest) ? rest : `${place}. ${rest}`;
 }
 
 function listedChapter(link: Element, text: string, address: string): ListedChapter {
     // Parsing every address is slow, and few of them track.
     const url = /[?&](?:utm_|r=|ref)/.test(address) ? withoutTracking(address) : address;
-    const title = cardTitle(link, withoutPlace(link, text)).replace(TRAILING_DATE, '') || link.attribs.title || '';
+    const title =
+        cardTitle(link, withoutPlace(link, wholeLabel(link, text))).replace(TRAILING_DATE, '') ||
+        link.attribs.title ||
+        '';
     const row = parentOf(link);
     const isOwnRow =
         row !== null &&
@@ -51,8 +65,8 @@ function listedChapter(link: Element, text: string, address: string): ListedChap
     return showsLock(isOwnRow ? row : link, 3) || text.includes('🔒') ? { title, url, locked: true } : { title, url };
 }
 
-/** A list in the order shown. `dateTexts` is worked out only where the titles do not show which way it runs. */
-export type Listing = { listed: ListedChapter[]; dateTexts?(): string[] };
+/** A list in the order shown. `direction` is below zero where its dates say that it is newest first. It is slow. */
+export type Listing = { listed: ListedChapter[]; direction?(): number };
 
 export function listingOf(links: { element: Element; text: string; url: string }[]): Listing {
     const elements = new Map(links.map(({ element, text, url }) => [listedChapter(element, text, url), element]));
@@ -62,6 +76,6 @@ export function listingOf(links: { element: Element; text: string; url: string }
     const isButtons = listed.length > 2 && listed.every(({ title }) => title === label);
     return {
         listed: isButtons ? rows().map((row, at) => ({ ...listed[at]!, title: titleInRow(row, label) })) : listed,
-        dateTexts: () => rows().map(dateTextOf),
+        direction: () => dateDirection(rows().map(dateTextOf)),
     };
 }

@@ -2,7 +2,7 @@ import type { Element } from 'domhandler';
 import { getElementsByTagName } from 'domutils';
 
 import { findChapterLabel } from '../../text/chapter-number';
-import { resolveUrl } from '../addresses';
+import { pathOf, resolveUrl } from '../addresses';
 import { namesOf, parentOf, textOf } from '../dom';
 import { controlsOf } from '../layout/layout';
 import type { Page } from '../page';
@@ -12,14 +12,21 @@ function isSelected({ attribs }: Element): boolean {
     return attribs.selected !== undefined;
 }
 
+function formOf(element: Element | null): Element | null {
+    return element && element.name !== 'form' ? formOf(parentOf(element)) : element;
+}
+
 /** Turns an option's value into an address: as it stands, through the menu's script, or in place of the current one. */
 function addressMaker(page: Page, menu: Element, options: Element[]): (option: Element) => string | null {
     const script = /['"]([^'"]*)['"]\s*\+\s*(?:this|document)\.[^+;]*(?:\+\s*['"]([^'"]*)['"])?/.exec(
         menu.attribs.onchange ?? '',
     );
     const current = options.find(isSelected)?.attribs.value ?? '';
+    // A story's own address may show its first chapter, and then the menu's form names that chapter.
+    const formUrl = resolveUrl(formOf(menu)?.attribs.action, page.base);
+    const model = formUrl?.includes(current) && !page.url.includes(current) ? formUrl : page.url;
     const place = /^[\w-]+$/.test(current)
-        ? [...page.url.matchAll(new RegExp(`(?<=[/=-])${current}(?![\\w-])`, 'g'))].at(-1)
+        ? [...model.matchAll(new RegExp(`(?<=[/=-])${current}(?![\\w-])`, 'g'))].at(-1)
         : null;
     return ({ attribs }) => {
         const value = attribs['data-redirect'] ?? attribs['data-href'] ?? attribs['data-url'] ?? attribs.value ?? '';
@@ -29,9 +36,7 @@ function addressMaker(page: Page, menu: Element, options: Element[]): (option: E
         if (/[/?]|\.[a-z]/.test(value)) {
             return resolveUrl(value, page.base);
         }
-        return place && value
-            ? page.url.slice(0, place.index) + value + page.url.slice(place.index + current.length)
-            : null;
+        return place && value ? model.slice(0, place.index) + value + model.slice(place.index + current.length) : null;
     };
 }
 
@@ -56,6 +61,14 @@ export function readMenu(page: Page, menu: Element): MenuList {
     return list;
 }
 
+/** A menu whose values count from 1, and whose chosen value ends the page's address. */
+function countsPages({ url }: Page, menu: Element): boolean {
+    const options = getElementsByTagName('option', menu);
+    const chosen = options.find(isSelected)?.attribs.value;
+    const isCount = options.every(({ attribs }, at) => attribs.value === `${at + 1}`);
+    return isCount && options.length > 1 && pathOf(url).endsWith(`/${chosen}`);
+}
+
 /** The chapters of the page's `select` menu. */
 export function findMenuList(page: Page): MenuList | null {
     for (const menu of controlsOf(page.layout, 'select')) {
@@ -64,7 +77,10 @@ export function findMenuList(page: Page): MenuList | null {
         const isNamed = /chap|episode/i.test(`${namesOf(menu)} ${menu.attribs.name}`);
         const isPageMenu =
             titles.some((title) => /\d ?[-–~] ?(?:\D{0,8})\d+章?$|^(?:page )?\d+$/i.test(title)) && !isNamed;
-        const list = !isPageMenu && (isNamed || numbered.length * 2 > titles.length) ? readMenu(page, menu) : null;
+        const list =
+            !isPageMenu && (isNamed || numbered.length * 2 > titles.length || countsPages(page, menu))
+                ? readMenu(page, menu)
+                : null;
         if (list && list.listed.length > 0) {
             return list;
         }

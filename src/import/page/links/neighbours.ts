@@ -1,7 +1,7 @@
 import type { Element } from 'domhandler';
 
 import { parentFolderOf } from '../../links/folders';
-import { isSameSite, leadsUp, placeOf, resolveUrl } from '../addresses';
+import { isSameSite, leadsUp, pathOf, placeOf, resolveUrl } from '../addresses';
 import { isPlainElement, isText, namesOf, parentOf } from '../dom';
 import { controlsOf } from '../layout/layout';
 import { nameWords } from '../layout/zones';
@@ -21,14 +21,14 @@ const SIGNS = {
         name: /next/i,
         word: / next(?:chap\w*|page|link|btn|url)? /,
         arrow: /^(?:[>›»→⇒▶►]+|->)$/,
-        arrowedTitle: /^[^<‹«←]{2,100}[›»→]$/,
+        arrowedTitle: /^(?:[^<‹«←]{2,100}[›»→]|continue|onwards?)$/i,
         data: 'data-next',
     },
     previous: {
         name: /prev/i,
         word: / prev\w* /,
         arrow: /^(?:[<‹«←⇐◀◄]+|<-)$/,
-        arrowedTitle: /^[‹«←][^>›»→]{2,100}$/,
+        arrowedTitle: /^(?:[‹«←][^>›»→]{2,100}|back)$/i,
         data: 'data-prev',
     },
 };
@@ -40,7 +40,7 @@ const SCRIPT_VARIABLES = {
 const NOT_A_CHAPTER =
     /comment-page|[?&](?:c|comment_?|review_?)page|[?&](?:comments|reviews)=|#comments?|\/(?:login|signup|register)\b/i;
 const NOT_A_TITLE =
-    /^\W*(?:(?:back|return) to\b|(?:read|see|view|learn|show) (?:more|all)\b|(?:back|more|first|last|latest)\W*$)/i;
+    /^\W*(?:(?:back|return) to\b|(?:read|see|view|learn|show) (?:more|all)\b|(?:more|first|last|latest)\W*$)/i;
 
 /** What a link says where it shows only a picture or an icon. */
 function silentLabel({ attribs, children }: Element): string {
@@ -104,7 +104,7 @@ function unlinkedNeighbour({ layout, url }: Page, direction: Direction): string 
 
 /** Cheap signs that a link is worth rating, since a page may hold thousands. */
 const MAY_LEAD =
-    /^$|next|newer|older|continue|on to|forw|pr[eéoó]|suiv|s[ie]gu|succ|näch|weit|vo[lr]|nast|anter|zur|popr|след|дал|пер|наст|пред|назад|sau|tiếp|trước|se[lb]|berik|sonr|önce|ال|[下次다上前이>›»→⇒▶►<‹«←⇐◀◄]/i;
+    /^$|next|newer|older|continue|on to|onward|back|forw|pr[eéoó]|suiv|s[ie]gu|succ|näch|weit|vo[lr]|nast|anter|zur|popr|след|дал|пер|наст|пред|назад|sau|tiếp|trước|se[lb]|berik|sonr|önce|ال|[下次다上前이>›»→⇒▶►<‹«←⇐◀◄]/i;
 
 function mayLead({ element, text }: Clickable): boolean {
     const { attribs, parent } = element;
@@ -112,17 +112,18 @@ function mayLead({ element, text }: Clickable): boolean {
     return MAY_LEAD.test(text) || /next|prev/i.test(names) || leadIn(element) !== '';
 }
 
-function isOtherPage(url: string, pageUrl: string): boolean {
-    // On the last chapter, many sites point "next" at the story's own page.
+function isOtherPage(url: string, pageUrl: string, direction: Direction): boolean {
+    // On the last chapter, many sites point "next" at the story's own page. Before `/7/2`, that may be chapter 1.
+    const isFirstOfCount = direction === 'previous' && pathOf(pageUrl) === `${pathOf(url)}/2`;
     return (
-        !leadsUp(url, pageUrl) &&
+        (isFirstOfCount || !leadsUp(url, pageUrl)) &&
         !NOT_A_CHAPTER.test(url) &&
         placeOf(url) !== placeOf(pageUrl) &&
         isSameSite(url, pageUrl)
     );
 }
 
-/** "The Ferry »" may lead anywhere, so it counts only where it is filed with this page, as another post is. */
+/** "The Ferry »" or "Back" may lead anywhere, so it counts only where its page is filed with this one. */
 function arrowedNeighbour({ url: pageUrl, base }: Page, links: Clickable[], direction: Direction) {
     const folder = parentFolderOf(pageUrl);
     return links.find(({ element, href, text }) => {
@@ -141,7 +142,7 @@ export function findNeighbours(page: Page, story: Stretch | undefined): Record<D
         const found: Neighbour[] = [];
         const add = (href: string | undefined, unit: Neighbour['unit'], score: number, label?: string) => {
             const url = resolveUrl(href, page.base);
-            if (url && isOtherPage(url, page.url)) {
+            if (url && isOtherPage(url, page.url, direction)) {
                 found.push({ url, unit, score, label });
             }
         };

@@ -10,8 +10,10 @@ import type { Neighbour } from './neighbours';
 
 const PAGE_NUMBER = /(?:[?&](?:page|p|pg|toc|pagenum)=|\/(?:page|trang)[-/]?|index_)(\d{1,4})(?!\d)/i;
 const PAGE_SUFFIX = /(?:[_-](\d{1,2})(?=\.\w+$|$)|\/(?:page[/-]?)?(\d{1,2})$|[?&](?:page|p|pg)=(\d+)$)/;
+const PAGE_FOLDER = /(?:\/(?:page|trang))?[/_-]\d{1,3}\/$|\/$/;
 const RANGE = /^\D{0,10}(\d+) ?[-–~] ?\D{0,3}?(\d+)\D{0,3}$/;
-const OLDER = /^\W{0,3}(?:older(?: (?:posts|entries|chapters))?|(?:load|show) more(?: chapters)?)\W{0,3}$/i;
+const OLDER =
+    /^\W{0,3}(?:older(?: (?:posts|entries|chapters))?|(?:load|show) more(?: chapters)?|more chapters)\W{0,3}$/i;
 
 function stemOf(url: string): string {
     return folderOf(url.replace(PAGE_NUMBER, (part) => (part.startsWith('?') ? '?' : '')).replace(/\/\.\w+$/, ''));
@@ -35,7 +37,7 @@ export function numberedNextPage({ url: pageUrl, base, layout }: Page): string |
 
 /** Whether two addresses differ only in their query or in a page number at the end. */
 export function isPageOfSame(url: string, pageUrl: string): boolean {
-    const unnumbered = (address: string) => folderOf(address).replace(/(?:\/page)?[/_-]\d{1,3}\/$|\/$/, '');
+    const unnumbered = (address: string) => folderOf(address).replace(PAGE_FOLDER, '');
     // A story's own address may end in a number too.
     return [unnumbered(pageUrl), folderOf(pageUrl).slice(0, -1)].includes(unnumbered(url));
 }
@@ -87,7 +89,7 @@ export function nextListPage(page: Page, neighbours: Neighbour[], chapters: List
     if (isJsonReply(page)) {
         return nextJsonPage(page);
     }
-    const stem = folderOf(page.url).replace(/(?:\/page)?[/_-]\d{1,3}\/$|\/$/, '');
+    const stem = folderOf(page.url).replace(PAGE_FOLDER, '');
     const pageNumber = (url: string) => Number(PAGE_NUMBER.exec(url)?.[1] ?? NaN);
     // On a blog's last page, the link that the theme calls "next" leads back to newer posts.
     const isMoreOfList = ({ url, unit, label = '' }: Neighbour) =>

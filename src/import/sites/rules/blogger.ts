@@ -1,3 +1,4 @@
+import { chaptersOfIndex, indexHints, isBlogIndex } from '../blog-index';
 import { BLOG_NOTICE, findAnnouncedChapter, preferWrittenLinks } from '../blog-posts';
 import type { SiteRule } from '../site-rule';
 
@@ -5,16 +6,17 @@ export const blogger: SiteRule = {
     name: 'Blogger',
     hosts: ['blogspot.com'],
     markers: ["content='blogger'", 'content="blogger"', 'blog-pager', 'post-body entry-content'],
-    hints: {
+    hints: (page) => ({
         text: ['.post-body'],
         drop: ['.post-share-buttons', '.post-footer', '#comments'],
         chapterTitle: ['.post-title'],
-    },
+        ...indexHints(page),
+    }),
     asideTitle: BLOG_NOTICE,
     announcedUrl: findAnnouncedChapter,
     refine(reading, page) {
         if (reading.kind !== 'chapter') {
-            return undefined;
+            return isBlogIndex(page) ? chaptersOfIndex(reading, page) : undefined;
         }
         const byDate = {
             nextUrl: page.link('a.blog-pager-newer-link') ?? reading.nextUrl,

@@ -52,3 +52,16 @@ test('a one-shot may gain chapters', async () => {
     expect(await app.check(storyId)).toBe(2);
     expect(await app.marks(storyId)).toEqual([1, 2, 3]);
 });
+
+test('a menu that lags behind the next button loses no chapter', async () => {
+    const site = (request) => {
+        const at = Number(request.path.split('/')[3]);
+        const page = archive(range(1, Math.max(4, at)))(request).replaceAll(/\. Chapter \d/g, '. Rain');
+        return page.replace(
+            '</body>',
+            `${at < 6 ? `<button onclick="self.location='/s/42/${at + 1}/The-Crossing'">Next &gt;</button>` : ''}</body>`,
+        );
+    };
+
+    expect(await expectWholeStory(site, '/s/42/2/The-Crossing', 6)).toMatchObject({ startsAt: 2 });
+});

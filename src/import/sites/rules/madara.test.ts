@@ -53,3 +53,16 @@ test('a child theme is known by its reading pane alone', async () => {
     const bare = (request) => (theme(false)(request) || '').replace('wp-manga-page', 'page') || false;
     expect(await expectWholeStory(bare, `${STORY}chapter-4/`, 6)).toMatchObject({ startsAt: 4 });
 });
+
+test('an endpoint that gives only the latest chapters is made good by their links', async () => {
+    const site = (request) => {
+        const at = Number(/chapter-(\d+)/.exec(request.path)?.[1]);
+        const previous = link(at > 1 && `${STORY}chapter-${at - 1}/`, 'Prev', 'class="prev_page"');
+        const next = link(at < 6 && `${STORY}chapter-${at + 1}/`, 'Next', 'class="next_page"');
+        return request.form
+            ? `<ul>${[6, 5, 4].map(row).join('')}</ul>`
+            : theme(false)(request).replace('</ol>', `</ol>${previous}${next}`);
+    };
+
+    expect(await expectWholeStory(site, `${STORY}chapter-5/`, 6)).toMatchObject({ startsAt: 5 });
+});

@@ -109,3 +109,24 @@ test('a post that announces a chapter leads to it', async () => {
 
     expect(await expectWholeStory(site, '/2024/03/09/new-release/', 4)).toMatchObject({ startsAt: 3 });
 });
+
+test('a home page of whole posts is the list of those that are chapters', async () => {
+    const posts = [4, 'My cat', 3, 2, 1].map((at) => ({
+        at,
+        title: Number(at) ? `Chapter ${at}` : at,
+        path: `/2024/03/post-${Number(at) || 'cat'}/`,
+    }));
+    const site = ({ path }) => {
+        const shown = { '/': posts.slice(0, 3), '/page/2/': posts.slice(3) }[path];
+        const own = posts.find((entry) => entry.path === path);
+        const articles = shown?.map(
+            ({ at, title, path: href }) =>
+                `<article><h2 class="entry-title">${link(href, title)}</h2><div class="entry-content">${proseOf(at)}</div></article>`,
+        );
+        return articles
+            ? htmlPage('The Crossing', articles.join('') + link(path === '/' && '/page/2/', 'Older posts'))
+            : own && post(own.title, proseOf(own.at));
+    };
+
+    expect(await expectWholeStory(site, '/', 4)).toMatchObject({ title: 'The Crossing' });
+});

@@ -1,33 +1,26 @@
+import { pathOf } from '../../page/addresses';
+import { chaptersOfIndex, indexHints, isBlogIndex } from '../blog-index';
 import { BLOG_NOTICE, findAnnouncedChapter, findOwnCategory, preferWrittenLinks } from '../blog-posts';
-import type { SitePage } from '../site-page';
 import type { SiteRule } from '../site-rule';
-
-const JUNK = ['.sharedaddy', '#jp-post-flair', '.jp-relatedposts', '.wpcnt', '.wpa', '#comments'];
-const POST_LINKS = ['.entry-title a', '.wp-block-post-title a', '.post-title a'];
-
-/** The posts of one category or tag, each with its opening or its whole text. */
-function isArchive({ url }: SitePage): boolean {
-    return /\/(?:category|tag)\/./.test(url.pathname) || url.searchParams.has('cat');
-}
 
 export const wordPress: SiteRule = {
     name: 'WordPress',
     hosts: ['wordpress.com'],
     markers: ['content="WordPress', '/wp-content/', 'class="entry-content'],
-    hints: (page) => (isArchive(page) ? { drop: JUNK, chapterLinks: POST_LINKS, expectsList: true } : { drop: JUNK }),
+    hints: (page) => ({
+        drop: ['.sharedaddy', '#jp-post-flair', '.jp-relatedposts', '.wpcnt', '.wpa', '#comments'],
+        ...indexHints(page),
+    }),
     asideTitle: BLOG_NOTICE,
     announcedUrl: findAnnouncedChapter,
     refine(reading, page) {
-        if (reading.kind === 'contents' && isArchive(page)) {
-            return { chapters: reading.chapters.filter(({ title }) => !BLOG_NOTICE.test(title)) };
-        }
         if (reading.kind !== 'chapter') {
-            return undefined;
+            return isBlogIndex(page) ? chaptersOfIndex(reading, page) : undefined;
         }
+        const written = preferWrittenLinks(page, ['.entry-content', '.post-content']);
         const category = findOwnCategory(page);
-        return {
-            ...preferWrittenLinks(page, ['.entry-content', '.post-content']),
-            contentsUrls: category ? [...reading.contentsUrls.slice(0, 1), category] : reading.contentsUrls,
-        };
+        // The home page lists every post, and the author's links only the chapters.
+        const contentsUrls = reading.contentsUrls.filter((url) => !written?.previousUrl || pathOf(url) !== '');
+        return { ...written, contentsUrls: category ? [...contentsUrls.slice(0, 1), category] : contentsUrls };
     },
 };
