@@ -7,6 +7,13 @@ const TESTS = ['**/*.test.*', '**/testing/**'];
 module.exports = defineConfig([
     { ignores: ['dist', 'generated', 'public/generated', 'android', 'ios', '.expo', 'test-results'] },
     expoConfig,
+    // Expo's rules for TypeScript leave out this extension.
+    {
+        files: ['**/*.mts'],
+        languageOptions: {
+            parser: expoConfig.find(({ languageOptions }) => languageOptions?.parser).languageOptions.parser,
+        },
+    },
     {
         rules: {
             curly: ['error', 'all'],
