@@ -31,9 +31,9 @@ const SPLICED_ADDRESS =
     /(?<=[\u4e00-\u9fff][，。！？])[^\s，。！？“”]{1,6}[书書说說网網阁閣] ?www\.[\w.]{4,30} ?(?=[\u4e00-\u9fff])/gi;
 const LOAD_FAILURE = /[（(][^（()）]{0,12}加[载載]失[败敗][^（()）]{0,30}[)）]/g;
 /** Cheap tests that nearly every line of a story fails, and every watermark after a line's start passes one of. */
-const INNER_STOP = /[.)\]:][a-zA-Z]/;
+const INNER_STOP = /[.)\]:](?:[a-zA-Z]| com)/;
 const RARE_SIGN = /[/\u0391-\u03c9\u1d00-\u1d2b\u24b6-\u24e9本章载載机機页頁秒快\ud835\uff41-\uff5a]/;
-const TELLING_WORD = /Amazon|Royal R|ranslat|stolen|pirated|scraped|g this|d this| dot | \. c|c o m|ove[lI1]/;
+const TELLING_WORD = /Amazon|Royal R|ranslat|stolen|pirated|scraped|g this|d this|dot [cno]|c o m|ove[lI1]/;
 
 function isWatermark(text: string, siteName: string): boolean {
     if (text.length > LONGEST_WATERMARK || startsWithSpeech(text) || tellsOfCharacter(text)) {
