@@ -61,6 +61,9 @@ export function readCapitals(word: string, sentence: Sentence, index: number): C
     if (before === 'the' && /^(?:US|ER|UN|DA)$/.test(word)) {
         return 'letters';
     }
+    if (word === 'AD' && /^\d/.test(after)) {
+        return 'letters';
+    }
     if (SPELLED.has(word)) {
         return isShouting && /^(?:LED|DOT|ER|UN|MIA|EX|LA|DA)$/.test(word) ? 'loud' : 'letters';
     }

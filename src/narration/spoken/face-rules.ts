@@ -22,7 +22,7 @@ export const FACE_RULES: Rule[] = [
 
 /** "f*ck", "sh!t", "a$$hole" and "s--t". */
 export const CENSORED_WORD = rule(
-    /[A-Za-z]{1,3}\*+[a-z]+|[A-Za-z]{1,2}\*{2,}|[A-Za-z][a-z]{0,5}(?:[#$%@&][#$%@&!*]+[a-z]+|\$\$)|(?:[Ss]h|[Bb]|[Dd])[!@#](?:t|tch|ck|mn)[a-z]*|[bdfs]-{2,4}(?:[hknt]|ing)\b/,
+    /[A-Za-z]{1,3}\*+[a-z]+|[A-Za-z]{1,2}\*{2,}|[A-Za-z][a-z]{0,5}(?:[#$%@&][#$%@&!*]+[a-z]+|\$\$)|(?:[Ss]h|[Bb]|[Dd])[!@#](?:t|tch|ck|mn)[a-z]*|[BDFSbdfs](?:-{2,4}|—{1,2})(?:[hknt]|ing)\b/,
     ([word = ''], { before, after }) =>
         // Stars that open or close a stress are no censor's.
         after.startsWith('*') || (word.endsWith('*') && before.includes('**')) ? null : 'bleep',

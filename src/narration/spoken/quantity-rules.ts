@@ -40,6 +40,10 @@ function measure(
     return /\ban? $/i.test(before) && /^[ -][a-z]/.test(after) ? `${cardinal(amount)} ${unit}` : counted(amount, unit);
 }
 
+function loneFraction(above: string, below: string, after: string): string {
+    return above === '1' && below === '2' && /^ an?\b/.test(after) ? 'half' : fraction(above, below);
+}
+
 function ratio([, above = '', below = '']: string[], { before, after, sentence }: Place): string {
     const isGauge = sentence.isSystem || ENDS_WITH_GAUGE.test(before) || STARTS_WITH_GAUGE.test(after);
     if (/\b(?:part|page|step|round|wave|phase|stage) $/i.test(before)) {
@@ -53,7 +57,7 @@ function ratio([, above = '', below = '']: string[], { before, after, sentence }
     if (isPart && /\d $/.test(before)) {
         return `and ${fraction(above, below).replace(/^one/, 'a')}`;
     }
-    return isPart ? fraction(above, below) : `${cardinal(above)} out of ${cardinal(below)}`;
+    return isPart ? loneFraction(above, below, after) : `${cardinal(above)} out of ${cardinal(below)}`;
 }
 
 export const QUANTITY_RULES: Rule[] = [
@@ -94,14 +98,21 @@ export const QUANTITY_RULES: Rule[] = [
     rule(String.raw`(\d+)\/(\d+)(?:th|rd)s?${END}`, ([, above = '', below = '']) => fraction(above, below)),
     rule(String.raw`(${NUMBER}) ?\/ ?(${NUMBER})${END}`, ratio),
     rule(String.raw`(\d*) ?(${VULGAR_FRACTIONS})`, ([, whole, part = ''], { after }) => {
-        if (!whole && part === '½' && /^ an?\b/.test(after)) {
-            return 'half';
-        }
         const [above = '', below = ''] = part.normalize('NFKD').split('⁄');
-        return whole ? `${cardinal(whole)} and ${fraction(above, below).replace(/^one/, 'a')}` : fraction(above, below);
+        return whole
+            ? `${cardinal(whole)} and ${fraction(above, below).replace(/^one/, 'a')}`
+            : loneFraction(above, below, after);
     }),
     rule(String.raw`[xX×] ?(${NUMBER})${END}`, ([whole = '', amount = ''], { before }) =>
         whole.startsWith('X ') && !/\d $/.test(before) ? null : `times ${cardinal(amount)}`,
+    ),
+    // "20x30 ft"
+    rule(
+        String.raw`(${NUMBER}) ?[x×] ?((${NUMBER})( ?)(${UNIT}))(?![A-Za-z0-9'’])(?:\.(?= [a-z]))?`,
+        ([, width = '', ...length], place) => {
+            const said = measure(length, place);
+            return said && `${cardinal(width)} by ${said}`;
+        },
     ),
     rule(
         String.raw`(${NUMBER}) ?[x×] ?(${NUMBER})${END}`,

@@ -92,4 +92,9 @@ export const ROMAN_NUMERAL_RULES: Rule[] = [
         return value && `${/[A-Z][a-z]+(?<!The) $/.test(before) ? 'the ' : ''}${ordinal(value)}${possessive}`;
     }),
     rule(/([IVXLCDM]+)(['’]s)?/, romanNumeral),
+    // "Scene ii"
+    rule(/[ivx]{2,}/, ([numeral = ''], { before }) => {
+        const value = NUMBERED.test(before) ? romanValue(numeral.toUpperCase()) : null;
+        return value && cardinal(value);
+    }),
 ];

@@ -40,6 +40,7 @@ function rulesFor({ text }: Sentence, token: Token): Rule[] {
     const isOrdinary =
         /^[A-Za-z][a-z][a-z'’]*$/.test(token.text) &&
         !/^[./@*_:+#$%-]\S|^[!(][a-z]/.test(following) &&
+        !/^[ivx]+$/.test(token.text) &&
         !isShortForm(token.key);
     return isOrdinary ? [] : NON_LATIN_WORD.test(token.text) ? SYMBOL_RULES : WORD_RULES;
 }

@@ -35,8 +35,10 @@ function title(key: string, hasStop: boolean, { before, after }: Place): string 
     if (/^(?:st|dr)$/.test(key) && followsName && !SENTENCE_STARTERS.has(followsName) && !next) {
         return key === 'st' ? 'Street' : 'Drive';
     }
+    // "the Col. said" and "Lt. Col. said" have a rank with no name.
+    const standsAlone = /(?:\b[Tt]he|\b[A-Z][a-z]{1,3}\.) $/.test(before) && /^ [a-z]/.test(after);
     const isTitle = TITLES_NEEDING_STOP.has(key)
-        ? hasStop && next !== undefined
+        ? hasStop && (next !== undefined || standsAlone)
         : hasStop || next !== undefined || /^mrs?$/.test(key);
     return isTitle ? (TITLES.get(key) ?? null) : null;
 }
@@ -111,8 +113,8 @@ export const SHORT_FORM_RULES: Rule[] = [
     rule(/([A-Za-z]{2,})\(s\)/, ([, word = ''], { before }) =>
         /\b(?:1|one|an?) (?:\w+ )?$/i.test(before) ? word : `${word}s`,
     ),
-    // "No-o-o"
-    rule(/([A-Za-z]+([a-z]))(?:-\2){2,}/, ([, word = '']) => word),
+    // "No-o-o" and "Sto-o-op"
+    rule(/([A-Za-z]+([a-z]))(?:-\2){2,}([a-z]*)/, ([, start = '', , end = '']) => start + end),
     // "S-P-E-L-L"
     rule(/[A-Za-z](?:-[A-Za-z](?![A-Za-z'’])){2,}/, ([whole = '']) =>
         /(.)-\1-\1|^(.)-\2/i.test(whole) ? null : spellOut(whole.replace(/-/g, '')),
