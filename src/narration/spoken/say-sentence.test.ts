@@ -74,6 +74,7 @@ const CASES = {
         ['On Sat. and in Feb. we met Jan. She ran.', 'On Saturday and in February we met Jan. | She ran.'],
         ['Nov met Sun and his bros.', 'Nov met Sun and his bros.'],
         ['Roe & Co. held a Q&A.', 'Roe and Company held a Q and A.'],
+        ['He said ɪ ᴀᴍ ᴅᴇᴀᴛʜ to 𝐦𝐞.', 'He said I am death to me.'],
         ['Open notes.txt or bit.ly/x2.', 'Open notes dot T X T or bit dot ly.'],
         ['Mr. He met Ms. An. He was a Dr. She was not.', 'Mister He met Miz An. | He was a Doctor. | She was not.'],
         ['Tea, jam, & toast are his/her job, Mon–Fri.', 'Tea, jam, and toast are his or her job, Monday to Friday.'],

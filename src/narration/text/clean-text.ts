@@ -14,7 +14,10 @@ export type CleanText = {
 // Joiners spell words in Arabic and Indic scripts, so they stay there.
 const INVISIBLE = String.raw`\x1b\[[\d;]{0,16}m|[\u00ad\u034f\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff\0-\x08\x0e-\x1f\x7f]|(?<![\u0600-\u0dff])[\u200c\u200d]`;
 const SPACE = String.raw`[\t-\r \u0085\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u2800\u3000\u3164]`;
-const STYLED = String.raw`[\uff10-\uff19\uff21-\uff3a\uff41-\uff5a％＋／＄＆＊\ufb00-\ufb06\u2160-\u216f]|\ud835[\udc00-\udfff]`;
+// Unicode has no decomposition for small capitals, and no small capital X.
+const SMALL_CAPITALS = 'ᴀʙᴄᴅᴇꜰɢʜɪᴊᴋʟᴍɴᴏᴘꞯʀꜱᴛᴜᴠᴡʏᴢ';
+const THEIR_LETTERS = 'abcdefghijklmnopqrstuvwyz';
+const STYLED = String.raw`[${SMALL_CAPITALS}\uff10-\uff19\uff21-\uff3a\uff41-\uff5a％＋／＄＆＊\ufb00-\ufb06\u2160-\u216f]|\ud835[\udc00-\udfff]`;
 const UNTIDY = new RegExp(
     [
         String.raw`(?<=[A-Za-zÀ-ɏ])([-\u00ad\u2010] {0,3}(?:\r\n?|\n)[ \t]{0,8})(?=[a-zß-ÿ])`,
@@ -36,7 +39,7 @@ function tidy([found, wrapHyphen, invisible, space, lookalike]: RegExpMatchArray
     if (invisible) {
         return '';
     }
-    return space ? ' ' : found.normalize('NFKC');
+    return space ? ' ' : (THEIR_LETTERS[SMALL_CAPITALS.indexOf(found)] ?? found.normalize('NFKC'));
 }
 
 /** The first index whose value is at least `wanted`. */

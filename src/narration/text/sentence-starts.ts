@@ -141,7 +141,7 @@ function isStarter(word: string): boolean {
 }
 
 /** With no space after it, a stop ends a sentence only in Chinese and Japanese, or where the space was forgotten. */
-function endsWithoutSpace({ stop, isQuoted, word, rest, next, opening }: Ending): boolean {
+function endsWithoutSpace({ stop, isQuoted, before, word, rest, next, opening }: Ending): boolean {
     if (/[。！？｡]/.test(stop) || (/[!?]/.test(stop) && /^[\u3040-\u9fff]/.test(rest))) {
         const isTag = /^(?:と|って|[，、])|^[^，。！？“「]{0,8}[说說道问問喊叫答][。，]/.test(rest);
         return !(isQuoted && isTag);
@@ -152,7 +152,7 @@ function endsWithoutSpace({ stop, isQuoted, word, rest, next, opening }: Ending)
     return (
         opening === '' &&
         /^[.!?]$/.test(stop) &&
-        /^\p{L}\p{Ll}+$/u.test(word) &&
+        (/^\p{L}\p{Ll}+$/u.test(word) || /\p{Ll}["”)]$/u.test(before)) &&
         /^[A-Z](?:[a-z]|$)/.test(next) &&
         isStarter(next)
     );

@@ -8,6 +8,7 @@ const expectSplit = (marked, language = 'en') =>
 
 describe('English', () => {
     test.each([
+        'He said "no".|Then he left (again).|She stayed.',
         'Sgt. Bell met Prof. A. K. Voss on Mt. Ash. |They talked.',
         'We went with Plan B. |It failed.',
         'So did I. |Marta stayed.',
