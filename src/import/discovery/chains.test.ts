@@ -227,3 +227,13 @@ test.each([
     await expect(app.importer.previewLink(`${SITE}/tale/chapter-1`)).rejects.toMatchObject({ kind });
     expect(await app.db.all('SELECT * FROM stories')).toEqual([]);
 });
+
+test('a next link that jumps a chapter loses nothing', async () => {
+    const site = plainSerial(serialChapters(1, 9), BOTH_WAYS);
+    const app = testImporter((request) =>
+        request.path === '/tale/chapter-5' ? site(request).replace('chapter-6', 'chapter-7') : site(request),
+    );
+    const { storyId } = await app.importLink('/tale/chapter-2');
+
+    expect(await app.marks(storyId)).toEqual(range(1, 9));
+});

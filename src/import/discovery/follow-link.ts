@@ -2,6 +2,7 @@ import { parentFolderOf } from '../links/folders';
 import { areOfDifferentStories } from '../links/other-story';
 import { isSamePage, sourceKeyOf } from '../links/source-key';
 import { isSameSite } from '../page/addresses';
+import { volumeNumber } from '../page/links/list-numbers';
 import { isPositional } from '../sites/site-rules';
 import { differingNumber, likelyFirstPage } from './address-numbers';
 import { hasSameText, linksOf, openChapter, type Visit } from './chapter-page';
@@ -70,11 +71,13 @@ function titleBeside({ title, names = [] }: ChapterLinks, neighbour: ChapterLink
 /** Whether a chapter that the list leaves out is plainly the one after `before`, and not a sequel or a blog post. */
 export function carriesOn(before: ChapterLinks, after: ChapterLinks): boolean {
     const [from, to] = [numberInTitle(before.title), numberInTitle(after.title)];
+    const isNextVolume = volumeNumber(after) === volumeNumber(before) + 1;
     const isSameFolder = parentFolderOf(after.url) === parentFolderOf(before.url) && parentFolderOf(after.url) !== '/';
     const [place = NaN, nextPlace = NaN] =
         differingNumber(sourceKeyOf(before.url), sourceKeyOf(after.url))?.values ?? [];
     return (
         isSameFolder ||
+        isNextVolume ||
         (isPositional(after.url) && nextPlace === place + 1) ||
         (from !== null && to !== null && to > from)
     );
@@ -85,6 +88,29 @@ async function readFromFirstPage(url: string, visit: Visit): Promise<ReadChapter
     const start = likelyFirstPage(url);
     const whole = start ? await orNull(readChapter(start, visit), visit.errand.signal) : null;
     return whole?.pageKeys.includes(sourceKeyOf(url)) ? whole : readChapter(url, visit);
+}
+
+/** A link that was set by hand may jump a chapter, which the page that it leads to still links back to. */
+async function findSkipped(
+    from: ChapterLinks,
+    to: ChapterLinks,
+    back: Direction,
+    findKnown: (url: string) => string | undefined,
+    visit: Visit,
+): Promise<ReadChapter | null> {
+    const [start = NaN, end = NaN] = [from, to].map(({ title }) => numberInTitle(title) ?? NaN);
+    const url = to[back];
+    if (
+        Math.abs(end - start) !== 2 ||
+        !url ||
+        findKnown(url) ||
+        isSamePage(url, from.url) ||
+        !isSameSite(url, to.url)
+    ) {
+        return null;
+    }
+    const between = await orNull(readChapter(url, visit), visit.errand.signal);
+    return between && numberInTitle(between.title) === (start + end) / 2 ? between : null;
 }
 
 /** Null at the story's end. It throws where the story goes on but cannot be followed. */
@@ -123,7 +149,8 @@ export async function followLink(
             }
             const [earlier, later] = direction === 'next' ? [from, chapter] : [chapter, from];
             if (!chapter.isAside && !areOfDifferentStories(earlier.postTitle ?? '', later.postTitle ?? '')) {
-                return { locked, chapter: { ...chapter, title: titleBeside(chapter, from) } };
+                const missed = await findSkipped(links, chapter, OPPOSITE[direction], findKnown, visit);
+                return { locked, chapter: missed ?? { ...chapter, title: titleBeside(chapter, from) } };
             }
             links = chapter;
         } catch (error) {

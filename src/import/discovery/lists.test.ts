@@ -183,6 +183,22 @@ test('contents that list only volumes lead to the chapters of each', async () =>
     expect(previewRequests).toBeLessThanOrEqual(4);
 });
 
+test.each([2, 5])('a list of one volume leads on to the others, from chapter %i', async (linked) => {
+    const pathOf = (at) => at >= 1 && at <= 9 && `/tale/book-${Math.ceil(at / 3)}/chapter-${((at - 1) % 3) + 1}`;
+    const app = testImporter(({ path }) => {
+        const at = range(1, 9).find((number) => pathOf(number) === path);
+        const nav =
+            link(pathOf(at - 1), 'Previous Chapter') + link('.', 'Contents') + link(pathOf(at + 1), 'Next Chapter');
+        const rows = range(1, 3).map((number) => `<p>${link(`chapter-${number}`, `Chapter ${number}`)}</p>`);
+        return at
+            ? htmlPage(`Chapter ${path.at(-1)} - The Crossing`, `<article>${proseOf(at)}</article><nav>${nav}</nav>`)
+            : /book-\d\/$/.test(path) && htmlPage('The Crossing', rows.join(''));
+    });
+    const { storyId } = await app.importLink(pathOf(linked));
+
+    expect(await app.marks(storyId)).toEqual(range(1, 9));
+});
+
 test('a menu on each chapter is a list', async () => {
     const app = testImporter(({ path }) => {
         const number = Number(/^\/read\/(\d+)$/.exec(path)?.[1]);

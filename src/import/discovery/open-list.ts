@@ -1,5 +1,6 @@
 import { ImportError } from '../import-error';
 import { isSamePage } from '../links/source-key';
+import { volumeNumber } from '../page/links/list-numbers';
 import type { RuledPage } from '../sites/read-with-rules';
 import { hasSameText, holdsText, linksOf, openChapter, type Visit, wholeTextOf } from './chapter-page';
 import { type Entry, findEntry, numberInTitle, toEntry } from './entry';
@@ -30,7 +31,8 @@ async function openFirstReadable(entries: Entry[], visit: Visit, tries: number) 
 }
 
 function mayStartMidStory(listPage: RuledPage, { entries }: ChapterList): boolean {
-    return (holdsText(listPage) && !listPage.rule?.isListWhole) || (numberInTitle(entries[0]!.title) ?? 0) > 1;
+    const isLate = (numberInTitle(entries[0]!.title) ?? 0) > 1 || volumeNumber(entries[0]!) > 1;
+    return isLate || (holdsText(listPage) && !listPage.rule?.isListWhole);
 }
 
 /** A box of latest chapters looks like a list, but its first chapter has a previous one. */

@@ -31,6 +31,7 @@ describe('the next chapter', () => {
             'The Ferry »',
             'Newer Post',
             'Continue',
+            '13',
             'Continued in Part Two',
             'Chapter 13: The Ferry',
         ].map((label) => `<a href="${TO}">${label}</a>`),
@@ -38,6 +39,9 @@ describe('the next chapter', () => {
         `<div class="nav-next"><a href="${TO}">The Ferry</a></div>`,
         `<a href="${TO}"><img src="n.gif" alt="Next"></a>`,
         `<a href="${TO}" aria-label="Next chapter"><svg></svg></a>`,
+        `<a href="${TO}"><i class="fa fa-chevron-right"></i></a>`,
+        `<form action="${TO}"><button>Next</button></form>`,
+        `<a href="/salt-road/chapter-90">»</a> <a href="${TO}">›</a>`,
         `<p>Next chapter: <a href="${TO}">The Ferry</a></p>`,
         `<button onclick="location.href='${TO}'">Next</button>`,
         `<script>var next_page = "${TO}";</script>`,
@@ -191,6 +195,8 @@ test.each([
         '/salt-road/2/',
     ],
     ['/salt-road/', '<a href="?before=2024-03-01">Older Posts</a>', '/salt-road/?before=2024-03-01'],
+    ['/salt-road/', '<button hx-get="?after=20">Load more</button>', '/salt-road/?after=20'],
+    ['/salt-road/', '<select name="page"><option value="1">1<option value="2">2</select>', '/salt-road/?page=2'],
     ['/salt-road/page/3/', '<a class="next" href="/salt-road/page/2/">Newer posts</a>', null],
 ])('the list at %s leads to its next page', (path, pager, next) => {
     expect(landing(`<ul>${rows(1, 20)}</ul><div>${pager}</div>`, path)).toMatchObject({

@@ -8,7 +8,7 @@ import { carriesOn, entryOf, followLink, linksAt } from '../discovery/follow-lin
 import type { KnownAddresses } from '../discovery/known-addresses';
 import { hasKind, isSiteFailure } from '../discovery/refusal';
 import type { ChapterLinks } from '../discovery/site-reader';
-import { isSamePage } from '../links/source-key';
+import { isSamePage, sourceKeyOf } from '../links/source-key';
 import { checkChapterCount } from '../page/limits';
 import { type Job, saveProgress, StoryDeleted } from './job';
 
@@ -84,7 +84,10 @@ export async function walkForwards(chapters: ChapterSummary[], walk: Walk, most 
             return stopAtCap(job);
         }
         found.forEach(known.add);
-        known.add({ url: links.next, sourceKey: found[0]!.sourceKey });
+        if (chapter.pageKeys.includes(sourceKeyOf(links.next))) {
+            // The link may have been redirected.
+            known.add({ url: links.next, sourceKey: found.at(-1)!.sourceKey });
+        }
         anchorId = chapterIdOf(job.storyId, found.at(-1)!.sourceKey);
         count += found.length;
         passed.add(digest);

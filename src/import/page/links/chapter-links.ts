@@ -29,12 +29,15 @@ function numberedNeighbour({ layout, base, url: pageUrl }: Page, wanted: number)
     // `/series/salt/chapter-6` may link to `/series/iron/chapter-7` in a box of other stories.
     const storyFolder = (url: string) =>
         /^\/\D[^/]*\/(?:(?!vol|arc|book-|chap)[^/]+\/)?/.exec(parentFolderOf(url))?.[0];
+    // In a strip of numbers, the address must name the chapter, or the strip may be a pager.
+    const isBareNumber = (text: string, href: string) =>
+        text === `${wanted}` && findChapterLabel(/[^/]*\/?$/.exec(href.slice(-80))![0])?.number === wanted;
     return layout.links
         .filter(
-            ({ text, box }) =>
+            ({ text, box, href }) =>
                 (text.includes(`${wanted}`) || /(?:chapter|part) [a-z]/i.test(text)) &&
                 box.zone !== 'comments' &&
-                installmentOf(text) === wanted,
+                (installmentOf(text) === wanted || isBareNumber(text, href)),
         )
         .map(({ href }) => resolveUrl(href, base) ?? '')
         .find(

@@ -28,7 +28,7 @@ const NOT_A_CHAPTER = new RegExp(
         '/(?:tags?|category|genres?|authors?|users?|members?|profile|search|login|register|feed|reviews?|comments?|bookmarks|kudos|downloads?|wp-admin|wp-content)(?:\\.php)?(?:[/?]|$)',
         '/(?:chapters|chapter-list|catalog|table-of-contents|toc)/?$',
         '[?&](?:sort|order|reviews|comments?|share|replytocom)=',
-        '\\.[a-z]+/20\\d\\d(?:/\\d\\d)?/?$|\\.(?:jpe?g|png|gif|webp|pdf|epub|mobi|zip|rss|xml)$',
+        '\\.[a-z]+/20\\d\\d(?:/\\d\\d)?/?$|\\.(?:jpe?g|png|gif|webp|pdf|epub|mobi|azw3|docx|mp3|m4[ab]|ogg|zip|rss|xml)$',
     ].join('|'),
     'i',
 );

@@ -1,7 +1,7 @@
 import { findChapterLabel } from '../../text/chapter-number';
 import { folderOf } from '../addresses';
 import { namesOf } from '../dom';
-import { type Box, inherited, type Layout, type Line, rangeSums } from '../layout/layout';
+import { type Box, inherited, isInside, type Layout, type Line, rangeSums } from '../layout/layout';
 import type { Page } from '../page';
 import { type Candidate, findCandidates } from './link-candidates';
 import { type Listing, listingOf } from './listed-link';
@@ -9,6 +9,7 @@ import { type Listing, listingOf } from './listed-link';
 const LATEST = /latest|newest|recent|new ?chap|last ?chap|最新|新着|mới nhất|derniers|últimos|последние/i;
 const SITE_PAGE =
     /^(?:(?:support|about|contact)(?: (?:me|us|the \w+))?|donate|shop|discord|glossary|characters|cast|maps?|fan ?art|faq)\W*$|^(?:book|vol(?:ume)?|arc)\b.{0,20} (?:contents|index|toc)$/i;
+const VOLUME = /^(?:vol(?:ume|\.)?|book|arc|season) ?\d+/i;
 const LONGEST_LATEST_BOX = 30;
 
 /** The kind of row that a link sits in. The entries of one list share it. */
@@ -123,6 +124,15 @@ function withoutSitePages(entries: Candidate[]): Candidate[] {
     return isMostlyNumbered ? entries.filter(({ link }) => !SITE_PAGE.test(link.text)) : entries;
 }
 
+/** A volume's own link, at the head of its chapters. */
+function withoutVolumeHeads(entries: Candidate[]): Candidate[] {
+    return entries.filter(({ link }, at) => {
+        const below = VOLUME.test(link.text) && !findChapterLabel(link.text) ? entries[at + 1]?.link : undefined;
+        const isNested = below && below.box !== link.box && isInside(below.box, link.box);
+        return !below || VOLUME.test(below.text) || !(isNested || VOLUME.exec(link.text)![0] === link.text);
+    });
+}
+
 /** A site's menu may unfold every story that it has, each in a folder of its own. */
 function ownBranch({ url }: Page, entries: Candidate[]): Candidate[] {
     const folder = /^\/[^/\d]+\//.exec(folderOf(url))?.[0];
@@ -138,7 +148,7 @@ export function findLinkList(page: Page): (Listing & { isAside: boolean }) | nul
         return null;
     }
     const inBox = candidates.slice(box.firstLink, box.endLink).filter((candidate) => candidate !== null);
-    const entries = ownBranch(page, withoutSitePages(withoutRowActions(listEntries(inBox))));
+    const entries = ownBranch(page, withoutVolumeHeads(withoutSitePages(withoutRowActions(listEntries(inBox)))));
     const settled = withoutLatest(page.layout, entries);
     const isFewLatest = entries.length - settled.length <= LONGEST_LATEST_BOX;
     const listed = isFewLatest && settled.length > 1 ? settled : entries;

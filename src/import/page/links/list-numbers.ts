@@ -3,7 +3,9 @@ import { pathOf } from '../addresses';
 import type { ListedChapter } from '../page-reading';
 
 export function titleNumber({ title }: ListedChapter): number {
-    return findChapterLabel(title)?.number ?? parseFloat(/^#?(\d+)/.exec(title)?.[1] ?? '');
+    // "1.10" follows "1.9".
+    const [, arc, part = 0] = /^#?(\d+)(?:\.(\d{1,3})\b)?/.exec(title) ?? [];
+    return findChapterLabel(title)?.number ?? Number(arc) + Number(part) / 1000;
 }
 
 /** A post's date, else the last number in its address, which on most sites is an id that only grows. */

@@ -103,3 +103,31 @@ test('a site menu that unfolds two stories gives this one’s chapters', () => {
 
     expect(landing(menu).paths).toEqual(range(1, 4).map((at) => `/salt-road/c${at}`));
 });
+
+test('a newest-first list that is numbered by arc and part is turned round', () => {
+    const titles = [1, 2].flatMap((arc) => range(1, 11).map((part) => `${arc}.${part} Rain`));
+    const rows = titles.map((title, at) => `<li><a href="/salt-road/${'x'.repeat(at + 1)}">${title}</a></li>`);
+
+    expect(titlesOf(`<ul>${rows.reverse().join('')}</ul>`)).toEqual(titles);
+});
+
+test('a list leaves out its volumes’ own links, its audio files and the details in its cards', () => {
+    const card = (at) =>
+        `<li><a href="c${at}"><div>Chapter ${at}</div><div>May 4, 2024</div> 2,100 words</a> <a href="c${at}.mp3">Chapter ${at} aloud</a></li>`;
+    const volume = (at) =>
+        `<li><a href="volume-${at}">Volume ${at}: Rain</a><ul>${range(at * 3 - 2, at * 3)
+            .map(card)
+            .join('')}</ul></li>`;
+
+    expect(titlesOf(`<ul>${volume(1)}${volume(2)}</ul>`)).toEqual(range(1, 6).map((at) => `Chapter ${at}`));
+});
+
+test.each([
+    ['<span>Patrons only</span>', true],
+    ['<img src="/i/lock.png">', true],
+    ['<em>Locked Doors</em>', undefined],
+])('a row with %s is locked: %s', (badge, locked) => {
+    expect(landing(`<ul>${row(1)}${row(2)}${row(3).replace('</li>', `${badge}</li>`)}</ul>`).chapters[2].locked).toBe(
+        locked,
+    );
+});

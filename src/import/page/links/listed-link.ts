@@ -12,11 +12,20 @@ import { dateTextOf, rowsOf, titleInRow } from './list-rows';
 
 const LOCK_NAME = /(?:^|[\s_-])(?:lock|locked|padlock|premium|vip|paid|coin)(?![a-z]|-open)/i;
 const SIDE_NAME = /date|time|views?\b|count|update|release|muted|badge/i;
-const TRAILING_DATE = / (?:\d+ (?:second|minute|hour|day|week|month|year)s? ago|\(?\d{4}[-/]\d\d[-/]\d\d\)?)$/i;
+const LOCK_BADGE = /^\W*(?:locked|premium|vip|(?:patrons?|members?|subscribers?)[ -]only|\d+ coins?)\W*$/i;
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}';
+const DETAIL = [
+    '\\d+ (?:second|minute|hour|day|week|month|year)s? ago',
+    '\\(?\\d{4}[-/]\\d\\d[-/]\\d\\d\\)?',
+    `(?:${MONTH} \\d\\d?,|\\d\\d? ${MONTH}) \\d{4}`,
+    '\\d[\\d,.]{2,8}k? (?:words|views)',
+].join('|');
+const TRAILING_DETAILS = new RegExp(`(?<![:–—-])(?: (?:${DETAIL})){1,3}$`, 'i');
 
 function showsLock(element: Element, depth: number): boolean {
     const { attribs, children } = element;
-    if (LOCK_NAME.test(namesOf(element)) || /^(?:1|true)$/.test(attribs['data-locked'] ?? '')) {
+    const picture = element.name === 'img' ? `${attribs.alt} ${/[^/]*$/.exec(attribs.src?.slice(-40) ?? '')![0]}` : '';
+    if (LOCK_NAME.test(`${namesOf(element)} ${picture}`) || /^(?:1|true)$/.test(attribs['data-locked'] ?? '')) {
         return true;
     }
     return depth > 0 && children.some((child) => isPlainElement(child) && showsLock(child, depth - 1));
@@ -54,7 +63,7 @@ function listedChapter(link: Element, text: string, address: string): ListedChap
     // Parsing every address is slow, and few of them track.
     const url = /[?&](?:utm_|r=|ref)/.test(address) ? withoutTracking(address) : address;
     const title =
-        cardTitle(link, withoutPlace(link, wholeLabel(link, text))).replace(TRAILING_DATE, '') ||
+        cardTitle(link, withoutPlace(link, wholeLabel(link, text))).replace(TRAILING_DETAILS, '') ||
         link.attribs.title ||
         '';
     const row = parentOf(link);
@@ -62,7 +71,11 @@ function listedChapter(link: Element, text: string, address: string): ListedChap
         row !== null &&
         row.children.length < 12 &&
         row.children.filter((child) => (child as Element).name === 'a').length === 1;
-    return showsLock(isOwnRow ? row : link, 3) || text.includes('🔒') ? { title, url, locked: true } : { title, url };
+    const hasBadge =
+        isOwnRow && row.children.some((part) => part !== link && isPlainElement(part) && LOCK_BADGE.test(textOf(part)));
+    return hasBadge || showsLock(isOwnRow ? row : link, 3) || text.includes('🔒')
+        ? { title, url, locked: true }
+        : { title, url };
 }
 
 /** A list in the order shown. `direction` is below zero where its dates say that it is newest first. It is slow. */

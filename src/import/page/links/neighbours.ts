@@ -22,6 +22,7 @@ const SIGNS = {
         word: / next(?:chap\w*|page|link|btn|url)? /,
         arrow: /^(?:[>›»→⇒▶►]+|->)$/,
         arrowedTitle: /^(?:[^<‹«←]{2,100}[›»→]|continue|onwards?)$/i,
+        icon: /(?:arrow|chevron|angle|caret)[-_]?(?:right|forward)|\/right\.\w+$/i,
         data: 'data-next',
     },
     previous: {
@@ -29,6 +30,7 @@ const SIGNS = {
         word: / prev\w* /,
         arrow: /^(?:[<‹«←⇐◀◄]+|<-)$/,
         arrowedTitle: /^(?:[‹«←][^>›»→]{2,100}|back)$/i,
+        icon: /(?:arrow|chevron|angle|caret)[-_]?(?:left|back)|\/left\.\w+$/i,
         data: 'data-prev',
     },
 };
@@ -81,7 +83,9 @@ function rate(element: Element, text: string, direction: Direction): Omit<Neighb
         return null;
     }
     const unit = LINK_WORDS.chapterUnit.test(words) ? 'chapter' : LINK_WORDS.pageUnit.test(words) ? 'page' : null;
-    const said = isSaid ? 4 : isTitled ? 3 : isArrow ? 1 : 0;
+    // Beside a single arrow, a double one leads to the story's end.
+    const arrowScore = /^[«»]|^[<>]{2}/.test(text) ? 0.9 : 1;
+    const said = isSaid ? 4 : isTitled ? 3 : isArrow ? arrowScore : 0;
     return { unit, score: said + (isNamed ? 2 : 0) + (unit === 'chapter' && said > 0 ? 4 : 0) };
 }
 
@@ -123,11 +127,15 @@ function isOtherPage(url: string, pageUrl: string, direction: Direction): boolea
     );
 }
 
-/** "The Ferry »" or "Back" may lead anywhere, so it counts only where its page is filed with this one. */
+/** "The Ferry »", "Back" or an arrow's icon may lead anywhere, so it counts only where its page is filed with this one. */
 function arrowedNeighbour({ url: pageUrl, base }: Page, links: Clickable[], direction: Direction) {
     const folder = parentFolderOf(pageUrl);
     return links.find(({ element, href, text }) => {
-        const url = SIGNS[direction].arrowedTitle.test(text) && !NOT_A_TITLE.test(text) && resolveUrl(href, base);
+        const icon = text ? undefined : element.children.find(isPlainElement);
+        const isArrowed = icon
+            ? SIGNS[direction].icon.test(`${namesOf(icon)} /${icon.attribs.src?.slice(-40) ?? ''}`)
+            : SIGNS[direction].arrowedTitle.test(text) && !NOT_A_TITLE.test(text);
+        const url = isArrowed && resolveUrl(href, base);
         const isInPager = /nav|pag/i.test(namesOf(parentOf(element) ?? element)) || parentOf(element)?.name === 'nav';
         return url && parentFolderOf(url) === folder && (folder !== '/' || isInPager);
     });

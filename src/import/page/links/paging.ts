@@ -4,6 +4,7 @@ import { isJsonReply } from '../embedded-json';
 import { controlsOf } from '../layout/layout';
 import type { Page } from '../page';
 import type { ListedChapter } from '../page-reading';
+import { clickables } from './clickables';
 import { nextJsonPage } from './json-reply';
 import { titleNumber } from './list-numbers';
 import type { Neighbour } from './neighbours';
@@ -79,9 +80,21 @@ function nextRange({ url: pageUrl, base, layout }: Page, chapters: ListedChapter
 
 /** A blog's archive runs newest first, so it goes on with "Older posts". */
 function olderPosts({ url: pageUrl, base, layout }: Page): string | undefined {
-    const link = layout.links.find(({ text }) => OLDER.test(text));
+    const link = clickables(layout).find(({ text }) => OLDER.test(text));
     const url = resolveUrl(link?.href, base);
     return url && isPageOfSame(url, pageUrl) ? url : undefined;
+}
+
+/** A menu of page numbers in a form, which sends the chosen one in the query. */
+function nextInPageMenu({ url: pageUrl, layout }: Page): string | undefined {
+    const menu = controlsOf(layout, 'select').find(({ attribs }) => /^(?:page|pg|p)$/.test(attribs.name ?? ''));
+    if (!menu) {
+        return undefined;
+    }
+    const url = new URL(pageUrl);
+    const wanted = `${Number(url.searchParams.get(menu.attribs.name!) ?? 1) + 1}`;
+    url.searchParams.set(menu.attribs.name!, wanted);
+    return menu.children.filter(isPlainElement).some(({ attribs }) => attribs.value === wanted) ? url.href : undefined;
 }
 
 /** A list's next page is the list's own address with a little added, and never one of its chapters. */
@@ -104,6 +117,7 @@ export function nextListPage(page: Page, neighbours: Neighbour[], chapters: List
         labelledNextPage(page, chapters) ??
         nextRange(page, chapters) ??
         olderPosts(page) ??
+        nextInPageMenu(page) ??
         null
     );
 }

@@ -1,3 +1,4 @@
+import { parentFolderOf } from '../../links/folders';
 import { comparable } from '../../text/tidy-text';
 import { folderOf, isSameSite, pathOf, resolveUrl } from '../addresses';
 import type { Page } from '../page';
@@ -15,6 +16,11 @@ export function findStoryLinks(page: Page, storyTitle: string | null): StoryLink
     const scores = new Map<string, number>();
     let firstChapterUrl: string | null = null;
 
+    // A bare "First" may also belong to a pager.
+    const isBeside = (href: string) => {
+        const url = resolveUrl(href, page.base);
+        return url !== null && !/[?#]|\/page\b/.test(url) && parentFolderOf(url) === parentFolderOf(page.url);
+    };
     const offer = (href: string | undefined, score: number) => {
         const url = resolveUrl(href, page.base)?.replace(/#.*/, '');
         if (url && isSameSite(url, page.url) && pathOf(url) !== pathOf(page.url)) {
@@ -26,7 +32,7 @@ export function findStoryLinks(page: Page, storyTitle: string | null): StoryLink
         const words = text && text.length < 40 ? linkWords(text) : '';
         if (LINK_WORDS.contents.test(words) && !/chapter[-/]\d/.test(href)) {
             offer(href, 4);
-        } else if (LINK_WORDS.first.test(words)) {
+        } else if (LINK_WORDS.first.test(words) || (words === 'first' && isBeside(href))) {
             firstChapterUrl ??= resolveUrl(href, page.base);
         } else if (/\/(?:table-of-contents|toc|contents|navigate)\/?$/.test(href)) {
             offer(href, 3.5);
