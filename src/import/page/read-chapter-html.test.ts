@@ -53,6 +53,12 @@ test('shows glosses and footnotes, but not as story', () => {
     expect(storyParagraphs(content)).toEqual(['She drew Thorn.']);
 });
 
+test('keeps every reading of a foreign word in an English sentence', () => {
+    const word = '<ruby>剣<rt>ken</rt></ruby><ruby>聖<rt>sei</rt></ruby>';
+    const content = readChapterHtml(`<p>${word} was his title.</p><p>He was the ${word}.</p>`);
+    expect(storyParagraphs(content)).toEqual(['kensei was his title.', 'He was the kensei.']);
+});
+
 test('drops notes and navigation, and keeps the notes’ support links', () => {
     const html = `<div class="author-note">Late again, and with a very long excuse. <a href="https://ko-fi.com/wren">Tip</a></div><p>Rain fell.</p>
         <p><a href="https://www.patreon.com/wren">Read ahead</a></p><p><a href="/1">« Previous</a> | <a href="/3">Next »</a></p>`;

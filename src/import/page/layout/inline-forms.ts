@@ -6,6 +6,7 @@ import type { LineWriter } from './line-writer';
 
 const UNSPACED = new RegExp(`[${UNSPACED_LETTERS}]`);
 const LATIN = /[A-Za-z]/;
+const LONGEST_RUBY_WORD = 8;
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const TAKES_A_POWER = /(?:\d ?(?:[kcm]?m|ft|in|mi)|\d|\/s|mc|\b[b-z])$/;
 
@@ -14,6 +15,15 @@ function writeGloss(writer: LineWriter, spoken: string, shown: string): void {
     writer.openSpan('unspoken');
     writer.write(` (${shown})`);
     writer.closeSpan();
+}
+
+/** A word's characters may each have a ruby of their own, so a few are passed over. */
+function textBeside(ruby: Element, side: 'prev' | 'next'): string {
+    let node = ruby[side];
+    for (let passed = 0; node && !isText(node) && passed < LONGEST_RUBY_WORD; passed++) {
+        node = node[side];
+    }
+    return node && isText(node) ? node.data : '';
 }
 
 /** A word with ruby is said once. A reading aid goes, and a gloss in Latin text is shown beside the word. */
@@ -26,7 +36,9 @@ export function writeRuby(writer: LineWriter, ruby: Element): void {
             return isBase ? textOf(child) : isText(child) ? child.data : '';
         })
         .join('');
-    const isInLatinText = LATIN.test(writer.tail.slice(-4));
+    const isInLatinText = LATIN.test(
+        writer.tail.slice(-4) + textBeside(ruby, 'prev').slice(-4) + textBeside(ruby, 'next').slice(0, 4),
+    );
     if (!LATIN.test(gloss) || (UNSPACED.test(base) && !isInLatinText)) {
         writer.write(base);
     } else if (UNSPACED.test(base)) {
