@@ -146,7 +146,7 @@ export async function countChapters(db: Reader, storyId: string) {
 export async function findTitleWithText(db: Reader, { id, storyId }: ChapterSummary, text: string) {
     const row = await db.first<{ title: string }>(
         `SELECT title FROM chapters INDEXED BY chaptersByLength CROSS JOIN chapterContents ON chapterId = id
-         WHERE storyId = ? AND deleted = 0 AND id != ? AND charCount = ? AND text = ?`,
+         WHERE storyId = ? AND deleted = 0 AND id != ? AND charCount = ? AND text = ? LIMIT 1`,
         [storyId, id, text.length, text],
     );
     return row?.title ?? null;
