@@ -8,6 +8,9 @@ const STORY_NAME =
     / (?:(?:chapter|chap|chp|chr|entry|post|article|story|novel|episode|reading|reader|read|text|message|fic|book) ?(?:content|text|body|inner|raw|c)|userstuff|honbun|bb wrapper|prose) /;
 const MAY_NAME_STORY = /cont|text|body|inner|raw|[-_]c\b|stuff|honbun|wrapper|prose/i;
 const BLURB_NAME = / (?:summary|synopsis|description|desc|excerpt|blurb|intro) /;
+/** Signatures that say only where a box goes. */
+export const GRID_NAME = /^\w+ (?:row|col|container|wrap|clear)/;
+export const SPACING_NAME = /^\w+ (?:[mp][xytb]?-|(?:max-)?w-|flex|grid|relative)/;
 const PART_OF_A_PARAGRAPH = new Set(['p', 'tr', 'tbody', 'li']);
 
 function wordsOf({ element }: Box): string {

@@ -2,6 +2,7 @@ import { fragmentOf } from '../addresses';
 import { type Box, inherited, type Layout, rangeSums, type Zone } from '../layout/layout';
 import { holderOf, isMain, isNamedAsBlurb, isNamedAsStory, signatureOf, withAncestors } from './box-shapes';
 import { isMostlyLinks, proseWeight } from './prose';
+import { withSceneRun } from './scene-run';
 import { type Scale, type Stretch, wholeBox } from './stretch';
 import { trimStory } from './trim-story';
 import { widenStory } from './widen-story';
@@ -76,6 +77,7 @@ export function findStory(layout: Layout, url: string): Stretch | undefined {
         weightOf: rangeSums(weights),
         linkLinesIn: rangeSums(lines.map((line) => (isMostlyLinks(line) ? 1 : 0))),
     };
-    const widened = widenStory(wholeBox(seed), scope, scale);
+    const near = widenStory(wholeBox(seed), scope, scale);
+    const widened = scope === layout.root ? withSceneRun(near, seed, scale) : near;
     return widened.box === seed ? trimStory(widened, scale) : widened;
 }

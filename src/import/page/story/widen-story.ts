@@ -1,5 +1,5 @@
 import type { Box } from '../layout/layout';
-import { isMain, isNamedAsBlurb, isNamedAsStory, isPost, signatureOf } from './box-shapes';
+import { GRID_NAME, isMain, isNamedAsBlurb, isNamedAsStory, isPost, signatureOf, SPACING_NAME } from './box-shapes';
 import { type Scale, type Stretch, wholeBox } from './stretch';
 
 /** Between two parts of one story there may be a stray link. Between two forum posts there are many. */
@@ -7,11 +7,9 @@ const MOST_LINK_LINES_BETWEEN = 1;
 const SENTENCE_WEIGHT = 20;
 /** A few paragraphs. This much prose beside a story is taken for more of it, whatever box it is in. */
 const PASSAGE_WEIGHT = 1200;
-const GRID_NAME = /^\w+ (?:row|col|container|wrap|clear)/;
 const COLUMN_NAME = /^\w+ col\b/;
 const OPENS_OTHER_SECTION =
     /^(?:\d+ )?(?:comments?|reviews?|responses|replies|discussion|leave a (?:reply|comment)|you may also like|related posts|recommend\w+)(?: ?\(\d+\))?:?$/i;
-const SPACING_NAME = /^\w+ (?:[mp][xytb]?-|(?:max-)?w-|flex|grid|relative)/;
 
 /**
  * Takes in what a story goes on in outside its heaviest box: loose paragraphs around that box, and neighbours made by
