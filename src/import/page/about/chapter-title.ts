@@ -3,6 +3,7 @@ import { comparable } from '../../text/tidy-text';
 import type { Page } from '../page';
 import type { Stretch } from '../story/stretch';
 import { isChapterName, isSiteName, isTitleLine, NOT_A_TITLE_LINK, titleMatcher, titleParts } from './title-parts';
+import { findTwoLineTitle } from './two-line-title';
 
 const LINES_ABOVE = 40;
 const LINES_WITHIN = 3;
@@ -48,6 +49,13 @@ export function findChapterTitle(
 ): string | null {
     const given = siteGivenTitle(page, story, storyTitle, listedAs);
     const label = findChapterLabel(given ?? '');
+    const twoLines = findTwoLineTitle(page);
+    if (twoLines && comparable(twoLines.name) !== comparable(storyTitle ?? '')) {
+        const isSameNumber = label?.end === given?.length && label?.number === findChapterLabel(twoLines.label)?.number;
+        if (isSameNumber || comparable(given ?? '') === comparable(twoLines.name)) {
+            return `${twoLines.label}${/[a-zа-я]/i.test(twoLines.label) ? ':' : ''} ${twoLines.name}`;
+        }
+    }
     if (!story || !label || label.end !== given?.length) {
         return given;
     }

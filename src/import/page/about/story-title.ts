@@ -14,6 +14,7 @@ import {
     titleParts,
     withoutSalesWords,
 } from './title-parts';
+import { findTwoLineTitle } from './two-line-title';
 
 const STORY_META = ['og:novel:book_name', 'og:novel:novel_name', 'og:novel:name'];
 const PART_NUMBER = / (?:[([]?(?:part|pt\.?) (?:\d+|[IVX]+)\b|\(\d+\/[\d?]+\)).*/i;
@@ -76,7 +77,11 @@ function isBlog({ meta }: Page): boolean {
 
 /** `pageIs` says whether the page is one chapter of the story or stands for all of it. */
 export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story', hasNeighbours = false): string | null {
-    const written = titleParts(page).map((part) => withoutByline(page, part));
+    const chapterName = pageIs === 'chapter' ? findTwoLineTitle(page)?.name : undefined;
+    const isChapters = (text: string) => chapterName !== undefined && comparable(text) === comparable(chapterName);
+    const written = titleParts(page)
+        .filter((part) => !isChapters(part))
+        .map((part) => withoutByline(page, part));
     const headings = page.layout.lines.filter(isTitleLine);
     // A page that leads to no other is a whole story, and the brackets after its name hold the site's section.
     const shelved = hasNeighbours || written.some(isChapterName) ? undefined : SHELVED.exec(page.title)?.[1];
@@ -93,7 +98,11 @@ export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story', hasNeigh
     }
 
     const isStory = (text: string) =>
-        text !== '' && !isSiteName(page, text) && !isChapterName(text) && !LINK_WORDS.contents.test(linkWords(text));
+        text !== '' &&
+        !isChapters(text) &&
+        !isSiteName(page, text) &&
+        !isChapterName(text) &&
+        !LINK_WORDS.contents.test(linkWords(text));
     // "The Tale Chapter 3: The Toll" names the story before the chapter.
     const isNumberedByPart = pageIs === 'chapter' && !written.some(isChapterName);
     const [part] = written
@@ -140,7 +149,10 @@ export function findStoryTitle(page: Page, pageIs: 'chapter' | 'story', hasNeigh
     }
     // The page's own heading is the same title without the words added for search engines.
     const shown = withoutSalesWords(h1?.split(' | ')[0] ?? '');
-    const agrees = comparable(shown).startsWith(comparable(part)) || comparable(part).startsWith(comparable(shown));
+    const [heading, whole] = [comparable(shown), comparable(part)];
+    // The writer's or the site's name may come first, but so does a serial's before its chapter's.
+    const isAlone = !hasNeighbours && written.length === 1 && !findChapterLabel(page.title);
+    const agrees = heading.startsWith(whole) || whole.startsWith(heading) || (isAlone && whole.endsWith(heading));
     return isStory(shown) && !(isNumberedByPart && PART_NUMBER.test(shown)) && agrees && titleMatcher(page)(shown)
         ? shown
         : part;

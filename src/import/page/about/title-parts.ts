@@ -9,7 +9,8 @@ export const LONGEST_TITLE = 200;
 /** An address that is about a person or a topic, and so names no story or chapter. */
 export const NOT_A_TITLE_LINK = /\/(?:users?|u|authors?|profile|members?|tags?|genres?|collections)\//;
 
-const SEPARATOR = / [|·•»«:/~-]{1,2} | ?[|｜_] ?| #| ?[＜【[]|, (?=by |an? .*fanfic|第)|[,-](?=[\u3400-\u9fff])/;
+const SEPARATOR =
+    / [|·•»«:/~-]{1,2} | ?[|｜_] ?| #| ?[＜【[]|, (?=by |an? .*fanfic|第)|(?<!^\d{1,4})[,-](?=[\u3400-\u9fff])/;
 const SALES_WORDS =
     /^(?:read|lire|leer|читать) | (?:novel )?(?:online(?: for)? free|free online)$|(?:最新章[节節]|全文[阅閱][读讀]|[无無][弹彈]窗|在线阅读|免费阅读).*|^《|》.*|(?<=^[^【[]*)[】\]]$/gi;
 
@@ -40,7 +41,9 @@ export function titleMatcher({ title, meta }: Page): (text: string) => boolean {
 }
 
 export function isChapterName(title: string): boolean {
-    return /^\d/.test(title) ? /^[\d. ]+$|^\d+(?:\.\d*|:| [-–]) /.test(title) : looksLikeChapter(title);
+    return /^\d/.test(title)
+        ? /^[\d. ]+$|^\d+(?:\.\d*|:| [-–]) |^\d+[-.、][\u3400-\u9fff]/.test(title)
+        : looksLikeChapter(title);
 }
 
 export function isSiteName({ url, meta }: Page, name: string): boolean {
