@@ -5,6 +5,7 @@ import type { FoundList } from './links/chapter-list';
 import type { Neighbour } from './links/neighbours';
 import type { StoryLinks } from './links/story-links';
 import type { Page } from './page';
+import type { ListedChapter } from './page-reading';
 import { isNamedAsBlurb, isNamedAsStory, withAncestors } from './story/box-shapes';
 import type { Stretch } from './story/stretch';
 
@@ -98,9 +99,11 @@ export function isContentsPage(page: Page, findings: Findings): boolean {
         return false;
     }
     const folder = folderOf(page.url);
-    const below = chapters.map(({ url }) => pathOf(url)).filter((path) => folder !== '/' && path.startsWith(folder));
-    // `/the-toll/2` is as likely the second page of this chapter.
-    const isAbove = below.filter((path) => !/^\d$/.test(path.slice(folder.length))).length * 2 > chapters.length;
+    const below = chapters.filter(({ url }) => folder !== '/' && pathOf(url).startsWith(folder));
+    // `/the-toll/2` is as likely the second page of this chapter, unless its link calls it a chapter.
+    const isLaterPage = ({ url, title }: ListedChapter) =>
+        /^\d$/.test(pathOf(url).slice(folder.length)) && !findChapterLabel(title);
+    const isAbove = below.filter((chapter) => !isLaterPage(chapter)).length * 2 > chapters.length;
     if (isAbove && chapters.length > 2) {
         return true;
     }

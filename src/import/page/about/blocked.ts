@@ -26,7 +26,7 @@ const WORDINGS: [BlockReason, RegExp][] = [
     ],
     [
         'adult-gate',
-        /(?:could|may|might) (?:have|contain) (?:adult|mature|explicit|sensitive) content|(?:are you|you must be|confirm (?:that )?you are) (?:over |at least )?(?:18|eighteen)\b|age verification|only (?:be )?(?:suitable|appropriate) for adults|^adult content (?:notice|warning)$|年齢確認|18歳以上ですか|[满滿] ?18 ?[岁歲]|вам (?:уже )?(?:есть|исполнилось) 18|avez-vous (?:plus de )?18/i,
+        /(?:could|may|might) (?:have|contain) (?:adult|mature|explicit|sensitive) content|(?:are you|you must be|confirm (?:that )?you are) (?:over |at least )?(?:18|eighteen)\b|age verification|only (?:be )?(?:suitable|appropriate) for adults|^adult content (?:notice|warning)$|年齢確認|18歳以上(?:ですか|である|の方のみ)|[满滿] ?18 ?[岁歲]|вам (?:уже )?(?:есть|исполнилось) 18|avez-vous (?:plus de )?18/i,
     ],
     [
         'login',
@@ -41,7 +41,7 @@ const PAYWALL =
     /\b(?:this|the) (?:chapter|episode|post|content) is (?:currently )?(?:locked|premium|(?:only )?(?:available )?(?:for|to) (?:paid|paying|premium|vip|patrons|subscribers|members))|unlock (?:this|the(?: full)?) (?:chapter|episode|post)|^(?:locked|premium) (?:chapter|episode)\W*$|^unlock (?:chapter|episode|for|with)\b.{0,20}(?:coins?|\d|$)|(?:subscribe|upgrade|pay|purchase|become a (?:patron|member))[\w ]{0,30} to (?:continue reading|keep reading|read (?:the (?:rest|full)|this))|(?:buy|purchase) this (?:chapter|episode)|^keep reading with a|^this content is for [\w, ]{0,40}members only|^to view this content, you must be a (?:member|patron)|^(?:download|open|get) (?:the|our) app to (?:continue|keep|read the (?:rest|full))|本章[为為是].{0,4}(?:vip|付[费費]|收[费費])|[订訂][阅閱]本章|[购購][买買]本章|続きを読むには|chapitre (?:est )?(?:verrouillé|réservé)|cap[ií]tulo (?:está )?bloqueado|купить главу/i;
 const SOLD = /"isAccessibleForFree" ?: ?"?[Ff]alse/;
 const PROCEED =
-    /^(?:proceed|continue|enter|yes|i (?:am|m|agree|understand|accept)|confirm|agree|accept|はい|是|我已|да|oui|s[ií])(?![a-z])/;
+    /^(?:proceed|continue|enter|yes|i (?:am|m|agree|understand|accept)|confirm|agree|accept|はい|同意(?!し[なま])|是|我已|да|oui|s[ií])(?![a-z])/;
 
 function statusReason({ status }: Page): BlockReason | null {
     const reasons: Record<number, BlockReason> = { 401: 'login', 402: 'paywall', 404: 'not-found', 410: 'not-found' };

@@ -11,7 +11,7 @@ import type { Box, Layout, Line, PageLink, Zone } from './layout';
 import { LineWriter } from './line-writer';
 import { createLookReader, type Look } from './stylesheet';
 import { cellSeparator, dataCells } from './table-rows';
-import { holdsPassages, holdsTypedText, LONGEST_INLINE, type TagKind, TAGS } from './tags';
+import { demoteOverlongHeading, holdsPassages, holdsTypedText, LONGEST_INLINE, type TagKind, TAGS } from './tags';
 import { createZoneReader, isWeaklyNamed } from './zones';
 
 const LONGEST_ADDRESS = 2000;
@@ -115,6 +115,9 @@ export function layOut(document: Document, html: string, chosen: Chosen = {}): L
         writer.endLine(box, role);
         box.endLine = writer.lines.length;
         box.endLink = links.length;
+        if (kind === 'heading') {
+            demoteOverlongHeading(writer.lines.slice(box.firstLine));
+        }
         box = outer;
         role = outerRole;
     }

@@ -2,8 +2,10 @@ import type { ChildNode, Element } from 'domhandler';
 
 import { endsSentence } from '../../text/sentence-ends';
 import { isText, textOf } from '../dom';
+import type { Line } from './layout';
 
 export const LONGEST_INLINE = 400;
+const LONGEST_HEADING = 200;
 const SHORTEST_TYPED_TEXT = 1000;
 
 export type TagKind = 'block' | 'heading' | 'italic' | 'bold' | 'control' | 'unseen';
@@ -26,6 +28,18 @@ export function holdsPassages(element: Element): boolean {
         element.children.some((child) => TAGS.get((child as Element).name) === 'block') ||
         textOf(element).length > LONGEST_INLINE
     );
+}
+
+/** A heading that was never closed, or was chosen for its large type, holds prose. A short first line stays a heading. */
+export function demoteOverlongHeading(lines: Line[]): void {
+    if (lines.reduce((length, { text }) => length + text.length, 0) <= LONGEST_HEADING) {
+        return;
+    }
+    lines.forEach((line, index) => {
+        if (line.role === 'heading' && (index > 0 || line.text.length > LONGEST_HEADING)) {
+            line.role = null;
+        }
+    });
 }
 
 /** A long run of text whose only structure is its line ends. A stylesheet in another file must be keeping them. */

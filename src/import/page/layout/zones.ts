@@ -29,7 +29,7 @@ const BY_NAME: [Zone, RegExp][] = [
             [
                 'nav|navi|navbar|navigation|navlinks?|menu|breadcrumbs?|crumbs?|pager|pagination|toolbar|settings|sidebar|footer|masthead|topbar',
                 ADVERT,
-                'sponsor\\w*|promo\\w*|banner|(?:chapter|section) report|report (?:chapter|error)|(?:audio|tts|trinity) player',
+                'sponsor\\w*|promo\\w*|cta|banner|(?:chapter|section) report|report (?:chapter|error)|(?:audio|tts|trinity) player',
                 'share|shares|sharing|sharedaddy|social|addtoany|likes|wpulike|ratings?|rate (?:widget|box)|reactions?|vote|related\\w*|another category|recommend\\w*',
                 'subscribe|subscriptions?|sign ?up|newsletter|cookies?|consent|modal|popup|tooltip ?(?:text|content|body|inner)|dropdown|\\w*btn|buttons?|actions',
                 'meta|metadata|byline|tags|posted on|tagline|reading time|post views|author (?:box|bio|info)|about (?:the )?author|sabox\\w*|(?:message|post) signature|copyright|donate|donation|patreon|support (?:author|us|box)|free support',
@@ -60,6 +60,9 @@ const BY_ROLE = new Map<string | undefined, Zone>([
     ['doc-endnotes', 'footnotes'],
 ]);
 
+/** Matched as written, since a blog post's own box may be called "entry author-wren". */
+const BYLINE = /(?:^| )(?:(?:entry|post)-author|entry-time)(?: |$)/;
+
 /** Names that describe a state or a blog post's tags, such as "has-sidebar" and "tag-system". */
 const NOT_A_ROLE = /(?:^|\s)(?:has|no|not|with|is|js|tag|category|format|status|type)-\S+|(?:^|\s)[^\s:[]*[:[]\S*/g;
 
@@ -80,7 +83,7 @@ export function createZoneReader(): (element: Element) => Zone | null {
         let zone = known.get(names);
         if (zone === undefined) {
             const words = nameWords(names.replace(GENERATED, ''));
-            zone = BY_NAME.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+            zone = BY_NAME.find(([, pattern]) => pattern.test(words))?.[0] ?? (BYLINE.test(names) ? 'furniture' : null);
             known.set(names, zone);
         }
         return zone;
@@ -95,6 +98,10 @@ export function createZoneReader(): (element: Element) => Zone | null {
         const byTag = signsQuotation ? null : BY_TAG.get(name);
         if (attribs === NO_ATTRIBUTES) {
             return byTag ?? null;
+        }
+        // A highlighter numbers the lines of a block in a cell beside it.
+        if (name === 'td' && attribs.class === 'gutter') {
+            return 'dropped';
         }
         const names = attribs.id ? namesOf(element).replace(/\d+/g, '0') : namesOf(element);
         return (

@@ -1,5 +1,6 @@
 import { findChapterLabel } from '../../text/chapter-number';
 import type { Paragraph } from '../../text/paragraph';
+import { endsSentence } from '../../text/sentence-ends';
 import { comparable } from '../../text/tidy-text';
 
 /** `siteName` is the host's name without its ending, and `isInPageTitle` says whether the page's `title` holds some words. */
@@ -40,6 +41,17 @@ function renamesChapter(text: string, chapterTitle: string): boolean {
         label.number === findChapterLabel(chapterTitle)?.number &&
         /^(?:\.?$| ?[:：]| [-–—] )/.test(text.slice(label.end))
     );
+}
+
+/** How many lines stand above the chapter's own heading to name the book, as "Wren Ash · Salt Road" does. */
+export function mastheadLength(paragraphs: Paragraph[], { chapterTitle, storyTitle }: Titles): number {
+    const book = comparable(storyTitle ?? '');
+    const heading = paragraphs
+        .slice(0, TITLE_REACH.plain)
+        .findIndex(({ text, role }) => role === 'heading' && repeatsChapterTitle(text, chapterTitle ?? '', ''));
+    const namesBook = ({ text }: Paragraph) =>
+        text.length < LONGEST_RENAMED_TITLE && !endsSentence(text) && comparable(text).includes(book);
+    return book !== '' && heading > 0 && paragraphs.slice(0, heading).every(namesBook) ? heading : 0;
 }
 
 /** Whether a line that has `linesAbove` lines of story before it says only what the page's titles do. */

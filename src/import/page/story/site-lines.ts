@@ -3,7 +3,7 @@ import { startsWithSpeech } from '../../text/sentence-ends';
 import { toSupportLink } from '../../text/support-links';
 import { comparable } from '../../text/tidy-text';
 import { isNavigationText } from '../links/link-words';
-import { repeatsTitles, type Titles } from './repeated-titles';
+import { mastheadLength, repeatsTitles, type Titles } from './repeated-titles';
 import { isSiteNotice } from './site-notices';
 import { withoutWatermark } from './watermarks';
 
@@ -12,6 +12,7 @@ const LONGEST_SITE_LINE = 260;
 const EDGE = 5;
 
 const SHOP_LINK = /\b(?:merch\w*|store|shop|pre-?order|amazon|audible|kindle|e-?book|discord|vote|announcements?)\b/i;
+const FIRST_HOME = /^\W?(?:originally|first|also|cross)[ -]?(?:posted|published)\b/i;
 /** Lines about the post itself. None is a sentence, and a bare date is not among them, since scenes open with one. */
 const STAMP = new RegExp(
     [
@@ -41,7 +42,8 @@ function isLinkLine(paragraph: Paragraph, isAtEdge: boolean): boolean {
         SHOP_LINK.test(text) &&
         (/\b(?:my|our|your?|now|here)\b/i.test(text) ||
             links.some(({ href, start, end }) => SHOP_LINK.test(`${href} ${text.slice(start, end)}`)));
-    const isAdvert = /^[[(].*[\])]$/.test(text) || (isSelling && text.length < LONGEST_SITE_LINE);
+    const isAdvert =
+        /^[[(].*[\])]$/.test(text) || ((isSelling || FIRST_HOME.test(text)) && text.length < LONGEST_SITE_LINE);
     const isAttribution = /^[-–—]/.test(text);
     const isAllLinks =
         (unlinked === 0 && !isAttribution) ||
@@ -57,10 +59,12 @@ function isLinkLine(paragraph: Paragraph, isAtEdge: boolean): boolean {
 /** Removes what a site adds inside the story's container: navigation, watermarks, adverts and the title again. */
 export function withoutSiteLines(paragraphs: Paragraph[], titles: Titles): Paragraph[] {
     const kept: Paragraph[] = [];
+    const start = mastheadLength(paragraphs, titles);
     paragraphs.forEach((whole, index) => {
         const isAtEdge = kept.length < EDGE || index >= paragraphs.length - EDGE;
         const isShort = whole.text.length < LONGEST_SITE_LINE;
         if (
+            index < start ||
             (isShort && repeatsTitles(whole, kept.length, titles)) ||
             ((isAtEdge || whole.links.length > 0) && isLinkLine(whole, isAtEdge)) ||
             (isAtEdge && isShort && (STAMP.test(whole.text) || isSiteNotice(whole)))
