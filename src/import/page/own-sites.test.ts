@@ -60,6 +60,14 @@ describe('titles', () => {
         expect(page.storyTitle).toBe('The Toll');
     });
 
+    it.each(['', '<div class="title">Chapitre 3 :<br>Le Péage</div>'])(
+        'keeps a French title whole, with %j',
+        (head) => {
+            const page = read(html(`${head}<div>${tags(STORY)}</div>`, { title: 'Chapitre 3 : Le Péage | La Route' }));
+            expect(page).toMatchObject({ chapterTitle: 'Chapitre 3: Le Péage', storyTitle: 'La Route' });
+        },
+    );
+
     it('keeps a number with the Chinese name that it is hyphenated to', () => {
         const page = read(html(`<h1>3-渡口</h1><div>${tags(STORY)}</div>`, { title: '3-渡口 - 盐路' }));
         expect(page).toMatchObject({ chapterTitle: '3-渡口', storyTitle: '盐路' });
@@ -71,6 +79,7 @@ describe('lines about the post', () => {
         ['a masthead above the title', '<div>Wren Ash · Salt Road</div><h1>Chapter 12: The Toll</h1>'],
         ['a byline', '<h2 class="entry-author">Wren Ash</h2><time class="entry-time">May 4, 2019</time>'],
         ['where it first appeared', '<p>Originally posted: <a href="https://forum.example/t/9">the forum</a></p>'],
+        ['a view counter', '<div>阅读量：1,204</div>'],
         ['a call to action', '<div class="cta-box"><p>Discover all nine volumes.</p></div>'],
     ])('drops %s', (_, junk) => {
         expect(read(html(`<div class="entry-content">${junk}${tags(STORY)}</div>${NEXT}`)).paragraphs).toEqual(STORY);

@@ -51,7 +51,8 @@ export function findChapterTitle(
     const label = findChapterLabel(given ?? '');
     const twoLines = findTwoLineTitle(page);
     if (twoLines && comparable(twoLines.name) !== comparable(storyTitle ?? '')) {
-        const isSameNumber = label?.end === given?.length && label?.number === findChapterLabel(twoLines.label)?.number;
+        const isSameNumber =
+            label?.number === findChapterLabel(twoLines.label)?.number && !comparable(given?.slice(label?.end) ?? '');
         if (isSameNumber || comparable(given ?? '') === comparable(twoLines.name)) {
             return `${twoLines.label}${/[a-zа-я]/i.test(twoLines.label) ? ':' : ''} ${twoLines.name}`;
         }

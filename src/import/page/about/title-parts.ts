@@ -11,6 +11,8 @@ export const NOT_A_TITLE_LINK = /\/(?:users?|u|authors?|profile|members?|tags?|g
 
 const SEPARATOR =
     / [|·•»«:/~-]{1,2} | ?[|｜_] ?| #| ?[＜【[]|, (?=by |an? .*fanfic|第)|(?<!^\d{1,4})[,-](?=[\u3400-\u9fff])/;
+/** French sets a space before the colon that joins a chapter's number to its name. */
+const FRENCH_COLON = /(chapitre \w+) : /i;
 const SALES_WORDS =
     /^(?:read|lire|leer|читать) | (?:novel )?(?:online(?: for)? free|free online)$|(?:最新章[节節]|全文[阅閱][读讀]|[无無][弹彈]窗|在线阅读|免费阅读).*|^《|》.*|(?<=^[^【[]*)[】\]]$/gi;
 
@@ -24,7 +26,7 @@ export function titleParts({ title, meta }: Page): string[] {
     // Blogger writes "Blog: Post", the other way round from most sites.
     const turned = post && title.endsWith(`: ${post}`) ? `${post} | ${title.slice(0, -post.length - 2)}` : title;
     const isBlogger = /blogger/i.test(meta.get('generator') ?? '');
-    const whole = ((isBlogger ? turned : title) || post).slice(0, LONGEST_TITLE * 2);
+    const whole = ((isBlogger ? turned : title) || post).slice(0, LONGEST_TITLE * 2).replace(FRENCH_COLON, '$1: ');
     // A long dash is most often inside a chapter's name, so it parts a title only where nothing else does.
     const parts = whole.split(SEPARATOR.test(whole) ? SEPARATOR : / [–—] /);
     return parts.map(withoutSalesWords).filter((part) => part && !part.startsWith('by '));

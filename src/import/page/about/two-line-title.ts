@@ -2,12 +2,12 @@ import { openingChapterLabel } from '../../text/chapter-number';
 import { comparable } from '../../text/tidy-text';
 import type { Line } from '../layout/layout';
 import type { Page } from '../page';
-import { isChapterName, isSiteName, LONGEST_TITLE } from './title-parts';
+import { isChapterName, isSiteName, isTitleLine, LONGEST_TITLE } from './title-parts';
 
 export type TwoLineTitle = { label: string; name: string };
 
 /** What may follow the number on its line: "of 30", or the volume. */
-const AFTER_LABEL = /^[.:]?$|^(?: of |[ ,，·/]+(?:[共卷]|book |vol|\d))/i;
+const AFTER_LABEL = /^ ?[.:]?$|^(?: of |[ ,，·/]+(?:[共卷]|book |vol|\d))/i;
 const NOT_A_NAME = /^(?:by|par|por|von) |\bpov\b/i;
 
 function labelOn({ text, links }: Line): string | null {
@@ -18,7 +18,9 @@ function labelOn({ text, links }: Line): string | null {
 /** A chapter's number on one line, and its name as a heading right under it. */
 export function findTwoLineTitle(page: Page): TwoLineTitle | null {
     const { lines, links } = page.layout;
-    const index = lines.findIndex((line, at) => lines[at + 1]?.role === 'heading' && labelOn(line) !== null);
+    const index = lines.findIndex(
+        (line, at) => labelOn(line) !== null && at + 1 < lines.length && isTitleLine(lines[at + 1]!),
+    );
     if (index < 0) {
         return null;
     }
@@ -27,7 +29,10 @@ export function findTwoLineTitle(page: Page): TwoLineTitle | null {
     const isOneBlock = box === numbered.box || box.parent === numbered.box.parent;
     // A heading with others of its rank after it opens the chapter's first scene.
     const hasFellows = box.parent?.children.some(
-        (other) => other.firstLine > box.firstLine && other.element?.name === box.element?.name,
+        (other) =>
+            other.firstLine > box.firstLine &&
+            other.element?.name === box.element?.name &&
+            other.element?.attribs.class === box.element?.attribs.class,
     );
     const isName =
         name.length < LONGEST_TITLE / 2 &&

@@ -19,6 +19,7 @@ const STAMP = new RegExp(
         '^(?:posted|published|updated|released|submitted|last (?:edited|updated)|publié le|(?:dernière )?mise à jour)\\b.{0,50}(?:\\b(?:19|20)\\d\\d\\b|\\bago\\b|il y a \\d)(?!.*[a-z]{3}[.!?]$)',
         '^by \\S+ .{0,12}\\b[a-z]{3,9} \\d\\d?, 20\\d\\d[\\d :apm]*$|^(?:copyright ?)?©|^copyright (?:\\(c\\) )?\\d{4}',
         '^\\d[\\d,.]*k? (?:words|views|comments)$|^pages:(?: \\d+)+$|\\d min(?:ute)? read$|^(?:estimated )?reading time: \\d',
+        '^(?:本章)?(?:[浏瀏][览覽]|[阅閱][读讀]|[点點][击擊])(?:量|人?次?[数數])[:： ]*[\\d,-]*$',
         '^(?:[\\d: -]{8,20})?(?:作者|更新[时時][间間]|字[数數]|[书書]名)[:：]',
     ].join('|'),
     'i',
