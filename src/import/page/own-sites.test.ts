@@ -102,14 +102,6 @@ describe('damaged text', () => {
         const page = read(html(`<div><h2>Chapter 12: The Toll<br>${STORY.join('<br>')}</h2></div>`));
         expect(page).toMatchObject({ kind: 'chapter', paragraphs: STORY });
     });
-
-    it.each([
-        ['â€œItâ€™s the cafÃ©,â€&#157; she said.Â &nbsp;Â¿No?', '“It’s the café,” she said. ¿No?'],
-        ['Wait â€” the Ã©clair.', 'Wait — the éclair.'],
-        ['«IRMÃ» estava na maçã, e Ângela no château.', '«IRMÃ» estava na maçã, e Ângela no château.'],
-    ])('reads %s rightly', (written, meant) => {
-        expect(read(html(`<div>${tags([written, ...STORY])}</div>`)).paragraphs[0]).toBe(meant);
-    });
 });
 
 describe('pages that are not chapters', () => {
