@@ -5,9 +5,13 @@ import { controlsOf, type Layout, type PageLink } from '../layout/layout';
 
 export type Clickable = Omit<PageLink, 'box'>;
 
+const SETS_LOCATION = /location(?:\.href)?\s*=\s*["']([^"']+)["']\s*(?:;|$)/;
+const PASSES_ADDRESS = /^[\w.]+\(\s*["']((?:https?:|\.{0,2})\/[^"'\s]+|[^"'\s]+\.(?:html?|php))["']\s*\)/;
+
 /** The address that a button's script goes to. */
 export function clickTarget({ attribs }: Element): string | undefined {
-    const scripted = /location(?:\.href)?\s*=\s*["']([^"']+)["']\s*(?:;|$)/.exec(attribs.onclick ?? '')?.[1];
+    const script = attribs.onclick ?? '';
+    const scripted = (SETS_LOCATION.exec(script) ?? PASSES_ADDRESS.exec(script))?.[1];
     return scripted ?? attribs['data-href'] ?? attribs['data-url'] ?? attribs['hx-get'];
 }
 

@@ -45,6 +45,7 @@ export function linkWords(label: string): string {
     return label
         .toLowerCase()
         .replace(/[^0-9a-z\u00c0-\u1fff\u3041-\ud7af]+/g, ' ')
+        .replace(/(?<=[a-z])(?=\d)/g, ' ')
         .trim();
 }
 

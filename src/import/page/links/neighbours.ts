@@ -21,7 +21,7 @@ const SIGNS = {
         name: /next/i,
         word: / next(?:chap\w*|page|link|btn|url)? /,
         arrow: /^(?:[>›»→⇒▶►]+|->)$/,
-        arrowedTitle: /^(?:[^<‹«←]{2,100}[›»→]|continue|onwards?)$/i,
+        arrowedTitle: /^(?:[^<‹«←]{2,100}[›»→]|continu(?:e|er|ar|a)|onwards?)$/i,
         icon: /(?:arrow|chevron|angle|caret)[-_]?(?:right|forward)|\/right\.\w+$/i,
         data: 'data-next',
     },
@@ -108,7 +108,7 @@ function unlinkedNeighbour({ layout, url }: Page, direction: Direction): string 
 
 /** Cheap signs that a link is worth rating, since a page may hold thousands. */
 const MAY_LEAD =
-    /^$|next|newer|older|continue|on to|onward|back|forw|pr[eéoó]|suiv|s[ie]gu|succ|näch|weit|vo[lr]|nast|anter|zur|popr|след|дал|пер|наст|пред|назад|sau|tiếp|trước|se[lb]|berik|sonr|önce|ال|[下次다上前이>›»→⇒▶►<‹«←⇐◀◄]/i;
+    /^$|next|newer|older|continu|on to|onward|back|forw|pr[eéoó]|suiv|s[ie]gu|succ|näch|weit|vo[lr]|nast|anter|zur|popr|след|дал|пер|наст|пред|назад|sau|tiếp|trước|se[lb]|berik|sonr|önce|ال|[下次다上前이>›»→⇒▶►<‹«←⇐◀◄]/i;
 
 function mayLead({ element, text }: Clickable): boolean {
     const { attribs, parent } = element;
