@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { button, importLink, openStory, openTab, pauseFromMiniPlayer } from './steps';
 
 export const PASSWORD = 'correct horse';
-export const SYNCED_STORY = 'The Lantern Road';
+const SYNCED_STORY = 'The Lantern Road';
 
 export const newEmail = () => `${crypto.randomUUID()}@example.com`;
 export const thirdChapter = (page: Page) => page.getByTestId('chapter-row').nth(2);

@@ -8,13 +8,13 @@ const offsetSchema = z.int().nonnegative();
  * Formatting that plain text loses. A scene break covers a paragraph of decoration, `* * *` where the page had a rule.
  * Unspoken text, such as a ruby gloss, is shown but not read.
  */
-export const markSchema = z.object({
+const markSchema = z.object({
     kind: z.enum(['italic', 'bold', 'heading', 'sceneBreak', 'system', 'unspoken']),
     start: offsetSchema,
     end: offsetSchema,
 });
 
-export const supportLinkSchema = z.object({ kind: z.string(), url: z.url({ protocol: /^https?$/ }) });
+const supportLinkSchema = z.object({ kind: z.string(), url: z.url({ protocol: /^https?$/ }) });
 
 export const chapterContentSchema = z.object({
     /** Paragraphs, with one blank line between them. */

@@ -16,7 +16,7 @@ import { createSleepTimer } from './sleep-timer';
 import { createTaskQueue } from './task-queue';
 import { createTransport } from './transport';
 
-export const CLOSING_WORDS = 'That was the last chapter.';
+const CLOSING_WORDS = 'That was the last chapter.';
 const RUN_OUT_RETRY_MS = 1000;
 
 export function createPlayer(setup: PlayerSetup): Player {

@@ -1,7 +1,7 @@
 import type { Database } from '@/storage/database';
 import { putRow } from '@/storage/rows';
 
-export const PRO_PRODUCT_ID = 'pro';
+const PRO_PRODUCT_ID = 'pro';
 
 /** Where store billing plugs in. A failure rejects, with a message for the listener. */
 export type Purchases = {

@@ -2,8 +2,8 @@ import type { Clock } from '@/utils/clock';
 
 export const POLL_MS = 4000;
 /** Lets a burst of edits travel together. */
-export const EDIT_DELAY_MS = 1000;
-export const LONGEST_RETRY_MS = 60_000;
+const EDIT_DELAY_MS = 1000;
+const LONGEST_RETRY_MS = 60_000;
 const BACKGROUND_POLL_MS = 15 * 60_000;
 
 export type SyncLoop = {

@@ -32,7 +32,7 @@ function lagrangePolynomial(point: number, points: number): number[] {
 }
 
 /** A tile's outputs are `output × ((kernel × taps) ⊙ (input × samples))`. */
-export function tileTransforms(size: number, taps: number): Record<'input' | 'kernel' | 'output', Weights> {
+function tileTransforms(size: number, taps: number): Record<'input' | 'kernel' | 'output', Weights> {
     const points = size + taps - 1;
     const polynomials = Array.from({ length: points }, (_, point) => lagrangePolynomial(point, points));
     return {

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 
 type Props = { title?: string; footer?: string; children: ReactNode };
 
-export function SectionTitle({ children }: { children: string }) {
+function SectionTitle({ children }: { children: string }) {
     return (
         <Text
             role="heading"

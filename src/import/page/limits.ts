@@ -1,7 +1,7 @@
 import { MAX_PAGE_BYTES } from '../fetch/page-transport';
 import { ImportError } from '../import-error';
 
-export const MAX_CHAPTERS = 20_000;
+const MAX_CHAPTERS = 20_000;
 /** Open tags at once. Pages that never close their paragraphs' tags stay well below it. */
 export const MAX_NESTING = 5000;
 

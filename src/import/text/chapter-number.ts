@@ -10,7 +10,7 @@ const ORDINALS = 'zeroth first second third fourth fifth sixth seventh eighth ni
 
 const NUMBER_WORD = `(?:${[...TENS, ...[...UNITS].reverse(), ...ORDINALS, 'hundred'].join('|')})\\b`;
 export const ROMAN_NUMERAL = '(?=[IVXLC])C{0,3}(?:XC|XL|L?X{0,3})(?:IX|IV|V?I{0,3})(?<=[IVXLC])';
-export const CHAPTER_WORD =
+const CHAPTER_WORD =
     'chapter|chapitre|cap[ií]tulo|capitolo|kapitel|hoofdstuk|rozdział|глава|розділ|chương|bab|bölüm|ตอนที่|الفصل';
 const NUMBER = `\\d+(?:\\.\\d+)?|${ROMAN_NUMERAL}(?![a-zà-ÿ'’])|(?:the )?${NUMBER_WORD}(?:[ -](?:and )?${NUMBER_WORD}){0,3}`;
 const UNSPACED_LABEL = '(?:[第제] ?|(?=\\d{1,4}화))([\\d０-９零〇一二两三四五六七八九十百千]{1,8}) ?[章話话回节節화장]';

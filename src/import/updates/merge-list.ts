@@ -20,7 +20,7 @@ export type Merge = {
 type Place = { entry?: Entry; chapter?: ChapterSummary };
 
 /** The list's order, with each chapter that the list has dropped kept after the one that it followed. */
-export function arrange({ entries, chapters, matches, repeats, limit, unplacedKey }: Merge): Place[] {
+function arrange({ entries, chapters, matches, repeats, limit, unplacedKey }: Merge): Place[] {
     const matched = new Set(matches);
     const followers = new Map<ChapterSummary | 'start' | 'end', Place[]>([
         ['start', []],

@@ -12,7 +12,7 @@ export function withS(stem: string): string {
     return /\b(P|T|K|F|TH)$/.test(stem) ? `${stem} S` : `${stem} Z`;
 }
 
-export function withEd(stem: string): string {
+function withEd(stem: string): string {
     if (/\b[TD]$/.test(stem)) {
         return `${stem} IH0 D`;
     }

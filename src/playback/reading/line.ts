@@ -23,7 +23,7 @@ export type LineSource = {
 };
 
 // Android's engine refuses an utterance of more than 4,000 characters.
-export const MAX_LINE_CHARACTERS = 3000;
+const MAX_LINE_CHARACTERS = 3000;
 
 function lastFittingWord(sentence: ScriptSentence, first: number): number {
     const { words, systemText } = sentence;

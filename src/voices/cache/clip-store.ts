@@ -6,7 +6,7 @@ import type { TimedWord } from '../voice';
 import type { AudioFiles } from './audio-files';
 import { CODEC } from './pcm';
 
-export const CACHE_LIMIT_BYTES = 500_000_000;
+const CACHE_LIMIT_BYTES = 500_000_000;
 /** Left free on the device, so that the cache is never why a position or a chapter cannot be saved. */
 export const RESERVED_BYTES = 50_000_000;
 

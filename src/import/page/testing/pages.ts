@@ -27,7 +27,7 @@ export const tags = (paragraphs, open = 'p') =>
 
 export const repeat = (count, make) => Array.from({ length: count }, (_, index) => make(index + 1)).join('\n');
 
-export const MENU =
+const MENU =
     '<div><a href="/">Home</a> <a href="/browse">Browse</a> <a href="/ranking">Ranking</a> <a href="/login">Log in</a></div>';
 
 export function html(body, { title = 'Chapter 12: The Toll - Salt Road | Inkwell', head = '' } = {}) {
