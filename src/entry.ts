@@ -1,4 +1,4 @@
-import 'expo-router/entry';
+import './platform/router-entry';
 
 // The system may start the app for its background task alone, with no screen to import the task's definition.
 import './runtime/auto-import';

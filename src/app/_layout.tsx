@@ -4,7 +4,6 @@ import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect } from 'react';
 import { View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FailureScreen } from '@/components/shell/FailureScreen';
 import { Navigator } from '@/components/shell/Navigator';
@@ -48,15 +47,13 @@ export default function RootLayout() {
     }
     return (
         <View className="flex-1 bg-background">
-            <SafeAreaProvider>
-                <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-                <KeyboardProvider>
-                    <ChoicesProvider>
-                        {failure === null ? <Navigator /> : <StartFailure reason={failure} />}
-                    </ChoicesProvider>
-                </KeyboardProvider>
-                <Notices />
-            </SafeAreaProvider>
+            <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+            <KeyboardProvider>
+                <ChoicesProvider>
+                    {failure === null ? <Navigator /> : <StartFailure reason={failure} />}
+                </ChoicesProvider>
+            </KeyboardProvider>
+            <Notices />
         </View>
     );
 }

@@ -20,7 +20,11 @@ export async function openLibraryFile(): Promise<SqlConnection> {
         try {
             return await read(await statement.executeAsync<Row>(params));
         } finally {
-            await statement.finalizeAsync().catch(() => undefined);
+            const finalizing = statement.finalizeAsync().catch(() => undefined);
+            // A browser's worker takes its messages in order, and each wait for an answer costs a turn of a busy thread.
+            if (Platform.OS !== 'web') {
+                await finalizing;
+            }
         }
     }
 

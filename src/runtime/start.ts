@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 
+import { fetchUnusedFonts } from '@/platform/fonts';
 import { fetchLateCode } from '@/platform/late-code';
+import { nextPaint } from '@/platform/next-paint';
 import { lastListenedStoryId } from '@/storage/story-storage';
 import { useShelves, useStories } from '@/stores/library-queries';
 import { showFailure } from '@/stores/notice-store';
@@ -16,12 +18,23 @@ import { startSearchIndexing } from './search';
 import { startSpeakerDetection } from './speaker-detection';
 import { sync } from './sync';
 
-// Long enough for the first screen to be drawn before the voice starts to compete with it.
-const WARM_UP_DELAY_MS = 300;
+// Long enough for the last story to be reopened before the voice starts to compete with it.
+const WARM_UP_DELAY_MS = 200;
 
-type StartState = { hasSettings: boolean; isReopeningStory: boolean; failure: string | null };
+type StartState = {
+    hasSettings: boolean;
+    /** The first screen is drawn, with its data. What it can do without waits for this. */
+    isDrawn: boolean;
+    isReopeningStory: boolean;
+    failure: string | null;
+};
 
-export const useStartStore = create<StartState>(() => ({ hasSettings: false, isReopeningStory: true, failure: null }));
+export const useStartStore = create<StartState>(() => ({
+    hasSettings: false,
+    isDrawn: false,
+    isReopeningStory: true,
+    failure: null,
+}));
 
 let opening: Promise<unknown> | undefined;
 let starting: Promise<void> | undefined;
@@ -36,6 +49,7 @@ async function reopenLastStory(): Promise<void> {
 
 async function startBackgroundWork(): Promise<void> {
     void fetchLateCode();
+    fetchUnusedFonts();
     startAutoImport();
     startSpeakerDetection();
     await warmUpPlayer();
@@ -46,16 +60,17 @@ async function startBackgroundWork(): Promise<void> {
 /** Begins to read what the first screen shows. The entry file calls it, so that this overlaps the first render. */
 export function openStorage(): Promise<unknown> {
     if (!opening) {
-        useStories.preload();
-        useShelves.preload();
+        const library = [useStories.preload(), useShelves.preload()];
         const settings = loadSettings().then(() => useStartStore.setState({ hasSettings: true }));
-        opening = Promise.all([database.ready(), settings]);
+        opening = Promise.all([database.ready(), settings, ...library]);
         opening.catch((error: unknown) => useStartStore.setState({ failure: errorMessage(error) }));
     }
     return opening;
 }
 
 async function start(): Promise<void> {
+    await nextPaint();
+    useStartStore.setState({ isDrawn: true });
     void sync.start();
     void clock.sleep(WARM_UP_DELAY_MS).then(startBackgroundWork);
     await reopenLastStory().catch(showFailure);

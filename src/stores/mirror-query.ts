@@ -9,7 +9,7 @@ import { createQueryStore, type QueryState, type QueryStore } from './query-stor
 type QueryHook<Args extends unknown[], Data> = {
     (...args: Args): QueryState<Data>;
     /** Starts the read before any screen asks for it. */
-    preload(...args: Args): void;
+    preload(...args: Args): Promise<void>;
 };
 
 /** Turns a storage query into a hook that reads again after each write to `topics`. Equal arguments share one read. */

@@ -4,7 +4,7 @@ import type { Database, Topic } from '@/storage/database';
 import { errorMessage } from '@/utils/error-message';
 
 /** `data` is undefined until the first read ends. A failed read sets `error`, and is never shown as an empty list. */
-export type QueryState<Data> = { data: Data | undefined; error: string | null; reload(): void };
+export type QueryState<Data> = { data: Data | undefined; error: string | null; reload(): Promise<void> };
 
 export type QueryStore<Data> = StoreApi<QueryState<Data>> & {
     /** Keeps the store current until every watcher has called the function that this returns. */

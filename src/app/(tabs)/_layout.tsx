@@ -8,6 +8,7 @@ import { HEADER_OPTIONS } from '@/components/shell/header-options';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/hooks/use-theme';
+import { useStartStore } from '@/runtime/start';
 
 function tabOptions(title: string, activeIcon: IconName, icon: IconName) {
     return {
@@ -20,9 +21,11 @@ function tabOptions(title: string, activeIcon: IconName, icon: IconName) {
 }
 
 function TabBar(props: BottomTabBarProps) {
+    // Asking whether a story is loaded makes the whole player, which the first screen can do without.
+    const isDrawn = useStartStore((start) => start.isDrawn);
     return (
         <View>
-            <MiniPlayer />
+            {isDrawn && <MiniPlayer />}
             <BottomTabBar {...props} />
         </View>
     );

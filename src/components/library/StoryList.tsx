@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { FlatList } from 'react-native';
 
 import { ShelfChoices } from '@/components/shelves/ShelfChoices';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -37,12 +37,12 @@ export function StoryList({ stories, shelves }: Props) {
             {stories.length + shelves.length > 0 && (
                 <ShelfTabs shelves={shelves} chosenId={shelf?.id ?? null} onChoose={setChosenShelfId} />
             )}
-            <FlashList
+            {/* Not a FlashList, which measures and draws several times over before it shows a row, at every launch. */}
+            <FlatList
                 key={shelf?.id}
                 data={shelf ? stories.filter(({ shelfIds }) => shelfIds.includes(shelf.id)) : stories}
                 keyExtractor={(story) => story.id}
-                // The story last listened to moves to the top, and the list must not scroll to hold its old first row.
-                maintainVisibleContentPosition={{ disabled: true }}
+                initialNumToRender={8}
                 contentContainerStyle={{ paddingHorizontal: 14, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
                 ListEmptyComponent={stories.length === 0 ? EmptyLibrary : EmptyShelf}
                 renderItem={({ item }) => (

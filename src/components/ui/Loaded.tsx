@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { QueryState } from '@/stores/query-store';
 
 import { Button } from './Button';
+import { Delayed } from './Delayed';
 import { EmptyState } from './EmptyState';
 
 type Props<Data> = { query: QueryState<Data>; skeleton?: ReactNode; children(data: Data): ReactNode };
@@ -16,5 +17,5 @@ export function Loaded<Data>({ query, skeleton = null, children }: Props<Data>) 
             </EmptyState>
         );
     }
-    return query.data === undefined ? skeleton : children(query.data);
+    return query.data === undefined ? <Delayed>{skeleton}</Delayed> : children(query.data);
 }

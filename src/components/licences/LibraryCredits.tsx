@@ -1,0 +1,7 @@
+import libraries from '@/generated/licences.json';
+
+import { CreditSection } from './CreditSection';
+
+export default function LibraryCredits() {
+    return <CreditSection title="Libraries and fonts" credits={libraries} />;
+}
