@@ -17,7 +17,7 @@ type Hooks = {
 };
 
 const UNREADABLE_TEXT =
-    'The text from here on is garbled, or in another script than the story’s. Tap a sentence after it, or go to the next chapter.';
+    'The text from here on is garbled, or not in the story’s language. Tap a sentence after it, or correct the language in Story Settings.';
 
 export type Transport = ReturnType<typeof createTransport>;
 

@@ -1,5 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
+import { editStory } from '@/storage/story-storage';
+
 import { createWorld, linesOf } from './testing/listening-world';
 import { chapterText } from './testing/test-voices';
 
@@ -158,6 +160,15 @@ describe('system voices', () => {
         await world.untilHeard('c1s2');
         expect(voicesOf(world)).toEqual(['fr-plain', 'fr-plain']);
         expect(world.notices).toEqual([expect.stringMatching(/only English/)]);
+    });
+
+    test('a language that is corrected while listening applies from the next sentence, and loses none', async () => {
+        const world = await start({ story: { language: 'fr' } }, () => {});
+        await world.untilHeard('c1s2');
+        await editStory(world.database, 's', { language: 'en' });
+        await world.untilHeard('c1s6');
+        expect(world.firstWords(world.ear.whole())).toEqual(['Chapter', ...linesOf(1, 1, 5)]);
+        expect(voicesOf(world)).toEqual([...Array(3).fill('fr-plain'), ...Array(3).fill('kristin')]);
     });
 
     test('a network voice is never used, even when it is the saved choice', async () => {

@@ -11,6 +11,7 @@ import { isEnglish } from '@/utils/language';
 import { isNeuralVoice } from '@/voices/neural/voice-catalog';
 import { BEST_SYSTEM_VOICE } from '@/voices/system/system-voices';
 
+import { LanguageRow } from './LanguageRow';
 import { useSystemVoices } from './use-system-voices';
 import { voiceName } from './voice-options';
 import { VoiceSheet } from './VoiceSheet';
@@ -35,6 +36,7 @@ export function StoryVoiceSection({ story }: { story: Story }) {
             }
         >
             <Row icon="mic-outline" label="Voice" value={heardName(wantedId)} onPress={() => setIsPicking(true)} />
+            <LanguageRow story={story} />
             {isPicking && (
                 <VoiceSheet
                     title="Voice"

@@ -49,7 +49,7 @@ export function createCasting(setup: CastingSetup, choice: VoiceChoice): Casting
     let systemVoices: InstalledVoice[] | undefined;
     let isLookingUp = false;
     let strikes = 0;
-    let systemProblem = `This device has no offline voice for the story's language (${language}). Install one in its speech settings.`;
+    let systemProblem = `This device has no offline voice for the story's language (${language}). Install one in its speech settings, or correct the language in Story Settings.`;
     let optionProblem = '';
 
     function chapterOf(line: Line) {
