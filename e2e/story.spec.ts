@@ -1,6 +1,14 @@
 import { expect, test } from './support/fixtures';
 import { audibleSeconds } from './support/recording';
-import { button, importLink, openPlayer, openTab, pauseFromMiniPlayer } from './support/steps';
+import {
+    button,
+    confirmImport,
+    importLink,
+    openPlayer,
+    openTab,
+    pauseFromMiniPlayer,
+    previewLink,
+} from './support/steps';
 
 async function expectSpeech(sound) {
     const recorder = await sound.record();
@@ -32,6 +40,29 @@ test('acceptance 8: a French story cannot have a neural voice, and the system vo
         await expect(page.getByRole('radio', { name })).toBeDisabled();
     }
     await expect(page.getByRole('radio', { name: /^System voice/ })).toBeEnabled();
+});
+
+test('a story’s language can be corrected, which decides its voices', async ({ page, sampleSite }) => {
+    await importLink(page, `${sampleSite}/le-phare/chapter-1`);
+    await button(page, 'Story settings').click();
+    await button(page, 'Language Français').click();
+    await page.getByRole('radio', { name: 'English' }).click();
+    await button(page, 'Close').click();
+    await expect(button(page, 'Voice Kristin')).toBeVisible();
+    await page.reload();
+    await expect(button(page, 'Language English')).toBeVisible();
+});
+
+test('a small phone shows Confirm, then Cancel and the current chapter, without scrolling', async ({
+    page,
+    sampleSite,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await previewLink(page, `${sampleSite}/long-stair/chapter-12`);
+    await expect(button(page, 'Confirm and listen')).toBeInViewport({ ratio: 1 });
+    await confirmImport(page);
+    await expect(button(page, 'Cancel')).toBeInViewport({ ratio: 1 });
+    await expect(button(page, /Floor 12, .*current chapter$/)).toBeInViewport({ ratio: 0.9 });
 });
 
 test('acceptance 12: offline, a check says so and saved chapters still play', async ({

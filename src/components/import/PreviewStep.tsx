@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { RowFrame } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { useIsShort } from '@/hooks/use-is-short';
 import { useTask } from '@/hooks/use-task';
 import type { ImportPreview } from '@/import/importer';
 import { database } from '@/runtime/database';
@@ -17,6 +18,7 @@ type Props = { preview: ImportPreview; onEdit(): void; onSaved(storyId: string):
 
 export function PreviewStep({ preview, onEdit, onSaved }: Props) {
     const { title, author, chapterCount, isCountFinal, excerpt, linkedChapter, isInLibrary, cap } = preview;
+    const isShort = useIsShort();
     const saving = useTask();
     const confirm = () =>
         saving.run(async () => {
@@ -26,6 +28,16 @@ export function PreviewStep({ preview, onEdit, onSaved }: Props) {
             void player.open({ ...start, play: true });
             onSaved(start.storyId);
         });
+
+    const actions = (
+        <>
+            {saving.error && <Banner tone="error" title="The story could not be saved" message={saving.error} />}
+            <View className="gap-2">
+                <Button label="Confirm and listen" icon="play" busy={saving.isBusy} onPress={confirm} />
+                <Button label="Change" variant="plain" disabled={saving.isBusy} onPress={onEdit} />
+            </View>
+        </>
+    );
 
     return (
         <>
@@ -42,6 +54,8 @@ export function PreviewStep({ preview, onEdit, onSaved }: Props) {
             </StoryHeading>
             {isInLibrary && <Banner title="Already in your library" message="Nothing is imported twice." />}
             <CapNotice cap={cap} />
+            {/* The excerpt would push them off a short screen. */}
+            {isShort && actions}
             {excerpt ? (
                 <Section title="How it begins">
                     <RowFrame>
@@ -51,11 +65,7 @@ export function PreviewStep({ preview, onEdit, onSaved }: Props) {
                     </RowFrame>
                 </Section>
             ) : null}
-            {saving.error && <Banner tone="error" title="The story could not be saved" message={saving.error} />}
-            <View className="gap-2">
-                <Button label="Confirm and listen" icon="play" busy={saving.isBusy} onPress={confirm} />
-                <Button label="Change" variant="plain" disabled={saving.isBusy} onPress={onEdit} />
-            </View>
+            {!isShort && actions}
         </>
     );
 }

@@ -43,6 +43,7 @@ export function StoryList({ stories, shelves }: Props) {
                 data={shelf ? stories.filter(({ shelfIds }) => shelfIds.includes(shelf.id)) : stories}
                 keyExtractor={(story) => story.id}
                 initialNumToRender={8}
+                windowSize={5}
                 contentContainerStyle={{ paddingHorizontal: 14, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
                 ListEmptyComponent={stories.length === 0 ? EmptyLibrary : EmptyShelf}
                 renderItem={({ item }) => (

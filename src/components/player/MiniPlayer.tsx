@@ -26,13 +26,15 @@ export function MiniPlayer() {
     if (storyTitle === undefined) {
         return null;
     }
+    // A pasted story's only chapter has the story's title, which is shown once.
+    const secondLine = error ?? storyTitle;
     return (
         <View testID="mini-player" className="border-t border-border bg-card">
             <HeardLine />
             <View className="w-full max-w-page flex-row items-center gap-1 self-center pr-4">
                 <Pressable
                     role="button"
-                    aria-label={`Open the player: ${chapterTitle}, ${error ?? storyTitle}`}
+                    aria-label={`Open the player: ${chapterTitle}, ${secondLine}`}
                     onPress={() => router.push('/player')}
                     className="min-h-[60px] flex-1 flex-row items-center pl-[55px] active:opacity-60"
                 >
@@ -40,9 +42,11 @@ export function MiniPlayer() {
                         <Text numberOfLines={1} className="font-title text-label text-fg">
                             {chapterTitle}
                         </Text>
-                        <Text numberOfLines={1} className={`text-caption ${error ? 'text-error' : 'text-muted'}`}>
-                            {error ?? storyTitle}
-                        </Text>
+                        {secondLine !== chapterTitle && (
+                            <Text numberOfLines={1} className={`text-caption ${error ? 'text-error' : 'text-muted'}`}>
+                                {secondLine}
+                            </Text>
+                        )}
                     </View>
                 </Pressable>
                 <View className="absolute left-4" style={{ pointerEvents: 'none' }}>

@@ -25,13 +25,15 @@ export function PlayerHeader({ loaded }: { loaded?: { story: Story; chapterTitle
                         >
                             {loaded.chapterTitle}
                         </Text>
-                        <Text
-                            numberOfLines={1}
-                            maxFontSizeMultiplier={1.4}
-                            className="text-center text-caption text-muted"
-                        >
-                            {loaded.story.title}
-                        </Text>
+                        {loaded.story.title !== loaded.chapterTitle && (
+                            <Text
+                                numberOfLines={1}
+                                maxFontSizeMultiplier={1.4}
+                                className="text-center text-caption text-muted"
+                            >
+                                {loaded.story.title}
+                            </Text>
+                        )}
                     </View>
                     <IconButton
                         icon="list"

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useChoices, type Choice } from '@/hooks/use-choices';
+import { useIsShort } from '@/hooks/use-is-short';
 import type { ChapterSummary } from '@/models/chapter';
 import { database } from '@/runtime/database';
 import { importer } from '@/runtime/importer';
@@ -15,7 +16,7 @@ import { showNotice } from '@/stores/notice-store';
 import { ChapterRow, ChapterRowSkeleton } from './ChapterRow';
 import { listen } from './listen';
 
-// Two rows stay in view above the current chapter, to show that the list goes on upwards.
+// Two rows stay in view above the current chapter, to show that the list goes on upwards. A short screen has no room.
 const ROWS_ABOVE_CURRENT = 2;
 const ROWS_IN_VIEW = 15;
 
@@ -73,7 +74,8 @@ function useFollowWhileCovered(topRow: number) {
 type Props = { storyId: string; chapterCount: number; current: ResumePoint | null };
 
 export function ChapterList({ storyId, chapterCount, current }: Props) {
-    const topRow = Math.max(0, (current?.position ?? 0) - ROWS_ABOVE_CURRENT);
+    const rowsAbove = useIsShort() ? 0 : ROWS_ABOVE_CURRENT;
+    const topRow = Math.max(0, (current?.position ?? 0) - rowsAbove);
     const [firstInView] = useState(topRow);
     const list = useFollowWhileCovered(topRow);
     // The first rows are read before the list is drawn, or it would be laid out twice: as skeletons, then for real.

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -15,9 +15,14 @@ import { areChecksFailing } from '@/utils/story-status';
 
 import { listen } from './listen';
 
+// Below this, Play gives up its icon, so that both buttons stay on one line.
+const NARROW_WIDTH = 350;
+
 export function StoryActions({ story }: { story: StorySummary }) {
     const [failure, setFailure] = useState<Failure | null>(null);
     const isPlaying = usePlayer((state) => state.story?.id === story.id && isListening(state));
+    const { width } = useWindowDimensions();
+    const playIcon = isPlaying ? 'volume-high' : 'play';
     const checking = useTask((error) => setFailure(describeFailure(error, 'The check failed')));
     const check = () =>
         checking.run(async () => {
@@ -31,7 +36,7 @@ export function StoryActions({ story }: { story: StorySummary }) {
             <View testID="story-actions" className="flex-row flex-wrap gap-2">
                 <Button
                     label={isPlaying ? 'Playing' : 'Play'}
-                    icon={isPlaying ? 'volume-high' : 'play'}
+                    icon={width < NARROW_WIDTH ? undefined : playIcon}
                     className="grow"
                     disabled={story.chapterCount === 0}
                     onPress={() => listen(story.id)}

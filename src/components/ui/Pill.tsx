@@ -18,7 +18,7 @@ export function Pill({ label, onPress, selected = false, icon, role = 'button' }
             aria-label={label}
             aria-selected={role === 'tab' ? selected : undefined}
             onPress={() => onPress()}
-            className="min-h-touch min-w-touch max-w-full justify-center active:opacity-60"
+            className="min-h-touch min-w-touch max-w-full justify-center py-1 active:opacity-60"
         >
             <View
                 className={`flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-2 ${selected ? 'border-accent-fill bg-accent-fill' : 'border-border bg-card'}`}
