@@ -10,6 +10,7 @@ import {
     openStory,
     openTab,
     previewLink,
+    untilSheetIsOpen,
 } from './support/steps';
 
 test.use({ viewport: { width: 320, height: 640 }, contextOptions: { reducedMotion: 'reduce' } });
@@ -51,6 +52,7 @@ test('a small phone shows no serious accessibility finding from import to listen
     await check(page, 'Speed', heading(page, 'Speed'));
     await button(page, 'Close').click();
     await button(page, 'Sleep timer').click();
+    await untilSheetIsOpen(page);
     await check(page, 'Action sheet', page.getByRole('dialog', { name: 'Stop reading after' }));
     await button(page, 'Cancel').click();
     await button(page, 'Ambient').click();

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, openImport, openPlayer, openTab, pasteStory, previewText } from './support/steps';
+import { button, openImport, openPlayer, openTab, pasteStory, previewText, untilSheetIsOpen } from './support/steps';
 
 const TEXT = 'The road went on over the hill, and she followed it until dark. '.repeat(30);
 
@@ -15,8 +15,7 @@ test('the browser’s Back closes a sheet first, and then leaves the screen', as
     await openPlayer(page);
     for (const tool of ['Sleep timer', /^Speed /]) {
         await button(page, tool).click();
-        await expect(page.getByRole('dialog')).toBeVisible();
-        await page.waitForTimeout(500);
+        await untilSheetIsOpen(page);
         await pressBack(page);
         await expect(page.getByRole('dialog')).toBeHidden();
         await expect(page).toHaveURL('/player');

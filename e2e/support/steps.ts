@@ -84,6 +84,19 @@ export async function pauseFromMiniPlayer(page: Page) {
     await page.getByTestId('mini-player').getByRole('button', { name: 'Pause' }).click();
 }
 
+/** An action sheet fades in. Until it has, its colours are not its own and it takes no answer. */
+export async function untilSheetIsOpen(page: Page) {
+    const lastControl = page.getByRole('dialog').getByRole('button').last();
+    const isOpaque = (control: Element) => {
+        let layer: Element | null = control;
+        while (layer && getComputedStyle(layer).opacity === '1') {
+            layer = layer.parentElement;
+        }
+        return layer === null;
+    };
+    await expect.poll(() => lastControl.evaluate(isOpaque)).toBe(true);
+}
+
 export async function addShelf(page: Page, name: string) {
     await button(page, 'New shelf').click();
     await page.getByLabel('Shelf name').fill(name);
