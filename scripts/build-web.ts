@@ -4,6 +4,7 @@ import { hashFiles, makeIfChanged } from './bootstrap/stamps.mjs';
 import { buildAssets } from './build-assets';
 import { runExpo } from './expo-cli';
 import { PROJECT_ROOT } from './paths';
+import { splitEntry } from './split-entry';
 
 const WEB_FOLDER = join(PROJECT_ROOT, 'dist', 'web');
 
@@ -16,6 +17,7 @@ const INPUTS = [
         'metro.config.js',
         'package.json',
         'package-lock.json',
+        'scripts/split-entry.ts',
         '.env',
     ],
 ];
@@ -27,9 +29,10 @@ export async function ensureWebBuild(): Promise<string> {
     }
     await buildAssets();
     const inputs = `${hashFiles(PROJECT_ROOT, INPUTS)} ${process.env.EXPO_PUBLIC_BACKEND_URL}`;
-    await makeIfChanged(join(WEB_FOLDER, '.built-from'), inputs, () => {
+    await makeIfChanged(join(WEB_FOLDER, '.built-from'), inputs, async () => {
         console.error('Building the app. The first build takes about a minute.');
-        return runExpo(['export', '--platform', 'web', '--output-dir', WEB_FOLDER]);
+        await runExpo(['export', '--platform', 'web', '--output-dir', WEB_FOLDER]);
+        splitEntry(WEB_FOLDER);
     });
     return WEB_FOLDER;
 }
