@@ -1,8 +1,7 @@
-import type { TextRange } from '@/models/text-range';
+import { overlaps, type TextRange } from '@/models/text-range';
 
 import type { MoodRange } from './expression/moods';
 import type { BlockReading } from './expression/passages';
-import { overlaps } from './expression/ranges';
 import { joinPhonemes } from './pronunciation/phonemes';
 import type { Pause, ScriptSentence, ScriptWord, SpokenWord } from './script';
 import { foreignMarks, jointOf } from './spoken/punctuation';

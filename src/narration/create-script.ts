@@ -1,9 +1,10 @@
+import { overlaps } from '@/models/text-range';
+
 import { isEnglish } from '@/utils/language';
 
 import { composeSentence, type Draft } from './compose-sentence';
 import { decideMoods, type MoodRange, REACH } from './expression/moods';
 import { type BlockReading, readBlock } from './expression/passages';
-import { overlaps } from './expression/ranges';
 import type { Pronouncer } from './pronunciation/pronouncer';
 import type { Pause, Script, ScriptSentence, ScriptSource } from './script';
 import type { Dictionary } from './spoken/dictionary';

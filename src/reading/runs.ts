@@ -47,7 +47,3 @@ export function findRuns(text: string, block: Block, highlights: (TextRange | nu
     }
     return runs;
 }
-
-export function overlaps(range: TextRange | null, other: TextRange): range is TextRange {
-    return range !== null && range.start < other.end && range.end > other.start;
-}

@@ -3,9 +3,9 @@ import { Text } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
 import { useVisiblePlayer } from '@/hooks/use-visible-player';
-import type { TextRange } from '@/models/text-range';
+import { overlaps, type TextRange } from '@/models/text-range';
 import type { Block } from '@/reading/blocks';
-import { findRuns, overlaps, type Run } from '@/reading/runs';
+import { findRuns, type Run } from '@/reading/runs';
 
 import { TextRun } from './TextRun';
 

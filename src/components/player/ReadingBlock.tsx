@@ -2,9 +2,8 @@ import { memo, useCallback, useRef } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
 import { useVisiblePlayer } from '@/hooks/use-visible-player';
-import type { TextRange } from '@/models/text-range';
+import { overlaps, type TextRange } from '@/models/text-range';
 import type { Block } from '@/reading/blocks';
-import { overlaps } from '@/reading/runs';
 
 import { HighlightedText } from './HighlightedText';
 

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 
 import { Pill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
-import { Stepper } from '@/components/ui/Stepper';
 import { usePlayer } from '@/hooks/use-player';
-import { SPEED_RANGE } from '@/models/settings';
 import { player } from '@/runtime/player';
 import { formatSpeed } from '@/utils/format-speed';
 
+import { SpeedStepper } from './SpeedStepper';
 import { ToolButton } from './ToolButton';
 
 const COMMON_SPEEDS = [0.8, 1, 1.2, 1.5, 1.8, 2, 2.5, 3];
@@ -28,13 +27,7 @@ export function SpeedTool() {
             {isOpen && (
                 <Sheet title="Speed" onClose={() => setIsOpen(false)}>
                     <View className="items-center">
-                        <Stepper
-                            label="speed"
-                            value={speed}
-                            range={SPEED_RANGE}
-                            format={formatSpeed}
-                            onChange={(next) => player.setSpeed(next)}
-                        />
+                        <SpeedStepper speed={speed} />
                     </View>
                     <View className="max-w-[300px] flex-row flex-wrap justify-center gap-x-2 self-center">
                         {COMMON_SPEEDS.map((choice) => (

@@ -2,17 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Text } from 'react-native';
 
+import { SpeedStepper } from '@/components/player/SpeedStepper';
 import { Row, RowFrame } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
-import { Stepper } from '@/components/ui/Stepper';
 import { useSystemVoices } from '@/components/voices/use-system-voices';
 import { voiceName } from '@/components/voices/voice-options';
 import { VoiceSheet } from '@/components/voices/VoiceSheet';
-import { SPEED_RANGE } from '@/models/settings';
-import { player } from '@/runtime/player';
 import { changeSettings, useSettingsStore } from '@/stores/settings-store';
-import { formatSpeed } from '@/utils/format-speed';
 
 const EXPRESSION_LEVELS = [
     { value: 'off', label: 'Off' },
@@ -34,13 +31,7 @@ export function ListeningSection() {
                 onPress={() => setIsPicking(true)}
             />
             <Row icon="speedometer-outline" label="Speed">
-                <Stepper
-                    label="speed"
-                    value={speed}
-                    range={SPEED_RANGE}
-                    format={formatSpeed}
-                    onChange={(value) => player.setSpeed(value)}
-                />
+                <SpeedStepper speed={speed} />
             </Row>
             <Row
                 icon="text-outline"

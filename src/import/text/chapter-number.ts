@@ -1,4 +1,5 @@
-const ROMAN_DIGITS: Record<string, number> = { I: 1, V: 5, X: 10, L: 50, C: 100, D: 500, M: 1000 };
+import { sumRomanDigits } from '@/utils/roman-numeral';
+
 const CHINESE_DIGITS = '零一二三四五六七八九';
 const CHINESE_UNITS: Record<string, number> = { 十: 10, 百: 100, 千: 1000 };
 const UNITS =
@@ -24,11 +25,6 @@ const HEADING_LABEL = new RegExp(`^(?:(?:${CHAPTER_WORD}) ?(${NUMBER})|${UNSPACE
 
 export const UNNUMBERED_CHAPTER =
     /^(?:prologue|epilogue|interlude|side story|pr[oó]logo|ep[ií]logo|épilogue|prolog|epilog|пролог|эпилог)(?![a-zа-я])|^(?:序章|楔子|終章|终章|尾声|番外|プロローグ|エピローグ|프롤로그)/i;
-
-function romanValue(numeral: string): number {
-    const digits = [...numeral.toUpperCase()].map((letter) => ROMAN_DIGITS[letter] ?? 0);
-    return digits.reduce((sum, digit, index) => sum + (digit < (digits[index + 1] ?? 0) ? -digit : digit), 0);
-}
 
 function chineseValue(numeral: string): number {
     let total = 0;
@@ -58,7 +54,7 @@ export function numeralValue(numeral: string): number {
         return parseFloat(numeral.normalize('NFKC'));
     }
     if (/^[IVXLC]+$/i.test(numeral)) {
-        return romanValue(numeral);
+        return sumRomanDigits(numeral);
     }
     return /^[a-z]/i.test(numeral) ? spelledValue(numeral) : chineseValue(numeral);
 }

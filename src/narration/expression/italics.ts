@@ -1,9 +1,8 @@
-import type { TextRange } from '@/models/text-range';
+import { overlaps, type TextRange } from '@/models/text-range';
 
 import type { Outline } from '../text/outline';
 import { openingTagVerb } from '../text/speech-verbs';
 import { isSoundEffect } from './action-words';
-import { overlaps } from './ranges';
 import { opensWithThoughtTag, soundsLikeInnerVoice } from './thoughts';
 
 /** What italics and bold mean in one block. Titles, ships' names and letters mean nothing to the voice. */

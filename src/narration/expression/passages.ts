@@ -1,4 +1,4 @@
-import type { TextRange } from '@/models/text-range';
+import { overlaps, type TextRange } from '@/models/text-range';
 
 import type { Outline } from '../text/outline';
 import type { Quotation } from '../text/quotations';
@@ -6,7 +6,7 @@ import { isSpeechVerb, openingTagVerb } from '../text/speech-verbs';
 import { measureStir, type Stir } from './action';
 import type { Line } from './dialogue';
 import { readItalics } from './italics';
-import { inOrder, overlaps, plainText, subtract } from './ranges';
+import { inOrder, plainText, subtract } from './ranges';
 import { addCues, NO_CUES, readCues } from './speech-cues';
 import { readWording } from './speech-words';
 import { findSystemText, SYSTEM_SPEECH } from './system-text';

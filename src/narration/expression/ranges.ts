@@ -1,8 +1,4 @@
-import type { TextRange } from '@/models/text-range';
-
-export function overlaps(a: TextRange, b: TextRange): boolean {
-    return a.start < b.end && b.start < a.end;
-}
+import { overlaps, type TextRange } from '@/models/text-range';
 
 /** The parts of `range` that none of `taken` covers. `taken` is in order. */
 export function subtract(range: TextRange, taken: readonly TextRange[]): TextRange[] {

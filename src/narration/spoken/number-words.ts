@@ -1,5 +1,7 @@
 import { toCardinal, toOrdinal } from 'n2words/en-US';
 
+import { sumRomanDigits } from '@/utils/roman-numeral';
+
 import { wordMap } from '../text/vocabulary';
 
 /** A whole or decimal number, with or without commas between its thousands. */
@@ -67,13 +69,8 @@ export function fraction(above: string, below: string): string {
 }
 
 const ROMAN = /^(?=.)(M{0,3})(CM|CD|D?C{0,3})(XC|XL|L?X{0,3})(IX|IV|V?I{0,3})$/;
-const ROMAN_VALUES: Record<string, number> = { I: 1, V: 5, X: 10, L: 50, C: 100, D: 500, M: 1000 };
 
 /** The value in digits, or null for letters that are no numeral. */
 export function romanValue(numeral: string): string | null {
-    if (!ROMAN.test(numeral)) {
-        return null;
-    }
-    const values = [...numeral].map((letter) => ROMAN_VALUES[letter] ?? 0);
-    return String(values.reduce((sum, value, at) => sum + (value < (values[at + 1] ?? 0) ? -value : value), 0));
+    return ROMAN.test(numeral) ? String(sumRomanDigits(numeral)) : null;
 }
